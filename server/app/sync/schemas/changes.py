@@ -22,3 +22,5 @@ class ChangePage(ChangeSet):
     export_links: list[ExportLink]
     cursor: str
     has_more: bool
+    # The number of records on later pages, for a progress bar.
+    remaining_count: int

@@ -1,0 +1,39 @@
+import type { ExportLink } from '../../domain/entities';
+import type { RecordKind, RecordTypes } from '../../domain/records';
+import type { WorkoutSummary } from '../../domain/workouts/summary';
+
+/** The kinds that are small enough to keep in memory whole. */
+export type CachedKind = Exclude<RecordKind, 'workouts'>;
+
+/** Records by ID, tombstones included. */
+export type CachedRecords = { [Kind in CachedKind]: Record<string, RecordTypes[Kind]> };
+
+/** A record whose latest version the server does not have. */
+export interface QueueEntry {
+  kind: RecordKind;
+  id: string;
+  /** The server refused this version. It is sent again after an edit or a restart. */
+  isRejected: boolean;
+}
+
+export interface PullState {
+  cursor: string | null;
+  /** False until a pull on this phone has reached the last page once. */
+  isRestored: boolean;
+  exportLinks: ExportLink[];
+}
+
+/** What this phone alone knows about the account's meters. It is never synced. */
+export interface Pairing {
+  activeSerial: string | null;
+  deviceIdsBySerial: Record<string, string>;
+}
+
+/** Everything of an account that is held in memory. Full workouts are read on demand. */
+export interface AccountData extends CachedRecords {
+  /** Newest first, without deleted workouts. */
+  summaries: WorkoutSummary[];
+  queue: QueueEntry[];
+  pullState: PullState;
+  pairing: Pairing;
+}

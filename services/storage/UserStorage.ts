@@ -1,0 +1,56 @@
+import type { KeyValueStore } from './KeyValueStore';
+
+/** The phone refused a write, in practice because its storage is full. */
+export class StorageWriteError extends Error {
+  override readonly name = 'StorageWriteError';
+}
+
+/** One user's JSON values, under keys that no other account on the phone shares. */
+export class UserStorage {
+  private readonly keyPrefix: string;
+
+  constructor(
+    private readonly store: KeyValueStore,
+    userId: string,
+  ) {
+    this.keyPrefix = `users/${userId}/`;
+  }
+
+  async listKeys(): Promise<string[]> {
+    const keys = await this.store.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(this.keyPrefix))
+      .map((key) => key.slice(this.keyPrefix.length));
+  }
+
+  async readValue<Value>(key: string): Promise<Value | undefined> {
+    const json = await this.store.getItem(this.keyPrefix + key);
+    return json === null ? undefined : JSON.parse(json);
+  }
+
+  /** The values of those `keys` that exist, by key. */
+  async readValues<Value>(keys: string[]): Promise<Map<string, Value>> {
+    const values = new Map<string, Value>();
+    if (keys.length === 0) return values;
+
+    const entries = await this.store.multiGet(keys.map((key) => this.keyPrefix + key));
+    for (const [key, json] of entries) {
+      if (json !== null) values.set(key.slice(this.keyPrefix.length), JSON.parse(json));
+    }
+    return values;
+  }
+
+  async writeValue(key: string, value: unknown): Promise<void> {
+    const json = JSON.stringify(value);
+    try {
+      await this.store.setItem(this.keyPrefix + key, json);
+    } catch (cause) {
+      throw new StorageWriteError(`setItem failed for a value of length ${json.length}`, { cause });
+    }
+  }
+
+  async removeAllValues(): Promise<void> {
+    const keys = await this.listKeys();
+    if (keys.length > 0) await this.store.multiRemove(keys.map((key) => this.keyPrefix + key));
+  }
+}

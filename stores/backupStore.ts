@@ -1,0 +1,96 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { ApiError, type ApiErrorKind } from '../services/api/ApiError';
+import type { Unsubscribe } from '../services/Services';
+import type { AccountData } from '../services/storage/AccountData';
+import { calculateBackoffMs } from '../services/sync/backoff';
+import { pullChanges } from '../services/sync/pullChanges';
+import { pushChanges } from '../services/sync/pushChanges';
+import type { AccountDependencies } from './AccountDependencies';
+
+export interface BackupState {
+  isRunning: boolean;
+  /** Why the last run failed. It keeps its value during retries, until a run succeeds. */
+  failure: ApiErrorKind | 'storage' | null;
+  /** The number of records that the current pull has yet to fetch. */
+  remainingCount: number;
+  /** Pushes the queue, then pulls. It never rejects: a failure is reported in `failure`. */
+  runBackup: () => Promise<void>;
+  /** Runs now, and after every local change, reconnection and failure, until stopped. */
+  startAutomaticBackup: () => Unsubscribe;
+}
+
+export type BackupStore = StoreApi<BackupState>;
+
+export function createBackupStore({ services, database, http }: AccountDependencies): BackupStore {
+  const mutex = new Mutex();
+  let queuedRun: Promise<void> | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let isAutomatic = false;
+
+  const store = createStore<BackupState>(() => ({
+    isRunning: false,
+    failure: null,
+    remainingCount: 0,
+    runBackup,
+    startAutomaticBackup,
+  }));
+
+  /** Calls that arrive during a run share one further run. */
+  function runBackup(): Promise<void> {
+    queuedRun ??= mutex.runExclusive(() => {
+      queuedRun = null;
+      return pushAndPull();
+    });
+    return queuedRun;
+  }
+
+  async function pushAndPull(): Promise<void> {
+    clearTimeout(retryTimer);
+    store.setState({ isRunning: true });
+    try {
+      await pushChanges(database, http);
+      await pullChanges(database, http, ({ remainingCount }) => store.setState({ remainingCount }));
+      failureCount = 0;
+      store.setState({ isRunning: false, failure: null });
+    } catch (error) {
+      if (!(error instanceof ApiError)) services.crashReporter.recordError(error);
+      failureCount += 1;
+      if (isAutomatic) retryTimer = setTimeout(runBackup, calculateBackoffMs(failureCount));
+      store.setState({
+        isRunning: false,
+        failure: error instanceof ApiError ? error.kind : 'storage',
+      });
+    }
+  }
+
+  function runBackupIf(condition: boolean): void {
+    if (condition) void runBackup();
+  }
+
+  function startAutomaticBackup(): Unsubscribe {
+    isAutomatic = true;
+    const subscriptions = [
+      database.cache.subscribe((data, previous) => runBackupIf(hasNewQueueEntry(data, previous))),
+      services.deviceEvents.subscribeToNetwork(runBackupIf),
+      services.deviceEvents.subscribeToForeground(runBackupIf),
+    ];
+    void runBackup();
+
+    return () => {
+      isAutomatic = false;
+      clearTimeout(retryTimer);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    };
+  }
+
+  return store;
+}
+
+function hasNewQueueEntry(data: AccountData, previous: AccountData): boolean {
+  if (data.queue === previous.queue) return false;
+  const previousEntries = new Set(previous.queue);
+  return data.queue.some((entry) => !entry.isRejected && !previousEntries.has(entry));
+}
