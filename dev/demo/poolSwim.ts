@@ -1,0 +1,92 @@
+import { range, sum } from 'd3-array';
+
+import type { DeviceConfig, DistanceUnit, Segment } from '../../domain/entities';
+import { sumLaps } from '../../domain/laps/lapFigures';
+import type { TurnError } from '../../domain/laps/turnErrors';
+import { convertToMetres } from '../../domain/units';
+import type { PoolRecording } from '../../domain/workouts/recording';
+import { createLength, groupIntoLaps, injectTurnError, type Length } from './meterLaps';
+import { createRandom, type Random } from './random';
+import { calculateSetPaceS100, calculateStrokesPerM, CURRENT_BASE_PACE_S100 } from './swimmer';
+import { type PlannedSet, TRAINING_PLANS } from './trainingPlans';
+
+/** The distance of each length that the push off the wall covers for free. */
+const PUSH_OFF_DISTANCE_M = 1.7;
+const REFERENCE_POOL_LENGTH_M = 25;
+/** How much slower the last length of a repeat is than its first. */
+const SLOWDOWN_FRACTION = 0.04;
+
+export interface PoolSwimOptions {
+  seed: number;
+  startTs: number;
+  poolLength?: number;
+  poolUnit?: DistanceUnit;
+  announceEvery?: DeviceConfig['announceEvery'];
+  /** A turn that the meter miscounts in the warm-up. */
+  turnError?: TurnError['kind'];
+  basePaceS100?: number;
+}
+
+interface SwimConditions {
+  random: Random;
+  poolLengthM: number;
+  basePaceS100: number;
+}
+
+export function generatePoolSwim(options: PoolSwimOptions): PoolRecording {
+  const { startTs, poolLength = 25, poolUnit = 'm', announceEvery = 'lap', turnError } = options;
+  const random = createRandom(options.seed);
+  const conditions = {
+    random,
+    poolLengthM: convertToMetres(poolLength, poolUnit),
+    basePaceS100: (options.basePaceS100 ?? CURRENT_BASE_PACE_S100) * random.sampleNormal(1, 0.01),
+  };
+  const lapSize = { length: 1, lap: 2, 100: Math.round(100 / poolLength) }[announceEvery];
+  const repeats = random
+    .sampleItem(TRAINING_PLANS)
+    .flatMap((set) => range(set.repeatCount).map(() => set));
+
+  const segments = repeats.flatMap((set, repeatIndex): Segment[] => {
+    const swum = generateLengths(set, Math.ceil(set.distance / poolLength), conditions);
+    const counted = turnError && repeatIndex === 0 ? injectTurnError(swum, turnError) : swum;
+    const laps = groupIntoLaps(counted, set.style, lapSize);
+    return [
+      { kind: 'set', programStepIndex: null, targetPaceS100: null, laps },
+      ...generateRest(set, random),
+    ];
+  });
+  const endTs = startTs + Math.ceil(sum(segments, getSegmentDurationS));
+  return { mode: 'pool', startTs, endTs, poolLength, poolUnit, programId: null, segments };
+}
+
+function generateLengths(
+  set: PlannedSet,
+  lengthCount: number,
+  conditions: SwimConditions,
+): Length[] {
+  const { random, poolLengthM, basePaceS100 } = conditions;
+  // A longer pool has fewer push-offs, so each metre takes more time and more strokes.
+  const effectiveLengthM =
+    (poolLengthM - PUSH_OFF_DISTANCE_M) / (1 - PUSH_OFF_DISTANCE_M / REFERENCE_POOL_LENGTH_M);
+  const paceS100 = calculateSetPaceS100(set, basePaceS100) * random.sampleNormal(1, 0.012);
+  const durationS = (paceS100 * effectiveLengthM) / 100;
+  const strokes = calculateStrokesPerM(set.style, set.effort, basePaceS100) * effectiveLengthM;
+
+  return range(lengthCount).map((lengthIndex) => {
+    const fatigueFactor = 1 + SLOWDOWN_FRACTION * ((lengthIndex + 0.5) / lengthCount - 0.5);
+    return createLength(
+      durationS * fatigueFactor * random.sampleUniform(0.975, 1.025),
+      strokes * fatigueFactor * random.sampleUniform(0.95, 1.05),
+    );
+  });
+}
+
+function getSegmentDurationS(segment: Segment): number {
+  return segment.kind === 'rest' ? segment.durationS : sumLaps(segment.laps).durationS;
+}
+
+function generateRest({ restDurationS }: PlannedSet, random: Random): Segment[] {
+  if (restDurationS === 0) return [];
+  const durationS = Math.round(restDurationS * random.sampleUniform(0.85, 1.25));
+  return [{ kind: 'rest', programStepIndex: null, durationS }];
+}

@@ -1,0 +1,51 @@
+import { buildLap, buildLaps, buildPoolWorkout, buildSet } from '../../test/builders';
+import { convertUtcDateToDay } from '../calendar';
+import { summarizeWorkout } from './summary';
+
+describe('summarizeWorkout', () => {
+  it('dates a workout by its own UTC offset', () => {
+    const workout = {
+      ...buildPoolWorkout(),
+      startAt: '2024-12-31T23:00:00.000Z',
+      utcOffsetMin: 60,
+    };
+
+    expect(summarizeWorkout(workout).localDay).toBe(convertUtcDateToDay(new Date('2025-01-01')));
+  });
+
+  it("counts a pool swim's styles by lap, in whole seconds that sum to its time", () => {
+    const laps = [buildLap({ durationS: 30.5 }), buildLap({ style: 'back', durationS: 34.5 })];
+
+    const summary = summarizeWorkout(buildPoolWorkout({ segments: [buildSet(laps)] }));
+
+    expect(summary.styleTotals).toEqual([
+      { style: 'free', distanceM: 25, durationS: 31 },
+      { style: 'back', distanceM: 25, durationS: 34 },
+    ]);
+  });
+
+  it("counts an open water swim under the workout's style", () => {
+    const workout = {
+      ...buildPoolWorkout(),
+      mode: 'open_water',
+      poolLength: null,
+      segments: [],
+      style: 'breast',
+    };
+
+    expect(summarizeWorkout(workout).styleTotals).toEqual([
+      { style: 'breast', distanceM: 500, durationS: 600 },
+    ]);
+  });
+
+  it('leaves kick laps out of the full stroke totals', () => {
+    const segments = [
+      buildSet(buildLaps(4)),
+      buildSet(buildLaps(2, { durationS: 45, strokes: 0 })),
+    ];
+
+    expect(summarizeWorkout(buildPoolWorkout({ segments })).fullStrokeTotals).toEqual([
+      { style: 'free', durationS: 120, strokes: 64, lengths: 4 },
+    ]);
+  });
+});
