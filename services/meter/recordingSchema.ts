@@ -1,0 +1,120 @@
+import { z } from 'zod';
+
+import {
+  DISTANCE_UNITS,
+  type Lap,
+  type RestSegment,
+  type SetSegment,
+  type Style,
+  type Workout,
+} from '../../domain/entities';
+import { listLaps } from '../../domain/laps/lapFigures';
+import { MAX_POOL_LENGTH, MIN_POOL_LENGTH } from '../../domain/pool';
+import { MS_PER_SECOND } from '../../domain/units';
+import type { Recording } from '../../domain/workouts/recording';
+
+/** A style travels as its index in this list. */
+export const STYLES_BY_CODE = ['free', 'back', 'breast', 'fly', 'mixed'] as const satisfies Style[];
+export const SEGMENT_CODES = { set: 0, rest: 1 } as const;
+
+/** The server's limits. A workout beyond them could be stored but never backed up. */
+const LIMITS = {
+  durationS: 604_800,
+  distanceM: 1_000_000,
+  segmentCount: 5000,
+  lapCount: 10_000,
+  lapStrokes: 1_000_000,
+  lapLengths: 10_000,
+  programStepIndex: 99,
+  minPaceS100: 0.1,
+  maxPaceS100: 3600,
+  trackPointCount: 50_000,
+  timeDeltaRunCount: 100_000,
+};
+
+export const timestampSchema = z.uint32();
+
+const recordIdSchema = z.string().regex(/^[ -~]{1,100}$/);
+const stepIndexSchema = z.int().min(0).max(LIMITS.programStepIndex).nullable();
+const styleSchema = z.literal([0, 1, 2, 3, 4]).transform((code) => STYLES_BY_CODE[code]);
+const durationSchema = z
+  .int()
+  .min(0)
+  .max(LIMITS.durationS * MS_PER_SECOND)
+  .transform((durationMs) => durationMs / MS_PER_SECOND);
+
+const lapSchema = z
+  .tuple([
+    styleSchema,
+    durationSchema,
+    z.int().min(0).max(LIMITS.lapStrokes),
+    z.int().min(1).max(LIMITS.lapLengths),
+  ])
+  .transform(([style, durationS, strokes, lengths]): Lap => ({
+    style,
+    durationS,
+    strokes,
+    lengths,
+  }));
+
+const setSchema = z
+  .tuple([
+    z.literal(SEGMENT_CODES.set),
+    stepIndexSchema,
+    z.number().min(LIMITS.minPaceS100).max(LIMITS.maxPaceS100).nullable(),
+    z.array(lapSchema),
+  ])
+  .transform(([, programStepIndex, targetPaceS100, laps]): SetSegment => ({
+    kind: 'set',
+    programStepIndex,
+    targetPaceS100,
+    laps,
+  }));
+
+const restSchema = z
+  .tuple([z.literal(SEGMENT_CODES.rest), stepIndexSchema, durationSchema])
+  .transform(([, programStepIndex, durationS]): RestSegment => ({
+    kind: 'rest',
+    programStepIndex,
+    durationS,
+  }));
+
+const commonFields = { ok: z.literal(true), id: timestampSchema, endTs: timestampSchema };
+
+const poolReplySchema = z.object({
+  ...commonFields,
+  mode: z.literal('pool'),
+  poolLength: z.number().min(MIN_POOL_LENGTH).max(MAX_POOL_LENGTH),
+  poolUnit: z.enum(DISTANCE_UNITS),
+  programId: recordIdSchema.nullable(),
+  segments: z.array(z.union([setSchema, restSchema])).max(LIMITS.segmentCount),
+});
+
+const openWaterReplySchema = z.object({
+  ...commonFields,
+  mode: z.literal('open_water'),
+  durationS: z.number().min(0).max(LIMITS.durationS),
+  style: styleSchema,
+  courseId: recordIdSchema.nullable(),
+  encodedTrack: z.object({
+    polyline: z.string().regex(/^[?-~]*$/),
+    timeDeltaRuns: z
+      .array(z.tuple([z.int().min(0).max(LIMITS.durationS), z.int().positive()]))
+      .max(LIMITS.timeDeltaRunCount),
+  }),
+});
+
+/** Parses the reply to `get`. */
+export const recordingSchema = z
+  .discriminatedUnion('mode', [poolReplySchema, openWaterReplySchema])
+  .transform(({ ok, id, ...fields }): Recording => ({ ...fields, startTs: id }));
+
+/** Checks the limits that apply to totals, which only the imported workout has. */
+export function hasValidTotals(workout: Workout): boolean {
+  return (
+    workout.elapsedDurationS <= LIMITS.durationS &&
+    workout.distanceM <= LIMITS.distanceM &&
+    workout.track.length <= LIMITS.trackPointCount &&
+    listLaps(workout.segments).length <= LIMITS.lapCount
+  );
+}

@@ -1,0 +1,122 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { allowsConnection } from '../../services/meter/MeterLink';
+import type { Unsubscribe } from '../../services/Services';
+import type { AccountData } from '../../services/storage/AccountData';
+import type { AccountDependencies } from '../AccountDependencies';
+import type { BluetoothStore, BluetoothStoreState } from './bluetoothStore';
+import { classifyFailure, type MeterFailure } from './meterFailure';
+import type { MeterSession, SessionState } from './MeterSession';
+import { selectActiveMeter, selectPendingDeletionIds } from './selectors';
+
+export interface ConnectionState extends SessionState {
+  /** How many of `workoutIds` the phone lacks. */
+  newWorkoutCount: number;
+  /** Connects if needed, and reads the meter's status and its list of workouts. */
+  refreshMeter: () => Promise<'refreshed' | MeterFailure>;
+  switchMeter: (serial: string) => Promise<void>;
+  /** Removes the meter from every phone of the account. Its workouts stay. */
+  forgetMeter: (serial: string) => Promise<void>;
+  /** Keeps the active meter connected in the foreground only, until stopped. */
+  startAutomaticConnection: () => Unsubscribe;
+}
+
+export type ConnectionStore = StoreApi<ConnectionState>;
+
+export function createConnectionStore(
+  { services, database }: AccountDependencies,
+  session: MeterSession,
+  bluetoothStore: BluetoothStore,
+): ConnectionStore {
+  const store = createStore<ConnectionState>(() => ({
+    ...session.store.getState(),
+    newWorkoutCount: 0,
+    refreshMeter,
+    switchMeter: (activeSerial) =>
+      database.editPairing((pairing) => ({ ...pairing, activeSerial })),
+    forgetMeter,
+    startAutomaticConnection,
+  }));
+
+  async function refreshMeter(): Promise<'refreshed' | MeterFailure> {
+    try {
+      await session.runOperation((client) => session.listWorkouts(client));
+      return 'refreshed';
+    } catch (error) {
+      return classifyFailure(error, services.crashReporter);
+    }
+  }
+
+  async function forgetMeter(serial: string): Promise<void> {
+    await database.editRecord('meters', serial, (stored) => ({ ...stored, paired: false }));
+    await database.editPairing((pairing) => {
+      const { [serial]: removedDeviceId, ...deviceIdsBySerial } = pairing.deviceIdsBySerial;
+      const activeSerial = pairing.activeSerial === serial ? null : pairing.activeSerial;
+      return { activeSerial, deviceIdsBySerial };
+    });
+  }
+
+  function updateState(): void {
+    const { status, workoutIds } = session.store.getState();
+    const knownIds = database.getKnownWorkoutIds();
+    const newWorkoutCount = workoutIds?.filter((id) => !knownIds.has(id)).length ?? 0;
+    store.setState({ status, workoutIds, newWorkoutCount });
+  }
+
+  function refreshIfAvailable(): void {
+    if (canConnect(bluetoothStore.getState())) void refreshMeter();
+  }
+
+  function handleBluetoothChange(state: BluetoothStoreState, previous: BluetoothStoreState): void {
+    if (canConnect(state) === canConnect(previous)) return;
+
+    refreshIfAvailable();
+    // A meter takes one connection, so releasing it lets the user's other device connect.
+    // This waits for running operations, by which time the app may be in the foreground again.
+    void session.runExclusive(async (connector) => {
+      if (!canConnect(bluetoothStore.getState())) await connector.disconnect();
+    });
+  }
+
+  function handleDataChange(data: AccountData, previous: AccountData): void {
+    if (data.summaries !== previous.summaries && store.getState().newWorkoutCount > 0)
+      updateState();
+
+    const activeSerial = selectActiveMeter(data)?.serial;
+    if (activeSerial !== selectActiveMeter(previous)?.serial) {
+      void session.resetSession(activeSerial);
+      refreshIfAvailable();
+    } else if (store.getState().status === 'connected' && hasNewDeletion(data, previous)) {
+      // Every operation starts by sending the pending deletions.
+      void refreshMeter();
+    }
+  }
+
+  function startAutomaticConnection(): Unsubscribe {
+    const subscriptions = [
+      session.store.subscribe(updateState),
+      bluetoothStore.subscribe(handleBluetoothChange),
+      database.cache.subscribe(handleDataChange),
+    ];
+    refreshIfAvailable();
+
+    return () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      void session.resetSession();
+    };
+  }
+
+  return store;
+}
+
+function canConnect({ bluetoothState, isForeground }: BluetoothStoreState): boolean {
+  return isForeground && allowsConnection(bluetoothState);
+}
+
+function hasNewDeletion(data: AccountData, previous: AccountData): boolean {
+  const serial = selectActiveMeter(data)?.serial;
+  if (!serial) return false;
+
+  const previousIds = selectPendingDeletionIds(previous, serial);
+  return selectPendingDeletionIds(data, serial).some((id) => !previousIds.includes(id));
+}
