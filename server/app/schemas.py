@@ -3,10 +3,17 @@
 from datetime import UTC, datetime
 from typing import Annotated, Literal
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, PlainSerializer
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, PlainSerializer
 from pydantic.alias_generators import to_camel
 
+EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+TIMESTAMP_UPPER_BOUND = datetime(2200, 1, 1, tzinfo=UTC)
+
 Language = Literal["en", "ja", "es"]
+
+
+def truncate_to_milliseconds(value: datetime) -> datetime:
+    return value.replace(microsecond=value.microsecond // 1000 * 1000)
 
 
 def format_timestamp(value: datetime) -> str:
@@ -14,7 +21,15 @@ def format_timestamp(value: datetime) -> str:
     return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
-Timestamp = Annotated[AwareDatetime, PlainSerializer(format_timestamp, when_used="json")]
+Timestamp = Annotated[
+    AwareDatetime,
+    Field(ge=EPOCH, lt=TIMESTAMP_UPPER_BOUND),
+    AfterValidator(truncate_to_milliseconds),
+    PlainSerializer(format_timestamp, when_used="json"),
+]
+
+# PostgreSQL cannot store NUL. Matching a pattern also rejects lone surrogates.
+Text = Annotated[str, Field(pattern=r"^[^\x00]*$")]
 
 
 class ApiModel(BaseModel):

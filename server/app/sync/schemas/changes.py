@@ -1,3 +1,7 @@
+from typing import Annotated, TypeVar
+
+from pydantic import Field
+
 from app.exports.schemas import ExportLink
 from app.schemas import ApiModel
 from app.sync.schemas.courses import Course
@@ -6,14 +10,19 @@ from app.sync.schemas.programs import Program
 from app.sync.schemas.settings import UserSettings
 from app.sync.schemas.workouts import Workout
 
+MAX_BATCH_RECORD_COUNT = 500
+
+RecordT = TypeVar("RecordT")
+Batch = Annotated[list[RecordT], Field(max_length=MAX_BATCH_RECORD_COUNT, fail_fast=True)]
+
 
 class ChangeSet(ApiModel):
-    workouts: list[Workout] = []
-    programs: list[Program] = []
-    courses: list[Course] = []
-    meters: list[Meter] = []
-    configs: list[DeviceConfig] = []
-    transfers: list[Transfer] = []
+    workouts: Batch[Workout] = []
+    programs: Batch[Program] = []
+    courses: Batch[Course] = []
+    meters: Batch[Meter] = []
+    configs: Batch[DeviceConfig] = []
+    transfers: Batch[Transfer] = []
     settings: UserSettings | None = None
 
 

@@ -1,79 +1,130 @@
+import operator
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from app.exports.schemas import ExportDetail, ExportStatus, Platform
-from app.schemas import ApiModel, Timestamp
-from app.sync.schemas.fields import DistanceUnit, Mode, Style
+from app.schemas import ApiModel, Text, Timestamp
+from app.sync.schemas.fields import (
+    MAX_STEP_COUNT,
+    DistanceUnit,
+    Latitude,
+    Longitude,
+    Mode,
+    PaceS100,
+    PoolLength,
+    RecordId,
+    Serial,
+    Style,
+    WeightKg,
+)
+
+MAX_DURATION_S = 7 * 24 * 3600
+MAX_UTC_OFFSET_MIN = 18 * 60
+MAX_SEGMENT_COUNT = 5_000
+# A lap has at least one length, so this also limits the number of laps.
+MAX_LENGTH_COUNT = 10_000
+MAX_TRACK_POINT_COUNT = 50_000
+
+Seconds = Annotated[float, Field(ge=0, le=MAX_DURATION_S)]
+WholeSeconds = Annotated[int, Field(ge=0, le=MAX_DURATION_S)]
+DistanceM = Annotated[float, Field(ge=0, le=1_000_000)]
+StepIndex = Annotated[int, Field(ge=0, lt=MAX_STEP_COUNT)]
+RunLength = Annotated[int, Field(ge=1, le=1_000_000)]
+# Omitted from JSON when false, which keeps a workout's many laps small.
+SparseFlag = Annotated[bool, Field(exclude_if=operator.not_)]
 
 
 class Lap(ApiModel):
     style: Style
-    duration_s: float
-    strokes: int
-    lengths: int
+    duration_s: Seconds
+    strokes: int = Field(ge=0, le=1_000_000)
+    lengths: int = Field(ge=1, le=MAX_LENGTH_COUNT)
+    # The time comes from an uneven split, not from a measurement.
+    is_estimated: SparseFlag = False
+    # The user has set or confirmed `lengths`.
+    is_confirmed: SparseFlag = False
 
 
 class SetSegment(ApiModel):
     kind: Literal["set"]
-    program_step_index: int | None = None
+    program_step_index: StepIndex | None = None
     # Seconds per 100 of the workout's pool unit.
-    target_pace_s100: float | None = None
-    laps: list[Lap]
+    target_pace_s100: PaceS100 | None = None
+    laps: list[Lap] = Field(max_length=MAX_LENGTH_COUNT, fail_fast=True)
 
 
 class RestSegment(ApiModel):
     kind: Literal["rest"]
-    program_step_index: int | None = None
-    duration_s: float = 0
+    program_step_index: StepIndex | None = None
+    duration_s: Seconds = 0
 
 
 Segment = Annotated[SetSegment | RestSegment, Field(discriminator="kind")]
 
 
+def check_length_count(segments: list[Segment]) -> list[Segment]:
+    laps = [lap for segment in segments if segment.kind == "set" for lap in segment.laps]
+    length_count = sum(lap.lengths for lap in laps)
+    if length_count > MAX_LENGTH_COUNT:
+        raise ValueError(f"lengths must total at most {MAX_LENGTH_COUNT}, got {length_count}")
+    return segments
+
+
+Segments = Annotated[
+    list[Segment],
+    Field(max_length=MAX_SEGMENT_COUNT, fail_fast=True),
+    AfterValidator(check_length_count),
+]
+
+
 class TrackPoint(ApiModel):
     ts: Timestamp
-    lat: float
-    lon: float
+    lat: Latitude
+    lon: Longitude
     # Cumulative from the first point.
-    distance_m: float = 0
+    distance_m: DistanceM = 0
 
 
 class EncodedTrack(ApiModel):
     """The unfiltered GPS recording, as the meter sent it."""
 
-    polyline: str
+    polyline: Text = Field(max_length=750_000)
     # Run-length encoded seconds since the previous fix (or the start), as (delta, count) pairs.
-    time_delta_runs: list[tuple[int, int]]
+    time_delta_runs: list[tuple[WholeSeconds, RunLength]] = Field(
+        max_length=100_000, fail_fast=True
+    )
 
 
 class OriginalRecording(ApiModel):
     """The editable fields of a workout as they were before its first edit."""
 
-    pool_length: float | None
+    pool_length: PoolLength | None
     pool_unit: DistanceUnit
     style: Style
-    segments: list[Segment]
+    segments: Segments
 
 
 class Workout(ApiModel):
-    id: str
-    serial: str
+    id: RecordId
+    serial: Serial
     mode: Mode
     start_at: Timestamp
-    utc_offset_min: int = 0
-    duration_s: int
-    elapsed_duration_s: int = 0
-    distance_m: float
-    pool_length: float | None = None
+    utc_offset_min: int = Field(default=0, ge=-MAX_UTC_OFFSET_MIN, le=MAX_UTC_OFFSET_MIN)
+    duration_s: WholeSeconds
+    elapsed_duration_s: WholeSeconds = Field(
+        default_factory=lambda fields: fields.get("duration_s", 0)
+    )
+    distance_m: DistanceM
+    pool_length: PoolLength | None = None
     pool_unit: DistanceUnit = "m"
     style: Style
-    calories: float
-    weight_kg: float | None = None
-    program_id: str | None = None
-    course_id: str | None = None
-    segments: list[Segment] = []
-    track: list[TrackPoint] = []
+    calories: float = Field(ge=0, le=1_000_000)
+    weight_kg: WeightKg | None = None
+    program_id: RecordId | None = None
+    course_id: RecordId | None = None
+    segments: Segments = []
+    track: list[TrackPoint] = Field(default=[], max_length=MAX_TRACK_POINT_COUNT, fail_fast=True)
     encoded_track: EncodedTrack | None = None
     original_recording: OriginalRecording | None = None
     deleted: bool = False
