@@ -8,10 +8,10 @@ import type { Fix } from './trackEncoding';
 
 /** A sprint (2 m/s) with a river's current behind it. Anything faster is a GPS error. */
 const MAX_SPEED_M_PER_S = 4;
-/** A wrist GPS is a few metres off, so a shorter leg would measure mostly jitter. */
-const MIN_LEG_DISTANCE_M = 15;
-/** Limits a 12-hour track to 4,320 points at any speed. */
-const MIN_LEG_DURATION_S = 10;
+/** About 20 m of swimming, several times a GPS error. A 12-hour track keeps about 2,160 points. */
+const MIN_LEG_DURATION_S = 20;
+/** Stops the jitter around a resting swimmer from adding distance. */
+const MIN_LEG_DISTANCE_M = 10;
 
 /** Drops invalid fixes and outliers, removes jitter and measures the rest, in linear time. */
 export function buildTrack(fixes: Fix[], startTs: number): TrackPoint[] {
