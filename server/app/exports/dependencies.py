@@ -1,0 +1,42 @@
+from typing import Annotated
+
+from fastapi import BackgroundTasks, Depends, HTTPException, Request, status
+from sqlmodel import select
+
+from app.auth.dependencies import CurrentUser
+from app.config import SettingsDep
+from app.database import SessionDep
+from app.exports.links import revoke_link
+from app.exports.models import ExportLinkRow
+from app.exports.platforms.client import PlatformClient
+from app.exports.platforms.registry import PlatformClients
+from app.exports.schemas import Platform
+
+
+async def get_platform_clients(request: Request) -> PlatformClients:
+    clients: PlatformClients = request.app.state.platform_clients
+    return clients
+
+
+PlatformClientsDep = Annotated[PlatformClients, Depends(get_platform_clients)]
+
+
+async def get_platform_client(platform: Platform, clients: PlatformClientsDep) -> PlatformClient:
+    if platform not in clients:
+        raise HTTPException(status.HTTP_404_NOT_FOUND, f"platform {platform} is not configured")
+    return clients[platform]
+
+
+PlatformClientDep = Annotated[PlatformClient, Depends(get_platform_client)]
+
+
+def revoke_links_on_success(
+    user: CurrentUser,
+    session: SessionDep,
+    settings: SettingsDep,
+    clients: PlatformClientsDep,
+    background_tasks: BackgroundTasks,
+) -> None:
+    """Revoke the user's links after the response. No task runs if the route raises."""
+    for link in session.exec(select(ExportLinkRow).where(ExportLinkRow.user_id == user.id)):
+        background_tasks.add_task(revoke_link, link, clients, settings.secret_key)
