@@ -40,3 +40,5 @@ export function getRecordId<Kind extends RecordKind>(
 ): string {
   return ID_GETTERS[kind](record);
 }
+
+export const RECORD_KINDS = Object.keys(ID_GETTERS) as RecordKind[];

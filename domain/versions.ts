@@ -8,14 +8,13 @@ export function isTombstone(record: RecordVersion): boolean {
   return record.deleted === true;
 }
 
-/** A tombstone beats any live copy. Otherwise the newest wins, and the server wins a tie. */
+/** A tombstone is final. Between live copies the newest wins, and the server wins a tie. */
 export function shouldAcceptRemote(
   local: RecordVersion | undefined,
   remote: RecordVersion,
 ): boolean {
-  if (!local) return true;
-  if (isTombstone(local) !== isTombstone(remote)) return isTombstone(remote);
-  return remote.updatedAt >= local.updatedAt;
+  if (!local || isTombstone(remote)) return true;
+  return !isTombstone(local) && remote.updatedAt >= local.updatedAt;
 }
 
 /** Later than the edited version even when the phone's clock is slow. */

@@ -1,22 +1,32 @@
-import type { User } from '../services/api/authApi';
 import type { AccountDependencies } from './AccountDependencies';
 import { type BackupStore, createBackupStore } from './backupStore';
+import { createMeterStores, type MeterStores } from './meter/meterStores';
+import type { User } from '../services/api/authApi';
+import type { Session } from '../services/storage/sessionStorage';
+import { startLiveUpdates } from '../services/sync/liveUpdates';
 
 /** A signed-in user's stores. They are created at sign-in and dropped at sign-out. */
 export interface Account extends AccountDependencies {
   user: User;
   backupStore: BackupStore;
+  meter: MeterStores;
   stopBackgroundWork: () => void;
 }
 
-export function startAccount(user: User, dependencies: AccountDependencies): Account {
+export function startAccount({ token, user }: Session, dependencies: AccountDependencies): Account {
   const backupStore = createBackupStore(dependencies);
-  const subscriptions = [backupStore.getState().startAutomaticBackup()];
+  const meter = createMeterStores(dependencies);
+  const subscriptions = [
+    backupStore.getState().startAutomaticBackup(),
+    startLiveUpdates(dependencies.services, token, backupStore.getState().runBackup),
+    meter.startMeterStores(),
+  ];
 
   return {
     ...dependencies,
     user,
     backupStore,
+    meter,
     stopBackgroundWork: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }

@@ -1,13 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { AccountDependencies } from './AccountDependencies';
 import { ApiError, type ApiErrorKind } from '../services/api/ApiError';
 import type { Unsubscribe } from '../services/Services';
 import type { AccountData } from '../services/storage/AccountData';
+import { DatabaseClosedError } from '../services/storage/LocalDatabase';
 import { calculateBackoffMs } from '../services/sync/backoff';
 import { pullChanges } from '../services/sync/pullChanges';
 import { pushChanges } from '../services/sync/pushChanges';
-import type { AccountDependencies } from './AccountDependencies';
 
 export interface BackupState {
   isRunning: boolean;
@@ -17,6 +18,8 @@ export interface BackupState {
   remainingCount: number;
   /** Pushes the queue, then pulls. It never rejects: a failure is reported in `failure`. */
   runBackup: () => Promise<void>;
+  /** Like `runBackup`, and also sends the records that the server has rejected. */
+  retryBackup: () => Promise<void>;
   /** Runs now, and after every local change, reconnection and failure, until stopped. */
   startAutomaticBackup: () => Unsubscribe;
 }
@@ -35,6 +38,7 @@ export function createBackupStore({ services, database, http }: AccountDependenc
     failure: null,
     remainingCount: 0,
     runBackup,
+    retryBackup,
     startAutomaticBackup,
   }));
 
@@ -47,6 +51,12 @@ export function createBackupStore({ services, database, http }: AccountDependenc
     return queuedRun;
   }
 
+  async function retryBackup(): Promise<void> {
+    const rejectedEntries = database.cache.getState().queue.filter(({ isRejected }) => isRejected);
+    await database.runExclusive((records) => records.setRejected(rejectedEntries, false));
+    await runBackup();
+  }
+
   async function pushAndPull(): Promise<void> {
     clearTimeout(retryTimer);
     store.setState({ isRunning: true });
@@ -54,16 +64,18 @@ export function createBackupStore({ services, database, http }: AccountDependenc
       await pushChanges(database, http);
       await pullChanges(database, http, ({ remainingCount }) => store.setState({ remainingCount }));
       failureCount = 0;
-      store.setState({ isRunning: false, failure: null });
+      store.setState({ failure: null });
     } catch (error) {
-      if (!(error instanceof ApiError)) services.crashReporter.recordError(error);
-      failureCount += 1;
-      if (isAutomatic) retryTimer = setTimeout(runBackup, calculateBackoffMs(failureCount));
-      store.setState({
-        isRunning: false,
-        failure: error instanceof ApiError ? error.kind : 'storage',
-      });
+      if (!(error instanceof DatabaseClosedError)) handleFailure(error);
     }
+    store.setState({ isRunning: false });
+  }
+
+  function handleFailure(error: unknown): void {
+    if (!(error instanceof ApiError)) services.crashReporter.recordError(error);
+    failureCount += 1;
+    if (isAutomatic) retryTimer = setTimeout(runBackup, calculateBackoffMs(failureCount));
+    store.setState({ failure: error instanceof ApiError ? error.kind : 'storage' });
   }
 
   function runBackupIf(condition: boolean): void {

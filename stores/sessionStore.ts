@@ -1,17 +1,24 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { type Account, startAccount } from './account';
 import type { Language } from '../domain/entities';
 import { createDefaultSettings } from '../domain/settings';
 import { ApiError } from '../services/api/ApiError';
 import {
   type Credentials,
+  type PasswordReset,
+  postDeleteAccount,
   postLogin,
   postLogout,
+  postRequestPasswordReset,
+  postResetPassword,
   postSignup,
   type SessionResponse,
 } from '../services/api/authApi';
 import { createHttpClient } from '../services/api/httpClient';
 import type { Services } from '../services/Services';
+import type { PullState } from '../services/storage/AccountData';
 import { LocalDatabase } from '../services/storage/LocalDatabase';
 import {
   deleteSession,
@@ -21,7 +28,9 @@ import {
 } from '../services/storage/sessionStorage';
 import { UserStorage } from '../services/storage/UserStorage';
 import { storeRemoteRecords } from '../services/sync/pullChanges';
-import { type Account, startAccount } from './account';
+
+/** A new account has nothing to restore. */
+const NEW_ACCOUNT_PULL_STATE: PullState = { cursor: null, isRestored: true, exportLinks: [] };
 
 export type SessionStatus =
   | { kind: 'loading' }
@@ -35,6 +44,12 @@ export interface SessionState {
   signIn: (credentials: Credentials) => Promise<void>;
   /** Keeps the user's data and queue on the phone for their next sign-in. */
   signOut: () => Promise<void>;
+  /** Asks the server to email a reset code. It succeeds whether or not the account exists. */
+  requestPasswordReset: (email: string) => Promise<void>;
+  /** Sets the new password and signs in. */
+  resetPassword: (reset: PasswordReset) => Promise<void>;
+  /** Deletes the account on the server, and then its data on this phone. */
+  deleteAccount: (password: string) => Promise<void>;
 }
 
 export type SessionStore = StoreApi<SessionState>;
@@ -45,6 +60,8 @@ export function selectAccount({ status }: SessionState): Account | null {
 
 export function createSessionStore(services: Services): SessionStore {
   const anonymousHttp = createHttpClient(services.server);
+  // A session ends completely before the next starts, so a user's storage never has two writers.
+  const mutex = new Mutex();
 
   const store = createStore<SessionState>(() => ({
     status: { kind: 'loading' },
@@ -52,45 +69,68 @@ export function createSessionStore(services: Services): SessionStore {
     signUp,
     signIn: async (credentials) => startSession(await postLogin(anonymousHttp, credentials)),
     signOut,
+    requestPasswordReset: (email) => postRequestPasswordReset(anonymousHttp, { email }),
+    resetPassword: async (reset) => startSession(await postResetPassword(anonymousHttp, reset)),
+    deleteAccount,
   }));
+
+  function getAccount(): Account | null {
+    return selectAccount(store.getState());
+  }
+
+  function setSignedOut(expiredEmail: string | null): void {
+    store.setState({ status: { kind: 'signed_out', expiredEmail } });
+  }
 
   function openDatabase(userId: string): Promise<LocalDatabase> {
     return LocalDatabase.open(new UserStorage(services.keyValueStore, userId), services.clock);
   }
 
-  async function restoreSession(): Promise<void> {
-    const session = await readSession(services);
-    if (session) {
+  function restoreSession(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (getAccount()) return;
+
+      const session = await readSession(services);
+      if (!session) return setSignedOut(null);
       activateAccount(session, await openDatabase(session.user.id));
-    } else {
-      store.setState({ status: { kind: 'signed_out', expiredEmail: null } });
-    }
+    });
   }
 
   async function signUp(credentials: Credentials, language: Language): Promise<void> {
     const settings = createDefaultSettings({ ...services.getRegionalSettings(), language });
-    await startSession(await postSignup(anonymousHttp, { ...credentials, settings }));
+    const response = await postSignup(anonymousHttp, { ...credentials, settings });
+    await startSession(response, { isNewAccount: true });
   }
 
-  async function startSession({ settings, ...session }: SessionResponse): Promise<void> {
-    const database = await openDatabase(session.user.id);
-    await database.runExclusive((records) => storeRemoteRecords(records, 'settings', [settings]));
-    await writeSession(services, session);
-    activateAccount(session, database);
-  }
+  function startSession(
+    { settings, ...session }: SessionResponse,
+    { isNewAccount = false } = {},
+  ): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (getAccount()) return;
 
-  function activateAccount({ token, user }: Session, database: LocalDatabase): void {
-    const http = createHttpClient(services.server, {
-      token,
-      onUnauthorized: () =>
-        void endSession(account, user.email).catch(services.crashReporter.recordError),
+      const database = await openDatabase(session.user.id);
+      await database.runExclusive(async (records) => {
+        await storeRemoteRecords(records, 'settings', [settings]);
+        if (isNewAccount) await records.writeState('pullState', NEW_ACCOUNT_PULL_STATE);
+      });
+      await writeSession(services, session);
+      activateAccount(session, database);
     });
-    const account = startAccount(user, { services, database, http });
+  }
+
+  function activateAccount(session: Session, database: LocalDatabase): void {
+    const http = createHttpClient(services.server, {
+      token: session.token,
+      onUnauthorized: () =>
+        void endSession(account, session.user.email).catch(services.crashReporter.recordError),
+    });
+    const account = startAccount(session, { services, database, http });
     store.setState({ status: { kind: 'signed_in', account } });
   }
 
   async function signOut(): Promise<void> {
-    const account = selectAccount(store.getState());
+    const account = getAccount();
     if (!account) return;
 
     await endSession(account, null);
@@ -102,13 +142,27 @@ export function createSessionStore(services: Services): SessionStore {
     }
   }
 
-  async function endSession(account: Account, expiredEmail: string | null): Promise<void> {
-    // A late 401 for an earlier session must not end the current one.
-    if (selectAccount(store.getState()) !== account) return;
+  async function deleteAccount(password: string): Promise<void> {
+    const account = getAccount();
+    if (!account) return;
 
-    account.stopBackgroundWork();
-    store.setState({ status: { kind: 'signed_out', expiredEmail } });
-    await deleteSession(services);
+    await postDeleteAccount(account.http, { password });
+    await endSession(account, null);
+    // A concurrent request's 401 may have ended the session first, as an expired one.
+    setSignedOut(null);
+    await new UserStorage(services.keyValueStore, account.user.id).removeAllValues();
+  }
+
+  function endSession(account: Account, expiredEmail: string | null): Promise<void> {
+    return mutex.runExclusive(async () => {
+      // A late 401 for an earlier session must not end the current one.
+      if (getAccount() !== account) return;
+
+      await deleteSession(services);
+      account.stopBackgroundWork();
+      setSignedOut(expiredEmail);
+      await account.database.close();
+    });
   }
 
   return store;

@@ -14,7 +14,7 @@ interface Authorization {
 
 /** A client whose failed requests reject with an `ApiError`. */
 export function createHttpClient(
-  server: ServerConnection,
+  server: Pick<ServerConnection, 'baseUrl' | 'httpAdapter'>,
   authorization?: Authorization,
 ): HttpClient {
   const client = axios.create({

@@ -8,11 +8,14 @@ export type CachedKind = Exclude<RecordKind, 'workouts'>;
 /** Records by ID, tombstones included. */
 export type CachedRecords = { [Kind in CachedKind]: Record<string, RecordTypes[Kind]> };
 
-/** A record whose latest version the server does not have. */
-export interface QueueEntry {
+export interface RecordReference {
   kind: RecordKind;
   id: string;
-  /** The server refused this version. It is sent again after an edit or a restart. */
+}
+
+/** A record whose latest version the server does not have. */
+export interface QueueEntry extends RecordReference {
+  /** The server refused this version. It is sent again after an edit, a retry or a restart. */
   isRejected: boolean;
 }
 

@@ -12,11 +12,16 @@ import { getNextUpdatedAt, isTombstone } from '../../domain/versions';
 import type { Clock } from '../clock';
 import type { AccountData, Pairing } from './AccountData';
 import { RecordStorage } from './RecordStorage';
-import type { UserStorage } from './UserStorage';
+import { StorageWriteError, type UserStorage } from './UserStorage';
 
 /** The record was deleted, possibly on another phone, before the edit reached it. */
 export class RecordDeletedError extends Error {
   override readonly name = 'RecordDeletedError';
+}
+
+/** The user signed out while a task was still running. */
+export class DatabaseClosedError extends Error {
+  override readonly name = 'DatabaseClosedError';
 }
 
 /**
@@ -25,6 +30,7 @@ export class RecordDeletedError extends Error {
  */
 export class LocalDatabase {
   private readonly mutex = new Mutex();
+  private isClosed = false;
 
   private constructor(
     private readonly records: RecordStorage,
@@ -36,7 +42,7 @@ export class LocalDatabase {
     // The previous process may have ended between writing a workout and writing its summary.
     const { queue } = records.cache.getState();
     const queuedIds = queue.filter(({ kind }) => kind === 'workouts').map(({ id }) => id);
-    await records.indexWorkouts(await records.readRecords('workouts', queuedIds));
+    records.indexWorkouts(await records.readRecords('workouts', queuedIds));
     return new LocalDatabase(records, clock);
   }
 
@@ -44,8 +50,20 @@ export class LocalDatabase {
     return this.records.cache;
   }
 
-  runExclusive<Result>(task: (records: RecordStorage) => Promise<Result>): Promise<Result> {
-    return this.mutex.runExclusive(() => task(this.records));
+  runExclusive<Result>(
+    task: (records: RecordStorage) => Result | Promise<Result>,
+  ): Promise<Result> {
+    return this.mutex.runExclusive(() => {
+      if (this.isClosed) throw new DatabaseClosedError('The database is closed');
+      return task(this.records);
+    });
+  }
+
+  /** Completes the tasks requested so far and refuses later ones. Await it before opening again. */
+  close(): Promise<void> {
+    return this.mutex.runExclusive(() => {
+      this.isClosed = true;
+    });
   }
 
   /** Includes the IDs of deleted workouts, which must not be downloaded again. */
@@ -64,8 +82,9 @@ export class LocalDatabase {
     return this.runExclusive(async (records) => {
       const stored = await records.readRecord('workouts', workout.id);
       if (stored) {
-        // An interrupted write may have stored the workout without its summary.
-        await records.indexWorkouts([stored]);
+        // An interrupted pull may have stored the workout without its summary.
+        records.indexWorkouts([stored]);
+        await records.flushSummaries();
       } else {
         await writeLocalChange(records, 'workouts', workout);
       }
@@ -114,9 +133,13 @@ async function writeLocalChange<Kind extends RecordKind>(
   kind: Kind,
   record: RecordTypes[Kind],
 ): Promise<void> {
-  const id = getRecordId(kind, record);
-  const { queue } = records.cache.getState();
-  const otherEntries = queue.filter((entry) => entry.kind !== kind || entry.id !== id);
-  await records.writeState('queue', [...otherEntries, { kind, id, isRejected: false }]);
+  await records.addQueueEntry({ kind, id: getRecordId(kind, record) });
   await records.writeRecords(kind, [record]);
+  try {
+    await records.flushSummaries();
+  } catch (error) {
+    // The change is saved, and rejecting here would make the user apply it twice. The push repeats
+    // this write, reports its failure, and keeps the queue entry until it succeeds.
+    if (!(error instanceof StorageWriteError)) throw error;
+  }
 }

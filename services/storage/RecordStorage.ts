@@ -1,17 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Workout } from '../../domain/entities';
-import { getRecordId, type RecordKind, type RecordTypes } from '../../domain/records';
-import type { AccountData, CachedKind } from './AccountData';
-import { checkFormatVersion, getRecordKey, PAIRING_KEY, PULL_STATE_KEY, QUEUE_KEY } from './layout';
+import type { AccountData, CachedKind, QueueEntry, RecordReference } from './AccountData';
+import { checkFormatVersion, getQueueKey, getRecordKey } from './layout';
 import { readAccountData } from './readAccountData';
 import { SummaryIndex } from './SummaryIndex';
 import type { UserStorage } from './UserStorage';
-
-const STATE_KEYS = { queue: QUEUE_KEY, pullState: PULL_STATE_KEY, pairing: PAIRING_KEY };
+import type { Workout } from '../../domain/entities';
+import { getRecordId, type RecordKind, type RecordTypes } from '../../domain/records';
 
 /**
- * Reads and writes an account's records. `cache` changes only after a write has succeeded.
+ * Reads and writes an account's records. `cache` shows a record only once it is stored.
  * It does no locking: reach it through `LocalDatabase.runExclusive`.
  */
 export class RecordStorage {
@@ -62,29 +60,59 @@ export class RecordStorage {
     }
 
     if (kind === 'workouts') {
-      await this.indexWorkouts(records as Workout[]);
+      this.indexWorkouts(records as Workout[]);
     } else {
       const cachedRecords = this.cache.getState()[kind as CachedKind];
       this.cache.setState({ [kind]: { ...cachedRecords, ...Object.fromEntries(entries) } });
     }
   }
 
-  async indexWorkouts(workouts: Workout[]): Promise<void> {
+  /** Updates the summaries in memory. `flushSummaries` stores them. */
+  indexWorkouts(workouts: Workout[]): void {
     if (workouts.length === 0) return;
 
-    await this.summaryIndex.indexWorkouts(workouts);
+    this.summaryIndex.indexWorkouts(workouts);
     this.cache.setState({ summaries: this.summaryIndex.listSummaries() });
   }
 
-  async writeState<Name extends keyof typeof STATE_KEYS>(
-    name: Name,
-    value: AccountData[Name],
-  ): Promise<void> {
-    await this.storage.writeValue(STATE_KEYS[name], value);
-    this.cache.setState({ [name]: value });
+  flushSummaries(): Promise<void> {
+    return this.summaryIndex.flushShards();
   }
 
-  removeAllRecords(): Promise<void> {
-    return this.storage.removeAllValues();
+  /** Replaces the record's entry with a new object, so an entry stands for one version. */
+  async addQueueEntry({ kind, id }: RecordReference): Promise<void> {
+    await this.storage.writeValue(getQueueKey(kind, id), { kind, id });
+    const { queue } = this.cache.getState();
+    const otherEntries = queue.filter((entry) => entry.id !== id || entry.kind !== kind);
+    this.cache.setState({ queue: [...otherEntries, { kind, id, isRejected: false }] });
+  }
+
+  /** Skips those `entries` whose record has changed since they were read. */
+  async removeQueueEntries(entries: QueueEntry[]): Promise<void> {
+    // Start-up rebuilds a missing summary only while its workout is in the queue.
+    await this.flushSummaries();
+
+    const { queue } = this.cache.getState();
+    const removedEntries = new Set(entries.filter((entry) => queue.includes(entry)));
+    if (removedEntries.size === 0) return;
+
+    await this.storage.removeValues(
+      [...removedEntries].map(({ kind, id }) => getQueueKey(kind, id)),
+    );
+    this.cache.setState({ queue: queue.filter((entry) => !removedEntries.has(entry)) });
+  }
+
+  setRejected(entries: QueueEntry[], isRejected: boolean): void {
+    this.cache.setState(({ queue }) => ({
+      queue: queue.map((entry) => (entries.includes(entry) ? { ...entry, isRejected } : entry)),
+    }));
+  }
+
+  async writeState<Key extends 'pullState' | 'pairing'>(
+    key: Key,
+    value: AccountData[Key],
+  ): Promise<void> {
+    await this.storage.writeValue(key, value);
+    this.cache.setState({ [key]: value });
   }
 }

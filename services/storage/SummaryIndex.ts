@@ -1,9 +1,9 @@
 import { descending, group } from 'd3-array';
 
-import type { Workout } from '../../domain/entities';
-import { summarizeWorkout, type WorkoutSummary } from '../../domain/workouts/summary';
 import { getShardKey, SHARD_KEY_PREFIX } from './layout';
 import type { UserStorage } from './UserStorage';
+import type { Workout } from '../../domain/entities';
+import { summarizeWorkout, type WorkoutSummary } from '../../domain/workouts/summary';
 
 interface Shard {
   /** Newest first. */
@@ -15,6 +15,9 @@ const EMPTY_SHARD: Shard = { summaries: [], deletedIds: [] };
 
 /** The summaries of all workouts, sharded so that one edit rewrites one small value. */
 export class SummaryIndex {
+  /** The keys of the shards that are newer in memory than in storage. */
+  private readonly dirtyKeys = new Set<string>();
+
   private constructor(
     private readonly storage: UserStorage,
     private readonly shardsByKey: Map<string, Shard>,
@@ -40,11 +43,18 @@ export class SummaryIndex {
     );
   }
 
-  async indexWorkouts(workouts: Workout[]): Promise<void> {
+  indexWorkouts(workouts: Workout[]): void {
     for (const [key, shardWorkouts] of group(workouts, ({ startAt }) => getShardKey(startAt))) {
       const shard = updateShard(this.shardsByKey.get(key) ?? EMPTY_SHARD, shardWorkouts);
-      await this.storage.writeValue(key, shard);
       this.shardsByKey.set(key, shard);
+      this.dirtyKeys.add(key);
+    }
+  }
+
+  async flushShards(): Promise<void> {
+    for (const key of this.dirtyKeys) {
+      await this.storage.writeValue(key, this.shardsByKey.get(key));
+      this.dirtyKeys.delete(key);
     }
   }
 }

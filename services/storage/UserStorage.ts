@@ -1,5 +1,8 @@
 import type { KeyValueStore } from './KeyValueStore';
 
+/** Android stores a value above about 2 MB, but cannot read it back. */
+const MAX_VALUE_LENGTH = 1_800_000;
+
 /** The phone refused a write, in practice because its storage is full. */
 export class StorageWriteError extends Error {
   override readonly name = 'StorageWriteError';
@@ -42,6 +45,12 @@ export class UserStorage {
 
   async writeValue(key: string, value: unknown): Promise<void> {
     const json = JSON.stringify(value);
+    if (json.length > MAX_VALUE_LENGTH) {
+      throw new StorageWriteError(
+        `Value length must be at most ${MAX_VALUE_LENGTH}, got ${json.length}`,
+      );
+    }
+
     try {
       await this.store.setItem(this.keyPrefix + key, json);
     } catch (cause) {
@@ -49,8 +58,17 @@ export class UserStorage {
     }
   }
 
+  async removeValues(keys: string[]): Promise<void> {
+    if (keys.length === 0) return;
+
+    try {
+      await this.store.multiRemove(keys.map((key) => this.keyPrefix + key));
+    } catch (cause) {
+      throw new StorageWriteError(`multiRemove failed for ${keys.length} keys`, { cause });
+    }
+  }
+
   async removeAllValues(): Promise<void> {
-    const keys = await this.listKeys();
-    if (keys.length > 0) await this.store.multiRemove(keys.map((key) => this.keyPrefix + key));
+    await this.removeValues(await this.listKeys());
   }
 }

@@ -1,17 +1,19 @@
-import type { RecordKind } from '../../domain/records';
 import type { UserStorage } from './UserStorage';
+import type { RecordKind } from '../../domain/records';
 
 /** Raise this, and migrate in `checkFormatVersion`, whenever a stored value changes shape. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
-export const FORMAT_VERSION_KEY = 'formatVersion';
-export const QUEUE_KEY = 'queue';
-export const PULL_STATE_KEY = 'pullState';
-export const PAIRING_KEY = 'pairing';
+const FORMAT_VERSION_KEY = 'formatVersion';
+export const QUEUE_KEY_PREFIX = 'queue/';
 export const SHARD_KEY_PREFIX = 'summaries/';
 
 export function getRecordKey(kind: RecordKind, id: string): string {
   return `${kind}/${id}`;
+}
+
+export function getQueueKey(kind: RecordKind, id: string): string {
+  return QUEUE_KEY_PREFIX + getRecordKey(kind, id);
 }
 
 /** One shard holds the summaries of the workouts that started in one UTC month. */

@@ -1,7 +1,7 @@
-import { getRecordId, type RecordTypes } from '../../domain/records';
-import type { AccountData, CachedKind, Pairing, PullState, QueueEntry } from './AccountData';
-import { getRecordKey, PAIRING_KEY, PULL_STATE_KEY, QUEUE_KEY } from './layout';
+import type { AccountData, CachedKind, Pairing, PullState, RecordReference } from './AccountData';
+import { getRecordKey, QUEUE_KEY_PREFIX } from './layout';
 import type { UserStorage } from './UserStorage';
+import { getRecordId, type RecordTypes } from '../../domain/records';
 
 const INITIAL_PULL_STATE: PullState = { cursor: null, isRestored: false, exportLinks: [] };
 const INITIAL_PAIRING: Pairing = { activeSerial: null, deviceIdsBySerial: {} };
@@ -10,15 +10,19 @@ export async function readAccountData(
   storage: UserStorage,
   storedKeys: string[],
 ): Promise<Omit<AccountData, 'summaries'>> {
+  async function readValuesByPrefix<Value>(keyPrefix: string): Promise<Value[]> {
+    const keys = storedKeys.filter((key) => key.startsWith(keyPrefix));
+    return [...(await storage.readValues<Value>(keys)).values()];
+  }
+
   async function readRecords<Kind extends CachedKind>(
     kind: Kind,
   ): Promise<Record<string, RecordTypes[Kind]>> {
-    const keyPrefix = getRecordKey(kind, '');
-    const keys = storedKeys.filter((key) => key.startsWith(keyPrefix));
-    const records = [...(await storage.readValues<RecordTypes[Kind]>(keys)).values()];
+    const records = await readValuesByPrefix<RecordTypes[Kind]>(getRecordKey(kind, ''));
     return Object.fromEntries(records.map((record) => [getRecordId(kind, record), record]));
   }
 
+  const queuedReferences = await readValuesByPrefix<RecordReference>(QUEUE_KEY_PREFIX);
   return {
     programs: await readRecords('programs'),
     courses: await readRecords('courses'),
@@ -26,14 +30,8 @@ export async function readAccountData(
     configs: await readRecords('configs'),
     transfers: await readRecords('transfers'),
     settings: await readRecords('settings'),
-    queue: await readQueue(storage),
-    pullState: (await storage.readValue<PullState>(PULL_STATE_KEY)) ?? INITIAL_PULL_STATE,
-    pairing: (await storage.readValue<Pairing>(PAIRING_KEY)) ?? INITIAL_PAIRING,
+    queue: queuedReferences.map((reference) => ({ ...reference, isRejected: false })),
+    pullState: (await storage.readValue<PullState>('pullState')) ?? INITIAL_PULL_STATE,
+    pairing: (await storage.readValue<Pairing>('pairing')) ?? INITIAL_PAIRING,
   };
-}
-
-/** Rejected records get another attempt, since the server's validation may have changed. */
-async function readQueue(storage: UserStorage): Promise<QueueEntry[]> {
-  const queue = (await storage.readValue<QueueEntry[]>(QUEUE_KEY)) ?? [];
-  return queue.map((entry) => ({ ...entry, isRejected: false }));
 }

@@ -15,7 +15,7 @@ const TARGET_BATCH_LENGTH = 250_000;
 
 interface BatchItem {
   entry: QueueEntry;
-  /** Undefined if the process ended, or storage failed, between writing the entry and the record. */
+  /** Undefined if the write of the record was interrupted after that of its entry. */
   record: SyncedRecord | undefined;
 }
 
@@ -29,14 +29,15 @@ export async function pushChanges(database: LocalDatabase, http: HttpClient): Pr
 }
 
 async function readBatch(records: RecordStorage): Promise<BatchItem[]> {
-  const entries = records.cache.getState().queue.filter(({ isRejected }) => !isRejected);
   const batch: BatchItem[] = [];
   let batchLength = 0;
-  for (const entry of entries.slice(0, MAX_BATCH_RECORD_COUNT)) {
+  for (const entry of records.cache.getState().queue) {
+    if (entry.isRejected) continue;
+
     const record = await records.readRecord(entry.kind, entry.id);
     batch.push({ entry, record });
     batchLength += JSON.stringify(record ?? null).length;
-    if (batchLength >= TARGET_BATCH_LENGTH) break;
+    if (batch.length === MAX_BATCH_RECORD_COUNT || batchLength >= TARGET_BATCH_LENGTH) break;
   }
   return batch;
 }
@@ -46,17 +47,17 @@ async function pushBatch(
   http: HttpClient,
   batch: BatchItem[],
 ): Promise<void> {
-  // An edit replaces its record's entry object, so these match only records that are unchanged.
-  const sentEntries = new Set(batch.map(({ entry }) => entry));
+  const entries = batch.map(({ entry }) => entry);
 
   if (await postBatch(http, batch)) {
-    await editQueue(database, (queue) => queue.filter((entry) => !sentEntries.has(entry)));
+    await database.runExclusive((records) => records.removeQueueEntries(entries));
   } else if (batch.length === 1) {
-    await editQueue(database, (queue) =>
-      queue.map((entry) => (sentEntries.has(entry) ? { ...entry, isRejected: true } : entry)),
-    );
+    await database.runExclusive((records) => records.setRejected(entries, true));
   } else {
-    for (const item of batch) await pushBatch(database, http, [item]);
+    // A push is transactional, so halving the batch isolates the records that the server refuses.
+    const middleIndex = Math.ceil(batch.length / 2);
+    await pushBatch(database, http, batch.slice(0, middleIndex));
+    await pushBatch(database, http, batch.slice(middleIndex));
   }
 }
 
@@ -82,13 +83,4 @@ function buildChangeSet(batch: BatchItem[]): ChangeSet {
     ),
   );
   return { ...recordLists, settings: settings?.[0] };
-}
-
-function editQueue(
-  database: LocalDatabase,
-  applyEdit: (queue: QueueEntry[]) => QueueEntry[],
-): Promise<void> {
-  return database.runExclusive((records) =>
-    records.writeState('queue', applyEdit(records.cache.getState().queue)),
-  );
 }
