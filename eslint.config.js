@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
-const { defineConfig, globalIgnores } = require('eslint/config');
 
 const PRODUCTION_DIRECTORIES = [
   'components',

@@ -1,7 +1,6 @@
 /** Packages that ship only ES modules or untranspiled source, by name prefix. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
-  '@formatjs',
   '@react-native',
   '@react-navigation',
   'd3-',
@@ -14,13 +13,17 @@ const TRANSFORMED_PACKAGES = [
 
 const commonConfig = {
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
 };
+
+const nodeConfig = { ...commonConfig, transform: { '\\.m?[jt]sx?$': 'babel-jest' } };
 
 function createPhoneProject(platform, testMatch) {
   return {
     ...commonConfig,
     displayName: platform,
+    fakeTimers: { enableGlobally: true },
     preset: `jest-expo/${platform}`,
     setupFilesAfterEnv: ['<rootDir>/test/mockNativeModules.ts'],
     testMatch,
@@ -32,7 +35,7 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     {
-      ...commonConfig,
+      ...nodeConfig,
       displayName: 'unit',
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/integration/'],
@@ -40,7 +43,7 @@ module.exports = {
     createPhoneProject('ios', ['<rootDir>/**/*.test.tsx']),
     createPhoneProject('android', ['<rootDir>/test/acceptance/*.test.tsx']),
     {
-      ...commonConfig,
+      ...nodeConfig,
       displayName: 'integration',
       globalSetup: '<rootDir>/test/integration/globalSetup.ts',
       globalTeardown: '<rootDir>/test/integration/globalTeardown.ts',

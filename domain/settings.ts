@@ -15,3 +15,15 @@ export function createDefaultSettings(regionalSettings: RegionalSettings): Setti
     updatedAt: new Date(0).toISOString(),
   };
 }
+
+export const MAX_DISPLAY_NAME_LENGTH = 40;
+
+export const WEIGHT_LIMITS = {
+  kg: { min: 20, max: 300, fractionDigits: 1 },
+  lb: { min: 45, max: 660, fractionDigits: 1 },
+};
+
+export const WEEKLY_GOAL_LIMITS = {
+  km: { min: 0.1, max: 200, fractionDigits: 1 },
+  yd: { min: 100, max: 200_000, fractionDigits: 0 },
+};

@@ -1,8 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 
-import type { Coordinate, Language } from '../domain/entities';
-import type { RegionalSettings } from '../domain/settings';
 import type { Clock } from './clock';
+import type { Coordinate, Language, Settings } from '../domain/entities';
+import type { RegionalSettings } from '../domain/settings';
 import type { MeterLink } from './meter/MeterLink';
 import type { KeyValueStore } from './storage/KeyValueStore';
 
@@ -74,6 +74,7 @@ export interface Services {
   clock: Clock;
   generateId: () => string;
   getRegionalSettings: () => RegionalSettings;
+  uses24HourClock: () => boolean;
   deviceEvents: DeviceEvents;
   crashReporter: CrashReporter;
   speech: Speech;
@@ -81,6 +82,8 @@ export interface Services {
   locationProvider: LocationProvider;
   browser: Browser;
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Sets the appearance of system views inside the app, such as the keyboard and pickers. */
+  setSystemAppearance: (appearance: Settings['appearance']) => void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake: () => Unsubscribe;
   /** iOS can open only the app's own page, whichever `page` is. */

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Action, Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { SIZES } from '../context/theme';
+import { useTheme } from '../context/ThemeContext';
+
+interface BannerProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: 'accent' | 'warning';
+  action?: Action;
+}
+
+/** A notice inside a screen. Its button moves under the text when the two do not fit in a row. */
+export function Banner({ icon, title, message, tone = 'warning', action }: BannerProps): ReactNode {
+  const { colors } = useTheme();
+
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[`${tone}Surface`] }]}>
+      <View style={styles.content}>
+        <Icon name={icon} size={22} color={tone} />
+        <View accessible style={styles.texts}>
+          <Text variant="label">{title}</Text>
+          {message !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {message}
+            </Text>
+          )}
+        </View>
+      </View>
+      {action && <Button isCompact {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignItems: 'center',
+    borderRadius: SIZES.cardRadius,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 10,
+    justifyContent: 'flex-end',
+    paddingHorizontal: 14,
+    paddingVertical: SIZES.gap,
+  },
+  content: { alignItems: 'center', flexBasis: 170, flexDirection: 'row', flexGrow: 1, gap: 10 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES } from '../context/theme';
+import { useTheme } from '../context/ThemeContext';
+
+const RING_SCALES = [1, 0.75, 0.51];
+
+/** Rings of water around an icon or a picture. */
+export function Ripples({ size, children }: PropsWithChildren<{ size: number }>): ReactNode {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.container, { height: size, width: size }]}>
+      {RING_SCALES.map((scale) => (
+        <View
+          key={scale}
+          style={[
+            styles.ring,
+            { backgroundColor: colors.accent, height: size * scale, width: size * scale },
+          ]}
+        />
+      ))}
+      <View>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', alignSelf: 'center', justifyContent: 'center' },
+  ring: { borderRadius: SIZES.pillRadius, opacity: 0.085, position: 'absolute' },
+});

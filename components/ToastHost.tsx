@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import type { ToastContent } from './useToast';
+import { DARK_THEME, SIZES } from '../context/theme';
+
+const TONE_ICONS = { success: 'checkmark-circle', error: 'alert-circle' } as const;
+
+const TOAST_CONFIG: ToastConfig = {
+  themed: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastCard {...props} />,
+};
+
+/** The host mounted last shows the toasts, so an overlay mounts its own above itself. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SIZES.headerHeight} />;
+}
+
+function ToastCard({ tone, title, message, action }: ToastContent): ReactNode {
+  return (
+    <View role="alert" style={styles.container}>
+      <Card isInverse style={styles.card}>
+        <Icon name={TONE_ICONS[tone]} size={24} color={tone} />
+        <View style={styles.texts}>
+          <Text variant="label">{title}</Text>
+          {message !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {message}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Button
+            isCompact
+            label={action.label}
+            onPress={() => {
+              Toast.hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { maxWidth: SIZES.maxContentWidth, paddingHorizontal: SIZES.gap, width: '100%' },
+  card: {
+    alignItems: 'center',
+    borderColor: DARK_THEME.colors.divider,
+    borderWidth: 1,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.25)',
+    flexDirection: 'row',
+    minHeight: 56,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+  },
+  texts: { flex: 1 },
+});

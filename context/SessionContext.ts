@@ -1,0 +1,11 @@
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+
+import { useRequiredContext } from './useRequiredContext';
+import type { SessionState, SessionStore } from '../stores/sessionStore';
+
+export const SessionContext = createContext<SessionStore | null>(null);
+
+export function useSession<Slice>(selector: (state: SessionState) => Slice): Slice {
+  return useStore(useRequiredContext(SessionContext, 'SessionContext'), selector);
+}

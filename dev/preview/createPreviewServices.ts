@@ -1,0 +1,48 @@
+import { randomUUID } from 'expo-crypto';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+import { systemClock } from '../../services/clock';
+import type { MeterLink } from '../../services/meter/MeterLink';
+import { createBrowser } from '../../services/native/browser';
+import { locationProvider } from '../../services/native/locationProvider';
+import { getRegionalSettings, uses24HourClock } from '../../services/native/region';
+import type { Services } from '../../services/Services';
+import { DEVELOPMENT_PORTS, getLoopbackUrl } from '../ports';
+import {
+  browserEvents,
+  browserKeyValueStore,
+  browserSecureStore,
+  browserSpeech,
+  downloadFile,
+} from './browserServices';
+
+function doNothing(): void {}
+
+export function createPreviewServices(meterLink: MeterLink): Services {
+  // In the pop-up that an authorization page returns to, this hands the result to the opener.
+  maybeCompleteAuthSession();
+
+  return {
+    server: {
+      baseUrl: process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? getLoopbackUrl(DEVELOPMENT_PORTS.api),
+      openSocket: (url) => new WebSocket(url),
+    },
+    keyValueStore: browserKeyValueStore,
+    secureStore: browserSecureStore,
+    meterLink,
+    clock: systemClock,
+    generateId: randomUUID,
+    getRegionalSettings,
+    uses24HourClock,
+    deviceEvents: browserEvents,
+    crashReporter: { recordError: (error) => console.error(error) },
+    speech: browserSpeech,
+    haptics: { playSuccess: doNothing, playTick: doNothing },
+    locationProvider,
+    browser: createBrowser(`${window.location.origin}/`),
+    shareFile: downloadFile,
+    setSystemAppearance: doNothing,
+    keepScreenAwake: () => doNothing,
+    openSystemSettings: async (page) => console.info(`A phone opens its ${page} settings here`),
+  };
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GettingStartedCard } from './GettingStartedCard';
+import { LastSwimCard } from './LastSwimCard';
+import { WeekCard } from './WeekCard';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { useBackupRefreshControl } from '../../components/useBackupRefreshControl';
+import { useAccountData, useSettings } from '../../context/AccountContext';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const refreshControl = useBackupRefreshControl();
+  const { homeChart, weeklyGoalM } = useSettings();
+  const lastSummary = useAccountData(({ summaries }) => summaries[0]);
+  const isRestored = useAccountData(({ pullState }) => pullState.isRestored);
+  const hasWeekCard = lastSummary !== undefined || homeChart || weeklyGoalM !== null;
+
+  return (
+    <Screen
+      header={<TabHeader icon="logo" title={t('common.appName')} />}
+      refreshControl={refreshControl}
+    >
+      {isRestored && (
+        <>
+          {lastSummary ? (
+            <LastSwimCard key={lastSummary.id} summary={lastSummary} />
+          ) : (
+            <GettingStartedCard />
+          )}
+          {hasWeekCard && <WeekCard />}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { WeeklyGoalProgress } from './WeeklyGoalProgress';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { SectionHeader } from '../../components/SectionHeader';
+import { StatGrid } from '../../components/StatGrid';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAccountData, useSettings } from '../../context/AccountContext';
+import { useFormatters } from '../../context/FormatterContext';
+import { SIZES } from '../../context/theme';
+import { useToday } from '../../context/TodayContext';
+import { getWeekStartDay } from '../../domain/calendar';
+import { calculateTotals } from '../../domain/statistics/totals';
+
+export function WeekCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { quantities } = useFormatters();
+  const { firstWeekday, weeklyGoalM } = useSettings();
+  const summaries = useAccountData((data) => data.summaries);
+  const weekStartDay = getWeekStartDay(useToday(), firstWeekday);
+
+  const totals = useMemo(
+    () =>
+      calculateTotals(
+        summaries.filter(
+          ({ localDay }) => getWeekStartDay(localDay, firstWeekday) === weekStartDay,
+        ),
+      ),
+    [firstWeekday, summaries, weekStartDay],
+  );
+  const stats = [
+    {
+      label: t('common.figures.distance'),
+      value: quantities.formatTotalDistanceParts(totals.distanceM),
+    },
+    { label: t('common.figures.time'), value: quantities.formatDurationParts(totals.durationS) },
+    { label: t('common.figures.swims'), value: quantities.formatNumber(totals.swimCount) },
+  ];
+
+  return (
+    <Card>
+      <SectionHeader title={t('common.thisWeek')}>
+        <Touchable onPress={() => navigation.navigate('Statistics')} style={styles.link}>
+          <Text variant="caption" color="textSecondary">
+            {t('common.statistics')}
+          </Text>
+          <Icon name="chevron-forward" size={16} color="textSecondary" />
+        </Touchable>
+      </SectionHeader>
+      <StatGrid stats={stats} />
+      {weeklyGoalM !== null && (
+        <WeeklyGoalProgress distanceM={totals.distanceM} goalM={weeklyGoalM} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 2,
+    marginVertical: -10,
+    minHeight: SIZES.touchTarget,
+  },
+});

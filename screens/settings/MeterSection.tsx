@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SettingsSection } from './SettingsSection';
+import { ListRow } from '../../components/ListRow';
+import { useAccountData } from '../../context/AccountContext';
+import { selectActiveMeter } from '../../stores/meter/selectors';
+
+export function MeterSection(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const meter = useAccountData(selectActiveMeter);
+
+  return (
+    <SettingsSection title={t('settings.sections.meter')}>
+      {meter && (
+        <ListRow
+          icon="hardware-chip-outline"
+          title={t('settings.meter.deviceInfo')}
+          value={meter.name}
+          onPress={() => navigation.navigate('DeviceInfo')}
+        />
+      )}
+      {meter && (
+        <ListRow
+          icon="options-outline"
+          title={t('settings.meter.configuration')}
+          onPress={() => navigation.navigate('Configuration')}
+        />
+      )}
+      <ListRow
+        icon="bluetooth"
+        title={meter ? t('settings.meter.pairAnother') : t('settings.meter.pair')}
+        onPress={() => navigation.navigate('PairMeter')}
+      />
+    </SettingsSection>
+  );
+}

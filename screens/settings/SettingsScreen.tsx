@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DisplaySection } from './DisplaySection';
+import { MeterSection } from './MeterSection';
+import { ProfileCard } from './ProfileCard';
+import { TrainingSection } from './TrainingSection';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Screen header={<TabHeader icon="settings" title={t('common.tabs.Settings')} />}>
+      <ProfileCard />
+      <MeterSection />
+      <TrainingSection />
+      <DisplaySection />
+    </Screen>
+  );
+}

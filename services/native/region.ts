@@ -1,0 +1,28 @@
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
+
+import { LANGUAGES } from '../../domain/entities';
+import type { RegionalSettings } from '../../domain/settings';
+import { getWeightUnit } from '../../domain/units';
+
+export function getRegionalSettings(): RegionalSettings {
+  const locales = getLocales();
+  const [language = 'en'] = locales.flatMap(({ languageCode }) =>
+    LANGUAGES.filter((code) => code === languageCode),
+  );
+  const [{ measurementSystem, regionCode }] = locales;
+  // The "uk" system has miles on its roads, but metres in its pools.
+  const isImperial = measurementSystem ? measurementSystem === 'us' : regionCode === 'US';
+  const units = isImperial ? 'imperial' : 'metric';
+  const firstWeekday = getCalendars()[0].firstWeekday ?? Weekday.MONDAY;
+
+  return {
+    language,
+    units,
+    weightUnit: getWeightUnit(units),
+    firstWeekday: firstWeekday - Weekday.SUNDAY,
+  };
+}
+
+export function uses24HourClock(): boolean {
+  return getCalendars()[0].uses24hourClock ?? true;
+}

@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import { BROWSER_CONFIG } from '../browser/environment';
+
+export default defineConfig(BROWSER_CONFIG, { use: { screenshot: 'only-on-failure' } });

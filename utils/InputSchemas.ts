@@ -1,0 +1,89 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import {
+  type NumberRules,
+  type ParseError,
+  parseNumber,
+  type ParseResult,
+  parseTime,
+} from './parseInput';
+import type { QuantityFormatter } from './QuantityFormatter';
+import { MAX_POOL_LENGTH, MIN_POOL_LENGTH, THIRD_OF_100 } from '../domain/pool';
+
+const POOL_LENGTH_RULES = { min: MIN_POOL_LENGTH, max: MAX_POOL_LENGTH, fractionDigits: 2 };
+const THIRD_SUFFIX_PATTERN = /(\s*1⁄3|\s+1\/3)\s*$/;
+const THIRD_OF_100_DECIMALS = [33.3, 33.33];
+
+/** Zod schemas from typed text to values, with messages in the user's language. */
+export class InputSchemas {
+  constructor(
+    private readonly t: TFunction,
+    private readonly quantities: QuantityFormatter,
+  ) {}
+
+  createNumberSchema(rules: NumberRules): z.ZodType<number, string> {
+    const min = this.quantities.formatPlainNumber(rules.min, rules.fractionDigits);
+    const max = this.quantities.formatPlainNumber(rules.max, rules.fractionDigits);
+    return createParserSchema(
+      (text) => parseNumber(text, rules),
+      (error) => this.t(`common.numberErrors.${error}`, { min, max }),
+    );
+  }
+
+  /** `rules` and the result are in seconds. */
+  createTimeSchema(rules: NumberRules): z.ZodType<number, string> {
+    const [min, max] = [rules.min, rules.max].map((limitS) =>
+      rules.fractionDigits > 0
+        ? this.quantities.formatPace(limitS)
+        : this.quantities.formatClockTime(limitS),
+    );
+    return createParserSchema(
+      (text) => parseTime(text, rules),
+      (error) => this.t(`common.timeErrors.${error}`, { min, max }),
+    );
+  }
+
+  /** Reads "33⅓", "33 1/3", "33.3" and "33.33" as exactly 100/3. */
+  createPoolLengthSchema(): z.ZodType<number, string> {
+    return z
+      .string()
+      .transform((text) => text.normalize('NFKC').replace(THIRD_SUFFIX_PATTERN, '.33'))
+      .pipe(this.createNumberSchema(POOL_LENGTH_RULES))
+      .transform((length) => (THIRD_OF_100_DECIMALS.includes(length) ? THIRD_OF_100 : length));
+  }
+
+  /** Trims the name and counts its code points, as the server does. */
+  createNameSchema(minLength: 0 | 1, maxLength: number): z.ZodType<string, string> {
+    return z
+      .string()
+      .trim()
+      .min(minLength, this.t('common.nameErrors.empty'))
+      .refine(
+        (name) => [...name].length <= maxLength,
+        this.t('common.nameErrors.tooLong', { max: maxLength }),
+      );
+  }
+}
+
+/** Makes a field optional: blank text gives null. */
+export function allowBlank<Value>(
+  schema: z.ZodType<Value, string>,
+): z.ZodType<Value | null, string> {
+  return z
+    .string()
+    .transform((text) => (text.trim() === '' ? null : text))
+    .pipe(schema.nullable());
+}
+
+function createParserSchema(
+  parseText: (text: string) => ParseResult,
+  describeError: (error: ParseError) => string,
+): z.ZodType<number, string> {
+  return z.string().transform((text, context) => {
+    const result = parseText(text);
+    if ('value' in result) return result.value;
+    context.addIssue({ code: 'custom', message: describeError(result.error) });
+    return z.NEVER;
+  });
+}
