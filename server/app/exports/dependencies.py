@@ -1,4 +1,6 @@
+from dataclasses import dataclass
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import BackgroundTasks, Depends, HTTPException, Request, status
 from sqlmodel import select
@@ -28,6 +30,24 @@ async def get_platform_client(platform: Platform, clients: PlatformClientsDep) -
 
 
 PlatformClientDep = Annotated[PlatformClient, Depends(get_platform_client)]
+
+
+@dataclass
+class LinkRevoker:
+    session: SessionDep
+    settings: SettingsDep
+    clients: PlatformClientsDep
+    background_tasks: BackgroundTasks
+
+    def schedule_revocation(self, user_id: UUID) -> None:
+        """Read the user's links now, and revoke them after the response unless the route raises."""
+        query = select(ExportLinkRow).where(ExportLinkRow.user_id == user_id)
+        secret_key = self.settings.secret_key
+        for link in self.session.exec(query):
+            self.background_tasks.add_task(revoke_link, link, self.clients, secret_key)
+
+
+LinkRevokerDep = Annotated[LinkRevoker, Depends()]
 
 
 def revoke_links_on_success(

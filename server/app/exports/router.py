@@ -15,9 +15,8 @@ class FitResponse(Response):
     media_type = FIT_MEDIA_TYPE
 
 
-# A workout ID starts with the meter's serial, which may contain a slash.
 @router.post(
-    "/{workout_id:path}",
+    "/{workout_id}",
     status_code=status.HTTP_202_ACCEPTED,
     responses={
         404: {"description": "The workout is deleted or has not been pushed"},
@@ -32,7 +31,7 @@ def export_workout(
 
 
 @router.get(
-    "/{workout_id:path}/fit",
+    "/{workout_id}/fit",
     response_class=FitResponse,
     responses={404: {"description": "The workout is deleted or has not been pushed"}},
 )
