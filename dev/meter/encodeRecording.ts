@@ -1,4 +1,4 @@
-import type { Segment, Style } from '../../domain/entities';
+import type { EncodedTrack, Segment, Style } from '../../domain/entities';
 import { MS_PER_SECOND } from '../../domain/units';
 import type { Recording } from '../../domain/workouts/recording';
 import { SEGMENT_CODES, STYLES_BY_CODE } from '../../services/meter/recordingSchema';
@@ -9,7 +9,7 @@ export function encodeRecording(recording: Recording): string {
   const encodedFields =
     recording.mode === 'pool'
       ? { segments: recording.segments.map(encodeSegment) }
-      : { style: encodeStyle(recording.style) };
+      : { style: encodeStyle(recording.style), encodedTrack: compactTrack(recording.encodedTrack) };
   return JSON.stringify({ ok: true, id: startTs, ...fields, ...encodedFields });
 }
 
@@ -21,9 +21,14 @@ function encodeSegment(segment: Segment): unknown[] {
     encodeStyle(style),
     encodeDuration(durationS),
     strokes,
-    lengths,
+    ...(lengths === 1 ? [] : [lengths]),
   ]);
   return [SEGMENT_CODES.set, segment.programStepIndex, segment.targetPaceS100, laps];
+}
+
+function compactTrack({ polyline, timeDeltaRuns }: EncodedTrack): object {
+  const runs = timeDeltaRuns.map(([deltaS, count]) => (count === 1 ? deltaS : [deltaS, count]));
+  return { polyline, timeDeltaRuns: runs };
 }
 
 function encodeStyle(style: Style): number {

@@ -26,7 +26,7 @@ export class MeterConnector {
 
   constructor(
     private readonly link: MeterLink,
-    private readonly onStatusChange: (status: ConnectionStatus) => void,
+    private readonly onStatusChange?: (status: ConnectionStatus) => void,
   ) {}
 
   isConnectedTo(serial: string): boolean {
@@ -89,6 +89,6 @@ export class MeterConnector {
 
   private dispatchEvent(event: ConnectionEvent): void {
     this.status = getNextStatus(this.status, event);
-    this.onStatusChange(this.status);
+    this.onStatusChange?.(this.status);
   }
 }

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { z } from 'zod';
 
 import {
@@ -8,7 +9,7 @@ import {
   type Style,
   type Workout,
 } from '../../domain/entities';
-import { listLaps } from '../../domain/laps/lapFigures';
+import { listLaps, sumLaps } from '../../domain/laps/lapFigures';
 import { MAX_POOL_LENGTH, MIN_POOL_LENGTH } from '../../domain/pool';
 import { MS_PER_SECOND } from '../../domain/units';
 import type { Recording } from '../../domain/workouts/recording';
@@ -22,9 +23,8 @@ const LIMITS = {
   durationS: 604_800,
   distanceM: 1_000_000,
   segmentCount: 5000,
-  lapCount: 10_000,
+  lengthCount: 10_000,
   lapStrokes: 1_000_000,
-  lapLengths: 10_000,
   programStepIndex: 99,
   minPaceS100: 0.1,
   maxPaceS100: 3600,
@@ -34,7 +34,12 @@ const LIMITS = {
 
 export const timestampSchema = z.uint32();
 
-const recordIdSchema = z.string().regex(/^[ -~]{1,100}$/);
+/** An invalid reference to a program or course is dropped, since the workout itself is intact. */
+const recordIdSchema = z
+  .string()
+  .regex(/^[\w.:-]{1,100}$/)
+  .nullable()
+  .catch(null);
 const stepIndexSchema = z.int().min(0).max(LIMITS.programStepIndex).nullable();
 const styleSchema = z.literal([0, 1, 2, 3, 4]).transform((code) => STYLES_BY_CODE[code]);
 const durationSchema = z
@@ -48,7 +53,7 @@ const lapSchema = z
     styleSchema,
     durationSchema,
     z.int().min(0).max(LIMITS.lapStrokes),
-    z.int().min(1).max(LIMITS.lapLengths),
+    z.int().min(1).default(1),
   ])
   .transform(([style, durationS, strokes, lengths]): Lap => ({
     style,
@@ -79,6 +84,14 @@ const restSchema = z
     durationS,
   }));
 
+const timeDeltaRunSchema = z.union([
+  z.tuple([z.int().min(0), z.int().min(1)]),
+  z
+    .int()
+    .min(0)
+    .transform((deltaS): [number, number] => [deltaS, 1]),
+]);
+
 const commonFields = { ok: z.literal(true), id: timestampSchema, endTs: timestampSchema };
 
 const poolReplySchema = z.object({
@@ -86,7 +99,7 @@ const poolReplySchema = z.object({
   mode: z.literal('pool'),
   poolLength: z.number().min(MIN_POOL_LENGTH).max(MAX_POOL_LENGTH),
   poolUnit: z.enum(DISTANCE_UNITS),
-  programId: recordIdSchema.nullable(),
+  programId: recordIdSchema,
   segments: z.array(z.union([setSchema, restSchema])).max(LIMITS.segmentCount),
 });
 
@@ -95,12 +108,13 @@ const openWaterReplySchema = z.object({
   mode: z.literal('open_water'),
   durationS: z.number().min(0).max(LIMITS.durationS),
   style: styleSchema,
-  courseId: recordIdSchema.nullable(),
+  courseId: recordIdSchema,
   encodedTrack: z.object({
     polyline: z.string().regex(/^[?-~]*$/),
     timeDeltaRuns: z
-      .array(z.tuple([z.int().min(0).max(LIMITS.durationS), z.int().positive()]))
-      .max(LIMITS.timeDeltaRunCount),
+      .array(timeDeltaRunSchema)
+      .max(LIMITS.timeDeltaRunCount)
+      .refine((runs) => sum(runs, ([deltaS, count]) => deltaS * count) <= LIMITS.durationS),
   }),
 });
 
@@ -115,6 +129,6 @@ export function hasValidTotals(workout: Workout): boolean {
     workout.elapsedDurationS <= LIMITS.durationS &&
     workout.distanceM <= LIMITS.distanceM &&
     workout.track.length <= LIMITS.trackPointCount &&
-    listLaps(workout.segments).length <= LIMITS.lapCount
+    sumLaps(listLaps(workout.segments)).lengths <= LIMITS.lengthCount
   );
 }

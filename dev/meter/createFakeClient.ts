@@ -1,0 +1,13 @@
+import type { FakeMeter } from './FakeMeter';
+import type { FakeMeterLink } from './FakeMeterLink';
+import { CommandClient } from '../../services/meter/CommandClient';
+import { MeterConnector } from '../../services/meter/MeterConnector';
+
+/** The real command client on a fake meter, for use without the stores. */
+export function createFakeClient(
+  link: FakeMeterLink,
+  meter: FakeMeter,
+  signal = new AbortController().signal,
+): CommandClient {
+  return new CommandClient(new MeterConnector(link), meter, signal);
+}
