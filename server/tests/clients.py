@@ -10,6 +10,11 @@ def create_client(app, token):
     return TestClient(app, headers={"Authorization": f"Bearer {token}"})
 
 
+def create_client_at(app, host):
+    """Create an anonymous client whose requests appear to come from `host`."""
+    return TestClient(app, client=(host, 50_000))
+
+
 def get_token(client):
     return client.headers["Authorization"].removeprefix("Bearer ")
 

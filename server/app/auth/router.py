@@ -1,4 +1,4 @@
-from fastapi import APIRouter, BackgroundTasks, Depends, status
+from fastapi import APIRouter, BackgroundTasks, status
 
 from app.auth.dependencies import CurrentToken, CurrentUser, MailSenderDep
 from app.auth.password_reset import PasswordResetServiceDep
@@ -12,7 +12,6 @@ from app.auth.schemas import (
     SignupRequest,
 )
 from app.auth.service import AccountServiceDep
-from app.exports.dependencies import revoke_links_on_success
 from app.rate_limits.dependencies import ADDRESS_RATE_LIMIT
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -66,11 +65,7 @@ def reset_password(body: ResetPasswordRequest, resets: PasswordResetServiceDep) 
     return resets.complete_reset(body)
 
 
-@router.post(
-    "/delete-account",
-    status_code=status.HTTP_204_NO_CONTENT,
-    dependencies=[Depends(revoke_links_on_success)],
-)
+@router.post("/delete-account", status_code=status.HTTP_204_NO_CONTENT)
 def delete_account(
     body: DeleteAccountRequest, user: CurrentUser, accounts: AccountServiceDep
 ) -> None:

@@ -19,6 +19,7 @@ from app.auth.schemas import (
 )
 from app.config import Settings, SettingsDep
 from app.database import SessionDep
+from app.exports.dependencies import LinkRevokerDep
 from app.rate_limits.dependencies import ClientAddress
 from app.rate_limits.service import RateLimit
 from app.schemas import EPOCH
@@ -37,6 +38,7 @@ class AccountService:
     session: SessionDep
     settings: SettingsDep
     client_address: ClientAddress
+    link_revoker: LinkRevokerDep
 
     def sign_up(self, request: SignupRequest) -> SessionResponse:
         password_hash = hash_password(request.password, self.settings.bcrypt_rounds)
@@ -75,6 +77,7 @@ class AccountService:
         user = self._authenticate_user(email, password)
         if user is None:
             raise IncorrectPasswordError
+        self.link_revoker.schedule_revocation(user.id)
         notify_user(self.session, user.id)
         self.session.delete(user)
         self.session.commit()
