@@ -5,7 +5,6 @@ from uuid import UUID
 from fastapi import BackgroundTasks, Depends, HTTPException, Request, status
 from sqlmodel import select
 
-from app.auth.dependencies import CurrentUser
 from app.config import SettingsDep
 from app.database import SessionDep
 from app.exports.links import revoke_link
@@ -48,15 +47,3 @@ class LinkRevoker:
 
 
 LinkRevokerDep = Annotated[LinkRevoker, Depends()]
-
-
-def revoke_links_on_success(
-    user: CurrentUser,
-    session: SessionDep,
-    settings: SettingsDep,
-    clients: PlatformClientsDep,
-    background_tasks: BackgroundTasks,
-) -> None:
-    """Revoke the user's links after the response. No task runs if the route raises."""
-    for link in session.exec(select(ExportLinkRow).where(ExportLinkRow.user_id == user.id)):
-        background_tasks.add_task(revoke_link, link, clients, settings.secret_key)
