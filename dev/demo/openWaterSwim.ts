@@ -1,11 +1,11 @@
 import { pairs, range } from 'd3-array';
 
+import { createRandom, type Random } from './random';
+import { CURRENT_BASE_PACE_S100 } from './swimmer';
 import type { Coordinate } from '../../domain/entities';
 import { calculateDistanceM, EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../../domain/geo';
 import { encodeTrack, type Fix } from '../../domain/tracks/trackEncoding';
 import type { OpenWaterRecording } from '../../domain/workouts/recording';
-import { createRandom, type Random } from './random';
-import { CURRENT_BASE_PACE_S100 } from './swimmer';
 
 /** In the north basin of Lake Annecy, France. */
 const START: Coordinate = { lat: 45.9015, lon: 6.149 };

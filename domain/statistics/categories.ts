@@ -1,0 +1,78 @@
+import { greatest, sort } from 'd3-array';
+
+import { type Style, STYLES } from '../entities';
+import { sumMetricByStyle } from './metrics';
+import type { Pool } from '../laps/lapFigures';
+import type { WorkoutSummary } from '../workouts/summary';
+
+const RECENT_SWIM_COUNT = 20;
+
+/** Where a swim took place. Times from different venues are never compared. */
+export type Venue = Pool | 'open_water';
+
+/** The swimming that one trend or one table of personal bests covers. */
+export interface Category {
+  style: Style;
+  venue: Venue;
+}
+
+function getVenue({ poolLength, poolUnit }: WorkoutSummary): Venue {
+  return poolLength === null ? 'open_water' : { poolLength, poolUnit };
+}
+
+function isSamePool(left: Pick<WorkoutSummary, keyof Pool>, right: Pool): boolean {
+  return left.poolLength === right.poolLength && left.poolUnit === right.poolUnit;
+}
+
+export function isSameVenue(left: Venue, right: Venue): boolean {
+  if (left === 'open_water' || right === 'open_water') return left === right;
+  return isSamePool(left, right);
+}
+
+export function filterByVenue(summaries: WorkoutSummary[], venue: Venue): WorkoutSummary[] {
+  if (venue === 'open_water') return summaries.filter(({ mode }) => mode === 'open_water');
+  return summaries.filter((summary) => isSamePool(summary, venue));
+}
+
+/** Metre pools, then yard pools, each from short to long, then open water. */
+export function listVenues(summaries: WorkoutSummary[]): Venue[] {
+  const venues: Venue[] = [];
+  for (const venue of summaries.map(getVenue)) {
+    if (!venues.some((listedVenue) => isSameVenue(listedVenue, venue))) venues.push(venue);
+  }
+  const pools = venues.filter((venue) => venue !== 'open_water');
+  return [
+    ...sort(
+      pools,
+      ({ poolUnit }) => poolUnit,
+      ({ poolLength }) => poolLength,
+    ),
+    ...venues.filter((venue) => venue === 'open_water'),
+  ];
+}
+
+/** The styles that have a pace in `summaries`. A style that was only kicked has none. */
+export function listStyles(summaries: WorkoutSummary[]): Style[] {
+  return STYLES.filter((style) =>
+    summaries.some((summary) =>
+      summary.mode === 'pool'
+        ? summary.fullStrokeTotals.some((totals) => totals.style === style)
+        : summary.style === style,
+    ),
+  );
+}
+
+/** The style with the most distance at `venue`. */
+export function findMainStyle(summaries: WorkoutSummary[], venue: Venue): Style {
+  const distancesM = sumMetricByStyle(filterByVenue(summaries, venue), 'distanceM', null);
+  return greatest(STYLES, (style) => distancesM[style]) ?? 'free';
+}
+
+/** The main style in the pool that recent swims used most. `summaries` are newest first. */
+export function findDefaultCategory(summaries: WorkoutSummary[]): Category {
+  const recentSummaries = summaries.slice(0, RECENT_SWIM_COUNT);
+  const pools = listVenues(recentSummaries).filter((venue) => venue !== 'open_water');
+  const venue =
+    greatest(pools, (pool) => filterByVenue(recentSummaries, pool).length) ?? 'open_water';
+  return { venue, style: findMainStyle(recentSummaries, venue) };
+}

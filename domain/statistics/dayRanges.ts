@@ -1,0 +1,92 @@
+import { utcMonth, utcYear } from 'd3-time';
+
+import {
+  convertDayToUtcDate,
+  convertUtcDateToDay,
+  DAYS_PER_WEEK,
+  type EpochDay,
+  getWeekStartDay,
+} from '../calendar';
+import type { WorkoutSummary } from '../workouts/summary';
+
+export type CalendarUnit = 'day' | 'week' | 'month' | 'year';
+
+/** Both ends are inclusive. */
+export interface DayRange {
+  startDay: EpochDay;
+  endDay: EpochDay;
+}
+
+interface RangeGroup {
+  range: DayRange;
+  summaries: WorkoutSummary[];
+}
+
+/** The day, week, month or year that holds `day`. */
+export function getCalendarRange(
+  unit: CalendarUnit,
+  day: EpochDay,
+  firstWeekday: number,
+): DayRange {
+  if (unit === 'day') return { startDay: day, endDay: day };
+  if (unit === 'week') {
+    const startDay = getWeekStartDay(day, firstWeekday);
+    return { startDay, endDay: startDay + DAYS_PER_WEEK - 1 };
+  }
+  const interval = unit === 'month' ? utcMonth : utcYear;
+  const startDate = interval.floor(convertDayToUtcDate(day));
+  return {
+    startDay: convertUtcDateToDay(startDate),
+    endDay: convertUtcDateToDay(interval.offset(startDate)) - 1,
+  };
+}
+
+/** Cuts `range` at each start of a `unit`, so the first and the last part may be partial. */
+export function splitRange(range: DayRange, unit: CalendarUnit, firstWeekday: number): DayRange[] {
+  const parts: DayRange[] = [];
+  let startDay = range.startDay;
+  while (startDay <= range.endDay) {
+    const endDay = Math.min(getCalendarRange(unit, startDay, firstWeekday).endDay, range.endDay);
+    parts.push({ startDay, endDay });
+    startDay = endDay + 1;
+  }
+  return parts;
+}
+
+/** `count` consecutive whole units, oldest first. The last one holds `lastDay`. */
+export function listRecentRanges(
+  unit: CalendarUnit,
+  count: number,
+  lastDay: EpochDay,
+  firstWeekday: number,
+): DayRange[] {
+  const ranges: DayRange[] = [];
+  let day = lastDay;
+  while (ranges.length < count) {
+    const range = getCalendarRange(unit, day, firstWeekday);
+    ranges.unshift(range);
+    day = range.startDay - 1;
+  }
+  return ranges;
+}
+
+export function countDays({ startDay, endDay }: DayRange): number {
+  return endDay - startDay + 1;
+}
+
+export function isDayInRange(day: EpochDay, range: DayRange): boolean {
+  return day >= range.startDay && day <= range.endDay;
+}
+
+/** Gives each of `ranges`, which must be disjoint, the summaries of its days. */
+export function groupByRange(summaries: WorkoutSummary[], ranges: DayRange[]): RangeGroup[] {
+  const groups = ranges.map((range): RangeGroup => ({ range, summaries: [] }));
+  const groupsByDay = new Map<EpochDay, RangeGroup>();
+  for (const group of groups) {
+    for (let day = group.range.startDay; day <= group.range.endDay; day += 1) {
+      groupsByDay.set(day, group);
+    }
+  }
+  summaries.forEach((summary) => groupsByDay.get(summary.localDay)?.summaries.push(summary));
+  return groups;
+}

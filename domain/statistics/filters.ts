@@ -1,0 +1,15 @@
+import type { Mode } from '../entities';
+import { type DayRange, isDayInRange } from './dayRanges';
+import type { WorkoutSummary } from '../workouts/summary';
+
+export type ModeFilter = Mode | 'all';
+
+export const MODE_FILTERS = ['all', 'pool', 'open_water'] as const satisfies ModeFilter[];
+
+export function filterByMode(summaries: WorkoutSummary[], mode: ModeFilter): WorkoutSummary[] {
+  return mode === 'all' ? summaries : summaries.filter((summary) => summary.mode === mode);
+}
+
+export function filterByRange(summaries: WorkoutSummary[], range: DayRange): WorkoutSummary[] {
+  return summaries.filter((summary) => isDayInRange(summary.localDay, range));
+}

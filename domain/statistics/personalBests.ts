@@ -1,0 +1,61 @@
+import { flatGroup } from 'd3-array';
+
+import type { Mode, Style } from '../entities';
+import { type Category, filterByVenue } from './categories';
+import type { BestEffort } from '../workouts/bestEfforts';
+import type { WorkoutSummary } from '../workouts/summary';
+
+export interface PersonalBest {
+  effort: BestEffort;
+  summary: WorkoutSummary;
+}
+
+/** The fastest effort of `category` at each distance, shortest distance first. */
+export function findPersonalBests(summaries: WorkoutSummary[], category: Category): PersonalBest[] {
+  return findPoolBests(filterByVenue(summaries, category.venue))
+    .filter(({ effort }) => effort.style === category.style)
+    .sort((left, right) => left.effort.distance - right.effort.distance);
+}
+
+/** The longest pool swim and the longest open water swim, as far as they exist. */
+export function findLongestSwims(summaries: WorkoutSummary[]): WorkoutSummary[] {
+  const longestByMode: Partial<Record<Mode, WorkoutSummary>> = {};
+  for (const summary of listOldestFirst(summaries)) {
+    if (summary.distanceM > (longestByMode[summary.mode]?.distanceM ?? 0)) {
+      longestByMode[summary.mode] = summary;
+    }
+  }
+  return [longestByMode.pool, longestByMode.open_water].filter((summary) => summary !== undefined);
+}
+
+/** The workouts that hold a best time in any style and pool, or are a longest swim. */
+export function findPersonalBestWorkoutIds(summaries: WorkoutSummary[]): Set<string> {
+  const poolGroups = flatGroup(
+    summaries,
+    ({ poolUnit }) => poolUnit,
+    ({ poolLength }) => poolLength,
+  );
+  const bests = poolGroups.flatMap(([, , poolSummaries]) => findPoolBests(poolSummaries));
+  const holders = [...bests.map(({ summary }) => summary), ...findLongestSwims(summaries)];
+  return new Set(holders.map(({ id }) => id));
+}
+
+/** The bests of every style, from `summaries` of one pool. */
+function findPoolBests(summaries: WorkoutSummary[]): PersonalBest[] {
+  const bestsByStyle: Partial<Record<Style, Map<number, PersonalBest>>> = {};
+  for (const summary of listOldestFirst(summaries)) {
+    summary.bestEfforts.forEach((effort) => {
+      const bests = (bestsByStyle[effort.style] ??= new Map<number, PersonalBest>());
+      const best = bests.get(effort.distance);
+      if (!best || effort.durationS < best.effort.durationS) {
+        bests.set(effort.distance, { effort, summary });
+      }
+    });
+  }
+  return Object.values(bestsByStyle).flatMap((bests) => [...bests.values()]);
+}
+
+/** `summaries` are newest first, and a tie leaves a best with the swim that set it. */
+function listOldestFirst(summaries: WorkoutSummary[]): WorkoutSummary[] {
+  return [...summaries].reverse();
+}

@@ -1,0 +1,40 @@
+import type { DistanceUnit } from '../entities';
+import { calculatePace } from '../pace';
+import { type DayRange, groupByRange } from './dayRanges';
+import type { WorkoutSummary } from '../workouts/summary';
+
+export interface Totals {
+  swimCount: number;
+  distanceM: number;
+  durationS: number;
+}
+
+export type RangeTotals = DayRange & Totals;
+
+export function calculateTotals(summaries: WorkoutSummary[]): Totals {
+  const totals = { swimCount: summaries.length, distanceM: 0, durationS: 0 };
+  for (const { distanceM, durationS } of summaries) {
+    totals.distanceM += distanceM;
+    totals.durationS += durationS;
+  }
+  return totals;
+}
+
+export function calculateRangeTotals(
+  summaries: WorkoutSummary[],
+  ranges: DayRange[],
+): RangeTotals[] {
+  return groupByRange(summaries, ranges).map((group) => ({
+    ...group.range,
+    ...calculateTotals(group.summaries),
+  }));
+}
+
+/** Total time over total distance. A swim without a GPS fix has no distance, and is left out. */
+export function calculateAveragePace(
+  summaries: WorkoutSummary[],
+  unit: DistanceUnit,
+): number | null {
+  const totals = calculateTotals(summaries.filter(({ distanceM }) => distanceM > 0));
+  return calculatePace(totals.durationS, totals.distanceM, unit);
+}

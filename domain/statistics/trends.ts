@@ -1,0 +1,114 @@
+import { DAYS_PER_WEEK } from '../calendar';
+import type { DistanceUnit, Settings, Style, UnitSystem } from '../entities';
+import { calculateLapPace, calculateSwolf, type LapTotals, sumLaps } from '../laps/lapFigures';
+import { roundHalfUp } from '../rounding';
+import { getDistanceUnit } from '../units';
+import { type Category, filterByVenue, type Venue } from './categories';
+import {
+  type CalendarUnit,
+  countDays,
+  type DayRange,
+  groupByRange,
+  listRecentRanges,
+  splitRange,
+} from './dayRanges';
+import { MONTHS_PER_YEAR, type PeriodKind } from './periods';
+import { calculateAveragePace } from './totals';
+import type { WorkoutSummary } from '../workouts/summary';
+
+/** A history up to this long has too few weeks for a line, and is shown by day. */
+const MAX_DAY_COUNT = 21;
+const WEEK_COUNT = 12;
+const MONTH_COUNTS = { month: 6, year: MONTHS_PER_YEAR };
+
+export const TREND_MEASURES = ['pace', 'swolf'] as const;
+export type TrendMeasure = (typeof TREND_MEASURES)[number];
+
+interface TrendWindow {
+  unit: CalendarUnit;
+  slots: DayRange[];
+}
+
+export interface TrendPoint extends DayRange {
+  slotIndex: number;
+  /** To 0.1: seconds per 100 of `getPaceUnit`, or SWOLF. Lower is better. */
+  value: number;
+}
+
+export interface Trend extends TrendWindow {
+  /** One for each slot that has swims of the category. */
+  points: TrendPoint[];
+  /** The first point's value minus the last point's. Null with fewer than two points. */
+  improvement: number | null;
+}
+
+interface TrendOptions {
+  category: Category;
+  measure: TrendMeasure;
+  periodKind: PeriodKind;
+  /** From the first swim to the last day to show. */
+  range: DayRange;
+  settings: Pick<Settings, 'firstWeekday' | 'units'>;
+}
+
+export function getPaceUnit(venue: Venue, units: UnitSystem): DistanceUnit {
+  return venue === 'open_water' ? getDistanceUnit(units) : venue.poolUnit;
+}
+
+export function calculateTrend(summaries: WorkoutSummary[], options: TrendOptions): Trend {
+  const { unit, slots } = getTrendWindow(options);
+  const groups = groupByRange(filterByVenue(summaries, options.category.venue), slots);
+  const points = groups.flatMap((group, slotIndex) => {
+    const value = calculateTrendValue(group.summaries, options);
+    return value === null ? [] : { ...group.range, slotIndex, value };
+  });
+  return { unit, slots, points, improvement: calculateImprovement(points) };
+}
+
+function calculateImprovement([firstPoint, ...laterPoints]: TrendPoint[]): number | null {
+  const lastPoint = laterPoints.at(-1);
+  return firstPoint && lastPoint ? roundHalfUp(firstPoint.value - lastPoint.value, 1) : null;
+}
+
+/** Progress takes longer than a week or a month to show, so a trend reaches back before its period. */
+function getTrendWindow({
+  periodKind,
+  range,
+  settings: { firstWeekday },
+}: TrendOptions): TrendWindow {
+  const dayCount = countDays(range);
+  const createWindow = (unit: CalendarUnit, count: number): TrendWindow => ({
+    unit,
+    slots: listRecentRanges(unit, count, range.endDay, firstWeekday),
+  });
+
+  if (dayCount <= MAX_DAY_COUNT) return createWindow('day', Math.max(dayCount, DAYS_PER_WEEK));
+  if (periodKind === 'week' || dayCount <= (WEEK_COUNT - 1) * DAYS_PER_WEEK)
+    return createWindow('week', WEEK_COUNT);
+  if (periodKind === 'all')
+    return createWindow('month', splitRange(range, 'month', firstWeekday).length);
+  return createWindow('month', MONTH_COUNTS[periodKind]);
+}
+
+function calculateTrendValue(
+  summaries: WorkoutSummary[],
+  { category: { style, venue }, measure, settings }: TrendOptions,
+): number | null {
+  if (venue === 'open_water') {
+    if (measure === 'swolf') return null;
+    const styleSummaries = summaries.filter((summary) => summary.style === style);
+    return calculateAveragePace(styleSummaries, getPaceUnit(venue, settings.units));
+  }
+
+  const totals = sumFullStrokeLaps(summaries, style);
+  if (measure === 'pace') return calculateLapPace(totals, venue);
+  const swolf = calculateSwolf([totals]);
+  return swolf === null ? null : roundHalfUp(swolf, 1);
+}
+
+function sumFullStrokeLaps(summaries: WorkoutSummary[], style: Style): LapTotals {
+  const styleTotals = summaries.map(({ fullStrokeTotals }) =>
+    fullStrokeTotals.find((totals) => totals.style === style),
+  );
+  return sumLaps(styleTotals.filter((totals) => totals !== undefined));
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { METRIC_LABEL_KEYS, useMetricFormat } from './useMetricFormat';
+import { Card } from '../../components/Card';
+import { StatGrid } from '../../components/StatGrid';
+import { useSettings } from '../../context/AccountContext';
+import { useFormatters } from '../../context/FormatterContext';
+import type { Totals } from '../../domain/statistics/totals';
+import { getDistanceUnit } from '../../domain/units';
+
+interface TotalsCardProps {
+  totals: Totals;
+  paceS100: number | null;
+  /** The total to show between the swim count and the pace. */
+  metric: 'distanceM' | 'durationS';
+}
+
+export function TotalsCard({ totals, paceS100, metric }: TotalsCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { quantities } = useFormatters();
+  const { formatParts } = useMetricFormat(metric);
+  const unit = getDistanceUnit(useSettings().units);
+  const stats = [
+    { label: t('common.figures.swims'), value: quantities.formatNumber(totals.swimCount) },
+    { label: t(METRIC_LABEL_KEYS[metric]), value: formatParts(totals[metric]) },
+    { label: t('common.figures.pacePer100', { unit }), value: quantities.formatPace(paceS100) },
+  ];
+
+  return (
+    <Card>
+      <StatGrid stats={stats} />
+    </Card>
+  );
+}
