@@ -1,6 +1,8 @@
 import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
 
 import type { Clock } from './clock';
+import type { MapViewProps } from './map';
 import type { Coordinate, Language, Settings } from '../domain/entities';
 import type { RegionalSettings } from '../domain/settings';
 import type { MeterLink } from './meter/MeterLink';
@@ -80,6 +82,8 @@ export interface Services {
   speech: Speech;
   haptics: Haptics;
   locationProvider: LocationProvider;
+  /** Null where the platform's map is unavailable. */
+  MapView: ComponentType<MapViewProps> | null;
   browser: Browser;
   shareFile: (file: SharedFile) => Promise<void>;
   /** Sets the appearance of system views inside the app, such as the keyboard and pickers. */

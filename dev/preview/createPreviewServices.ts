@@ -15,6 +15,7 @@ import {
   browserSpeech,
   downloadFile,
 } from './browserServices';
+import { PreviewMap } from './map/PreviewMap';
 
 function doNothing(): void {}
 
@@ -39,6 +40,7 @@ export function createPreviewServices(meterLink: MeterLink): Services {
     speech: browserSpeech,
     haptics: { playSuccess: doNothing, playTick: doNothing },
     locationProvider,
+    MapView: PreviewMap,
     browser: createBrowser(`${window.location.origin}/`),
     shareFile: downloadFile,
     setSystemAppearance: doNothing,

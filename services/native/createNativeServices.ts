@@ -11,6 +11,7 @@ import { deviceEvents } from './deviceEvents';
 import { haptics } from './haptics';
 import { keepScreenAwake } from './keepScreenAwake';
 import { locationProvider } from './locationProvider';
+import { selectMapView } from './map/selectMapView';
 import { getRegionalSettings, uses24HourClock } from './region';
 import { secureStore } from './secureStore';
 import { shareFile } from './shareFile';
@@ -32,6 +33,7 @@ export function createNativeServices(apiUrl: string): Services {
     speech,
     haptics,
     locationProvider,
+    MapView: selectMapView(),
     browser: createBrowser(),
     shareFile,
     setSystemAppearance: (appearance) =>

@@ -1,0 +1,94 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { type LatLng, type MapPressEvent } from 'react-native-maps';
+
+import { convertFromLatLng, convertToNativeRegion } from './conversions';
+import { NativeLine } from './NativeLine';
+import { NativeMarker } from './NativeMarker';
+import type { MapMarker, MapViewProps } from '../../map';
+
+/** On iOS a marker's tap reaches the map too, once the double-tap recognizer has failed. */
+const DUPLICATE_PRESS_INTERVAL_MS = 600;
+
+export function NativeMap(mapProps: MapViewProps): ReactNode {
+  // Android reads `userInterfaceStyle` only when it creates the map.
+  return <NativeMapInstance key={String(mapProps.isDark)} {...mapProps} />;
+}
+
+function NativeMapInstance({
+  label,
+  region,
+  lines,
+  markers,
+  isDark,
+  onPress,
+}: MapViewProps): ReactNode {
+  const mapRef = useRef<MapView>(null);
+  const markerPressTimeRef = useRef(-Infinity);
+  const [isReady, setIsReady] = useState(false);
+  const [hasLayout, setHasLayout] = useState(false);
+
+  // Android ignores a camera move before the map is ready, and throws before it has a size.
+  useEffect(() => {
+    if (region && isReady && hasLayout) {
+      mapRef.current?.animateToRegion(convertToNativeRegion(region));
+    }
+  }, [hasLayout, isReady, region]);
+
+  function handleMapPress({ nativeEvent, timeStamp }: MapPressEvent): void {
+    const isDuplicate = timeStamp - markerPressTimeRef.current < DUPLICATE_PRESS_INTERVAL_MS;
+    if (isDuplicate || nativeEvent.action === 'marker-press') return;
+    onPress?.(convertFromLatLng(nativeEvent.coordinate));
+  }
+
+  function handleMarkerPress(marker: MapMarker, timeStamp: number): void {
+    markerPressTimeRef.current = timeStamp;
+    marker.gestures?.onPress();
+  }
+
+  // A drag event's own `position` is missing on iOS, and in pixels on Android.
+  async function measureDistance(from: LatLng, to: LatLng): Promise<number> {
+    const map = mapRef.current;
+    if (!map) return 0;
+    const [start, end] = await Promise.all([
+      map.pointForCoordinate(from),
+      map.pointForCoordinate(to),
+    ]);
+    return Math.hypot(end.x - start.x, end.y - start.y);
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      accessibilityLabel={label}
+      initialRegion={region ? convertToNativeRegion(region) : undefined}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      moveOnMarkerPress={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      toolbarEnabled={false}
+      onLayout={() => setHasLayout(true)}
+      onMapReady={() => setIsReady(true)}
+      onPress={handleMapPress}
+      style={styles.map}
+    >
+      {lines.map((line, index) => (
+        // Apple Maps ignores `zIndex` and draws in mount order, so a line remounts at a new index.
+        <NativeLine key={`${index}-${line.id}`} line={line} zIndex={index} />
+      ))}
+      {markers.map((marker, index) => (
+        <NativeMarker
+          key={marker.id}
+          marker={marker}
+          zIndex={index}
+          measureDistance={measureDistance}
+          onPress={({ timeStamp }) => handleMarkerPress(marker, timeStamp)}
+        />
+      ))}
+    </MapView>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});
