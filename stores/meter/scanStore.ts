@@ -5,9 +5,11 @@ import { classifyFailure } from './meterFailure';
 import type { PairingStore } from './pairingStore';
 import { getSignalStrength, type SignalStrength } from '../../domain/meter/device';
 import type { Advertisement } from '../../services/meter/MeterLink';
+import { waitForDelay } from '../../services/meter/waitForDelay';
 import type { Services, Unsubscribe } from '../../services/Services';
 
 const SCAN_TIMEOUT_MS = 10_000;
+const SCAN_RETRY_DELAY_MS = 10_000;
 /** A meter advertises several times a second, and its RSSI fluctuates by several dB. */
 const SIGNAL_UPDATE_INTERVAL_MS = 1000;
 
@@ -47,8 +49,16 @@ export function createScanStore(
     store.setState({ meters: [...entriesByDeviceId.values()].map(({ meter }) => meter) });
   }
 
-  async function runScan(signal: AbortSignal): Promise<void> {
+  /** A scan ends before `signal` aborts only if it fails. */
+  async function scanUntilAborted(signal: AbortSignal): Promise<void> {
     store.setState({ hasTimedOut: false });
+    while (!signal.aborted) {
+      await runScan(signal);
+      await waitForDelay(SCAN_RETRY_DELAY_MS, signal);
+    }
+  }
+
+  async function runScan(signal: AbortSignal): Promise<void> {
     const timer = setTimeout(() => store.setState({ hasTimedOut: true }), SCAN_TIMEOUT_MS);
     try {
       await meterLink.scanForMeters({ signal, onAdvertisement: handleAdvertisement });
@@ -76,7 +86,7 @@ export function createScanStore(
         abortController = null;
       } else if (!abortController) {
         abortController = new AbortController();
-        void runScan(abortController.signal);
+        void scanUntilAborted(abortController.signal);
       }
     }
 

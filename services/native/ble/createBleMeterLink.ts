@@ -1,4 +1,5 @@
 import { hasServicesEnabledAsync } from 'expo-location';
+import { AppState } from 'react-native';
 import { BleManager, State } from 'react-native-ble-plx';
 
 import { BleScanner } from './BleScanner';
@@ -31,6 +32,9 @@ export function createBleMeterLink(keyValueStore: KeyValueStore): MeterLink {
   const permission = createBluetoothPermission(keyValueStore);
   const stateListeners = new ListenerSet();
   let radio: Radio | undefined;
+
+  // Location services can be switched in quick settings, without the app leaving the foreground.
+  if (requiresLocation()) AppState.addEventListener('focus', () => stateListeners.emit());
 
   /** The first call shows the permission prompt on iOS. */
   function getRadio(): Radio {

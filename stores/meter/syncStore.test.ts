@@ -1,0 +1,178 @@
+import {
+  EXPECTED_WORKOUTS,
+  listCommandNames,
+  listStoredIds,
+  readStoredWorkouts,
+  RECORDINGS,
+  runSync,
+  runWithTimers,
+  startPairedPhone,
+} from '../../test/meter/meterHarness';
+import { deleteWorkout, pushAndPull } from '../../test/syncActions';
+import { updateSettings } from '../settings';
+import { selectActiveMeter, selectNotBackedUpIds } from './selectors';
+
+beforeEach(() => jest.useFakeTimers());
+
+it('stores every new workout', async () => {
+  const phone = await startPairedPhone();
+
+  const state = await runSync(phone);
+
+  expect(state).toMatchObject({ phase: 'finished', outcome: 'synced', fraction: 1 });
+  expect(await readStoredWorkouts(phone.database)).toEqual(EXPECTED_WORKOUTS);
+});
+
+it("imports with the user's weight and the phone's UTC offset", async () => {
+  const phone = await startPairedPhone();
+  phone.services.clock.utcOffsetMin = 540;
+  await updateSettings(phone.database, { weightKg: 61 });
+
+  await runSync(phone);
+
+  expect(await phone.database.readWorkout('LC-004F21-1000')).toMatchObject({
+    weightKg: 61,
+    utcOffsetMin: 540,
+  });
+});
+
+it('records the time of the sync on the meter record', async () => {
+  const phone = await startPairedPhone();
+
+  await runSync(phone);
+
+  expect(selectActiveMeter(phone.database.cache.getState()).lastSyncAt).toBe(
+    '2026-09-11T12:00:00.000Z',
+  );
+});
+
+it('sends only info and list when nothing is new', async () => {
+  const phone = await startPairedPhone();
+  await runSync(phone);
+  phone.meter.setState({ commands: [] });
+
+  const { outcome } = await runSync(phone);
+
+  expect(outcome).toBe('nothing_new');
+  expect(listCommandNames(phone.meter)).toEqual(['info', 'list']);
+});
+
+it('does not download a deleted workout again', async () => {
+  const phone = await startPairedPhone();
+  await runSync(phone);
+  await deleteWorkout(phone.database, 'LC-004F21-1000');
+
+  expect((await runSync(phone)).outcome).toBe('nothing_new');
+});
+
+it('runs one sync for a double tap', async () => {
+  const { syncStore, meter } = await startPairedPhone();
+
+  await Promise.all([syncStore.getState().startSync(), syncStore.getState().startSync()]);
+
+  expect(listCommandNames(meter)).toEqual(['info', 'list', 'get', 'get', 'get']);
+});
+
+it('keeps the workouts received before the link drops', async () => {
+  const phone = await startPairedPhone();
+  phone.link.injectFault({ kind: 'drop_after_workouts', workoutCount: 1 });
+
+  const { outcome, rows } = await runSync(phone);
+
+  expect(outcome).toBe('link_dropped');
+  expect(rows.map(({ status }) => status)).toEqual(['saved', 'waiting', 'waiting']);
+  expect(listStoredIds(phone.database)).toEqual(['LC-004F21-1000']);
+});
+
+it.each(['corrupt', 'oversized', 'endless', 'silent'])(
+  'continues past a workout that is %s',
+  async (defect) => {
+    const phone = await startPairedPhone();
+    phone.meter.setState({ workouts: [] });
+    phone.meter.recordSwim(RECORDINGS[0], defect);
+    phone.meter.recordSwim(RECORDINGS[1]);
+
+    const { outcome, rows } = await runSync(phone);
+
+    expect(outcome).toBe('unreadable');
+    expect(rows.map(({ status }) => status)).toEqual(['unreadable', 'saved']);
+  },
+);
+
+it('does not blame a workout when the whole meter stops replying', async () => {
+  const phone = await startPairedPhone();
+  phone.syncStore.subscribe(({ phase }) =>
+    phone.meter.setState({ isSilent: phase === 'downloading' }),
+  );
+
+  const { outcome, rows } = await runSync(phone);
+
+  expect(outcome).toBe('no_reply');
+  expect(rows.map(({ status }) => status)).toEqual(['waiting', 'waiting', 'waiting']);
+});
+
+it.each([
+  ['no_reply', ({ meter }) => meter.setState({ isSilent: true })],
+  ['unreachable', ({ meter }) => meter.setState({ isInRange: false })],
+  ['bluetooth_unavailable', ({ link }) => link.setState({ bluetoothState: 'powered_off' })],
+  ['storage_full', ({ services }) => (services.keyValueStore.isFull = true)],
+  ['no_meter', ({ connectionStore }) => connectionStore.getState().forgetMeter('LC-004F21')],
+])('ends with the outcome %s', async (expected, injectFault) => {
+  const phone = await startPairedPhone();
+  await injectFault(phone);
+
+  expect((await runSync(phone)).outcome).toBe(expected);
+});
+
+it('keeps the saved workouts when stopped', async () => {
+  const phone = await startPairedPhone();
+  phone.syncStore.subscribe(({ rows, stopSync }) => {
+    if (rows[1]?.fraction > 0) stopSync();
+  });
+
+  const { outcome } = await runSync(phone);
+
+  expect(outcome).toBe('cancelled');
+  expect(listStoredIds(phone.database)).toEqual(['LC-004F21-1000']);
+});
+
+it('stops without waiting for a silent meter', async () => {
+  const { syncStore, meter } = await startPairedPhone();
+  meter.setState({ isSilent: true });
+  const sync = syncStore.getState().startSync();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  syncStore.getState().stopSync();
+  await sync;
+
+  expect(syncStore.getState().outcome).toBe('cancelled');
+});
+
+it('keeps the screen awake until the sync fails', async () => {
+  const { syncStore, meter, services } = await startPairedPhone();
+  const startMs = Date.now();
+  const releaseWakeLock = jest.fn(() => Date.now() - startMs);
+  services.keepScreenAwake.mockReturnValue(releaseWakeLock);
+  meter.setState({ isSilent: true });
+
+  await runWithTimers(syncStore.getState().startSync());
+
+  expect(releaseWakeLock).toHaveReturnedWith(30_000);
+});
+
+it('reports a saved workout as not backed up before the push', async () => {
+  const phone = await startPairedPhone();
+
+  await runSync(phone);
+
+  expect(selectNotBackedUpIds(phone.database.cache.getState(), ['LC-004F21-1000'])).toHaveLength(1);
+});
+
+it('reports a saved workout as backed up after the push', async () => {
+  const phone = await startPairedPhone();
+  await runSync(phone);
+
+  await pushAndPull(phone);
+
+  expect(selectNotBackedUpIds(phone.database.cache.getState(), ['LC-004F21-1000'])).toEqual([]);
+});
