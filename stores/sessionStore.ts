@@ -58,6 +58,10 @@ export function selectAccount({ status }: SessionState): Account | null {
   return status.kind === 'signed_in' ? status.account : null;
 }
 
+export function selectExpiredEmail({ status }: SessionState): string | null {
+  return status.kind === 'signed_out' ? status.expiredEmail : null;
+}
+
 export function createSessionStore(services: Services): SessionStore {
   const anonymousHttp = createHttpClient(services.server);
   // A session ends completely before the next starts, so a user's storage never has two writers.

@@ -1,4 +1,5 @@
 import { FakeApiServer, REGIONAL_SETTINGS } from './FakeApiServer';
+import { FakeMapView } from './FakeMapView';
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 import { FakeMeterLink } from '../dev/meter/FakeMeterLink';
 import type { Clock } from '../services/clock';
@@ -68,6 +69,7 @@ function createDefaultServices() {
       returnUrl: 'lanecall://exports',
       openAuthorizationPage: jest.fn().mockResolvedValue(null),
     },
+    MapView: FakeMapView as Services['MapView'],
     shareFile: jest.fn().mockResolvedValue(undefined),
     keepScreenAwake: jest.fn(() => jest.fn()),
     openSystemSettings: jest.fn().mockResolvedValue(undefined),

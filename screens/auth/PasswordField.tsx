@@ -1,0 +1,48 @@
+import { type ReactNode, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { MIN_PASSWORD_LENGTH } from './credentialSchemas';
+import { IconButton } from '../../components/IconButton';
+import { TextField, type TextFieldProps } from '../../components/TextField';
+
+export function PasswordField<Values extends FieldValues>(
+  props: TextFieldProps<Values, Values>,
+): ReactNode {
+  const { t } = useTranslation();
+  const [isVisible, setIsVisible] = useState(false);
+
+  return (
+    <TextField
+      secureTextEntry={!isVisible}
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="current-password"
+      trailing={
+        <IconButton
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          label={isVisible ? t('auth.hidePassword') : t('auth.showPassword')}
+          color="textSecondary"
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      }
+      {...props}
+    />
+  );
+}
+
+/** States the length rule, and lets the phone's password manager suggest a password. */
+export function NewPasswordField<Values extends FieldValues>(
+  props: TextFieldProps<Values, Values>,
+): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <PasswordField
+      hint={t('auth.passwordHint', { min: MIN_PASSWORD_LENGTH })}
+      autoComplete="new-password"
+      returnKeyType="go"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { HttpStatusCode } from 'axios';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { createNewPasswordSchema, createResetCodeSchema } from './credentialSchemas';
+import { FormIntro } from './FormIntro';
+import { NewPasswordField } from './PasswordField';
+import { SubmitButton } from './SubmitButton';
+import { useRequestForm } from './useRequestForm';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { TextField } from '../../components/TextField';
+import { useGuardedAction } from '../../components/useGuardedAction';
+import { useToast } from '../../components/useToast';
+import { useSession } from '../../context/SessionContext';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactNode {
+  const { t } = useTranslation();
+  const { email } = route.params;
+  const resetPassword = useSession((session) => session.resetPassword);
+  const showToast = useToast();
+  const { form, request } = useRequestForm({
+    schema: z.object({ code: createResetCodeSchema(t), newPassword: createNewPasswordSchema(t) }),
+    defaultValues: { code: '', newPassword: '' },
+    sendRequest: async (values) => {
+      await resetPassword({ email, ...values });
+      showToast({ tone: 'success', title: t('account.changePassword.changed') });
+    },
+    fieldErrors: [{ status: HttpStatusCode.BadRequest, name: 'code', messageKey: 'codeIncorrect' }],
+  });
+
+  return (
+    <Screen header={<StackHeader title={t('auth.forgotPassword.title')} />}>
+      <FormIntro
+        icon="mail-unread"
+        heading={t('auth.resetPassword.heading')}
+        message={t('auth.resetPassword.message', { email })}
+      />
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('auth.resetPassword.code')}
+        hint={t('auth.resetPassword.codeHint')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('auth.newPassword')}
+        onSubmitEditing={request.submitForm}
+      />
+      <SubmitButton label={t('auth.resetPassword.submit')} request={request} />
+      <ResendCodeButton email={email} />
+    </Screen>
+  );
+}
+
+function ResendCodeButton({ email }: { email: string }): ReactNode {
+  const { t } = useTranslation();
+  const requestPasswordReset = useSession((session) => session.requestPasswordReset);
+  const runAction = useGuardedAction();
+  const showToast = useToast();
+  const [isSending, setIsSending] = useState(false);
+
+  async function resendCode(): Promise<void> {
+    setIsSending(true);
+    const isSent = await runAction(() => requestPasswordReset(email));
+    setIsSending(false);
+    if (isSent) showToast({ tone: 'success', title: t('auth.resetPassword.resent') });
+  }
+
+  return (
+    <Button
+      label={t('auth.resetPassword.resend')}
+      variant="plain"
+      isBusy={isSending}
+      onPress={resendCode}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { HttpStatusCode } from 'axios';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { createEmailSchema, createPasswordSchema } from './credentialSchemas';
+import { EmailField } from './EmailField';
+import { PasswordField } from './PasswordField';
+import { SubmitButton } from './SubmitButton';
+import { useRequestForm } from './useRequestForm';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Logo } from '../../components/Logo';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useSession } from '../../context/SessionContext';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectExpiredEmail } from '../../stores/sessionStore';
+
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
+  const { t } = useTranslation();
+  const signIn = useSession((session) => session.signIn);
+  const expiredEmail = useSession(selectExpiredEmail);
+  const { form, request } = useRequestForm({
+    schema: z.object({ email: createEmailSchema(t), password: createPasswordSchema(t) }),
+    defaultValues: { email: expiredEmail ?? '', password: '' },
+    sendRequest: signIn,
+    fieldErrors: [
+      { status: HttpStatusCode.Unauthorized, name: 'password', messageKey: 'credentialsIncorrect' },
+      { status: HttpStatusCode.UnprocessableEntity, name: 'email', messageKey: 'emailMalformed' },
+    ],
+  });
+  const { control, getValues, reset, setFocus } = form;
+
+  useEffect(() => {
+    if (route.params) reset({ email: route.params.email, password: '' });
+  }, [reset, route.params]);
+
+  return (
+    <Screen>
+      <View style={styles.brand}>
+        <Logo size={76} />
+        <Text role="heading" variant="display" style={styles.wordmark}>
+          {t('common.appName')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('auth.signIn.tagline')}
+        </Text>
+      </View>
+      {expiredEmail !== null && (
+        <Banner
+          tone="accent"
+          icon="lock-closed-outline"
+          title={t('auth.signIn.expiredTitle')}
+          message={t('auth.signIn.expiredMessage')}
+        />
+      )}
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        returnKeyType="go"
+        onSubmitEditing={request.submitForm}
+      />
+      <SubmitButton label={t('auth.signIn.submit')} request={request} />
+      <Button
+        label={t('auth.signIn.forgotPassword')}
+        variant="plain"
+        onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+      />
+      <Button
+        label={t('auth.signIn.createAccount')}
+        variant="secondary"
+        onPress={() => navigation.navigate('SignUp', { email: getValues('email') })}
+        style={styles.bottomButton}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The space above the logo shrinks on a short screen.
+  brand: {
+    alignItems: 'center',
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    maxHeight: 250,
+    paddingBottom: 22,
+  },
+  wordmark: { fontSize: 40, lineHeight: 46, marginTop: 14 },
+  bottomButton: { marginTop: 'auto' },
+});

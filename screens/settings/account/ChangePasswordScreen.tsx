@@ -1,0 +1,67 @@
+import { HttpStatusCode } from 'axios';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Screen } from '../../../components/Screen';
+import { StackHeader } from '../../../components/StackHeader';
+import { useToast } from '../../../components/useToast';
+import { useAccount } from '../../../context/AccountContext';
+import type { ScreenProps } from '../../../navigation/routes';
+import { postChangePassword } from '../../../services/api/authApi';
+import { createNewPasswordSchema, createPasswordSchema } from '../../auth/credentialSchemas';
+import { FormIntro } from '../../auth/FormIntro';
+import { NewPasswordField, PasswordField } from '../../auth/PasswordField';
+import { SubmitButton } from '../../auth/SubmitButton';
+import { useRequestForm } from '../../auth/useRequestForm';
+
+export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
+  const { t } = useTranslation();
+  const { http } = useAccount();
+  const showToast = useToast();
+  const { form, request } = useRequestForm({
+    schema: z.object({
+      currentPassword: createPasswordSchema(t),
+      newPassword: createNewPasswordSchema(t),
+    }),
+    defaultValues: { currentPassword: '', newPassword: '' },
+    sendRequest: async (change) => {
+      await postChangePassword(http, change);
+      showToast({ tone: 'success', title: t('account.changePassword.changed') });
+      // The user may have left the screen while the request was in flight.
+      if (navigation.isFocused()) navigation.goBack();
+    },
+    fieldErrors: [
+      {
+        status: HttpStatusCode.Forbidden,
+        name: 'currentPassword',
+        messageKey: 'passwordIncorrect',
+      },
+    ],
+  });
+
+  return (
+    <Screen header={<StackHeader title={t('account.changePassword.title')} />}>
+      <FormIntro
+        icon="key"
+        heading={t('account.changePassword.heading')}
+        message={t('account.changePassword.message')}
+      />
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label={t('account.changePassword.currentPassword')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('auth.newPassword')}
+        onSubmitEditing={request.submitForm}
+      />
+      <SubmitButton label={t('account.changePassword.submit')} request={request} />
+    </Screen>
+  );
+}

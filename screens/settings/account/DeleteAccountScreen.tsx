@@ -1,0 +1,57 @@
+import { HttpStatusCode } from 'axios';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AccountContentsCard } from './AccountContentsCard';
+import { Screen } from '../../../components/Screen';
+import { StackHeader } from '../../../components/StackHeader';
+import { useToast } from '../../../components/useToast';
+import { useSession } from '../../../context/SessionContext';
+import { createPasswordSchema } from '../../auth/credentialSchemas';
+import { FormIntro } from '../../auth/FormIntro';
+import { PasswordField } from '../../auth/PasswordField';
+import { SubmitButton } from '../../auth/SubmitButton';
+import { useRequestForm } from '../../auth/useRequestForm';
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const deleteAccount = useSession((session) => session.deleteAccount);
+  const showToast = useToast();
+  const { form, request } = useRequestForm({
+    schema: z.object({ password: createPasswordSchema(t) }),
+    defaultValues: { password: '' },
+    sendRequest: async ({ password }) => {
+      await deleteAccount(password);
+      showToast({ tone: 'success', title: t('account.deleteAccount.deleted') });
+    },
+    fieldErrors: [
+      { status: HttpStatusCode.Forbidden, name: 'password', messageKey: 'passwordIncorrect' },
+    ],
+  });
+
+  return (
+    <Screen header={<StackHeader title={t('account.deleteAccount.title')} />}>
+      <FormIntro
+        icon="trash"
+        color="error"
+        heading={t('account.deleteAccount.heading')}
+        message={t('account.deleteAccount.message')}
+      />
+      <AccountContentsCard />
+      {/* The return key does not submit, so that only the button deletes. */}
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        hint={t('account.deleteAccount.passwordHint')}
+        returnKeyType="done"
+      />
+      <SubmitButton
+        label={t('account.deleteAccount.submit')}
+        variant="destructive"
+        request={request}
+      />
+    </Screen>
+  );
+}
