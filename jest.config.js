@@ -38,7 +38,7 @@ module.exports = {
       ...nodeConfig,
       displayName: 'unit',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/integration/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(build|integration)/'],
     },
     createPhoneProject('ios', ['<rootDir>/**/*.test.tsx']),
     createPhoneProject('android', ['<rootDir>/test/acceptance/*.test.tsx']),
@@ -49,5 +49,6 @@ module.exports = {
       globalTeardown: '<rootDir>/test/integration/globalTeardown.ts',
       testMatch: ['<rootDir>/test/integration/*.test.ts'],
     },
+    { ...nodeConfig, displayName: 'build', testMatch: ['<rootDir>/test/build/*.test.ts'] },
   ],
 };

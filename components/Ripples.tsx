@@ -1,13 +1,22 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES } from '../context/theme';
+import { type ColorName, SIZES } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
 
 const RING_SCALES = [1, 0.75, 0.51];
 
+interface RipplesProps {
+  size: number;
+  color?: ColorName;
+}
+
 /** Rings of water around an icon or a picture. */
-export function Ripples({ size, children }: PropsWithChildren<{ size: number }>): ReactNode {
+export function Ripples({
+  size,
+  color = 'accent',
+  children,
+}: PropsWithChildren<RipplesProps>): ReactNode {
   const { colors } = useTheme();
 
   return (
@@ -17,7 +26,7 @@ export function Ripples({ size, children }: PropsWithChildren<{ size: number }>)
           key={scale}
           style={[
             styles.ring,
-            { backgroundColor: colors.accent, height: size * scale, width: size * scale },
+            { backgroundColor: colors[color], height: size * scale, width: size * scale },
           ]}
         />
       ))}

@@ -3,6 +3,11 @@ import type { ReactNode } from 'react';
 
 import type { AccountRoutes } from './routes';
 import { Tabs } from './Tabs';
+import { WorkoutDetailScreen } from '../screens/history/workout/WorkoutDetailScreen';
+import { ChangePasswordScreen } from '../screens/settings/account/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../screens/settings/account/DeleteAccountScreen';
+import { PeriodSwimsScreen } from '../screens/statistics/PeriodSwimsScreen';
+import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 
 const Stack = createNativeStackNavigator<AccountRoutes>();
 
@@ -10,6 +15,11 @@ export function AccountStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
+      <Stack.Screen name="Statistics" component={StatisticsScreen} />
+      <Stack.Screen name="PeriodSwims" component={PeriodSwimsScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

@@ -7,18 +7,20 @@ import { EmptyState } from '../../components/EmptyState';
 import { MODE_ICONS } from '../../components/modeIcons';
 import { RestorePlaceholder } from '../../components/RestorePlaceholder';
 import { useAccountData } from '../../context/AccountContext';
+import { useActiveMeter } from '../../context/useMeterStores';
 import type { ModeFilter } from '../../domain/statistics/filters';
-import { selectActiveMeter } from '../../stores/meter/selectors';
 
 interface EmptyHistoryProps {
   modeFilter: ModeFilter;
+  /** Says what the screen will show once there are swims. */
+  message: string;
   onClearFilter: () => void;
 }
 
-export function EmptyHistory({ modeFilter, onClearFilter }: EmptyHistoryProps): ReactNode {
+export function EmptyHistory({ modeFilter, message, onClearFilter }: EmptyHistoryProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const meter = useAccountData(selectActiveMeter);
+  const meter = useActiveMeter();
   const isRestored = useAccountData(({ pullState }) => pullState.isRestored);
 
   if (!isRestored) return <RestorePlaceholder />;
@@ -41,11 +43,6 @@ export function EmptyHistory({ modeFilter, onClearFilter }: EmptyHistoryProps): 
         onPress: () => navigation.navigate('PairMeter'),
       };
   return (
-    <EmptyState
-      icon="water"
-      title={t('home.steps.sync.title')}
-      message={t('history.empty.message')}
-      action={action}
-    />
+    <EmptyState icon="water" title={t('home.steps.sync.title')} message={message} action={action} />
   );
 }

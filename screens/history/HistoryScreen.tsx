@@ -52,7 +52,11 @@ export function HistoryScreen(): ReactNode {
           </RowGroupItem>
         )}
         ListEmptyComponent={
-          <EmptyHistory modeFilter={modeFilter} onClearFilter={() => setModeFilter('all')} />
+          <EmptyHistory
+            modeFilter={modeFilter}
+            message={t('history.empty.message')}
+            onClearFilter={() => setModeFilter('all')}
+          />
         }
         initialNumToRender={20}
         refreshControl={refreshControl}

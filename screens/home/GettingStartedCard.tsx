@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { useAccountData } from '../../context/AccountContext';
-import { selectActiveMeter } from '../../stores/meter/selectors';
+import { useActiveMeter } from '../../context/useMeterStores';
 
 export function GettingStartedCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const meter = useAccountData(selectActiveMeter);
+  const meter = useActiveMeter();
 
   return (
     <RowGroup>

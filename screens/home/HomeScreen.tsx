@@ -3,11 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { GettingStartedCard } from './GettingStartedCard';
 import { LastSwimCard } from './LastSwimCard';
+import { MeterCard } from './MeterCard';
+import { PairingPrompt } from './PairingPrompt';
+import { RestoreCard } from './RestoreCard';
+import { useBackupFailureToast } from './useBackupFailureToast';
 import { WeekCard } from './WeekCard';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useBackupRefreshControl } from '../../components/useBackupRefreshControl';
 import { useAccountData, useSettings } from '../../context/AccountContext';
+import { useActiveMeter } from '../../context/useMeterStores';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -15,6 +20,9 @@ export function HomeScreen(): ReactNode {
   const { homeChart, weeklyGoalM } = useSettings();
   const lastSummary = useAccountData(({ summaries }) => summaries[0]);
   const isRestored = useAccountData(({ pullState }) => pullState.isRestored);
+  const meter = useActiveMeter();
+  useBackupFailureToast();
+
   const hasWeekCard = lastSummary !== undefined || homeChart || weeklyGoalM !== null;
 
   return (
@@ -22,8 +30,11 @@ export function HomeScreen(): ReactNode {
       header={<TabHeader icon="logo" title={t('common.appName')} />}
       refreshControl={refreshControl}
     >
+      {!isRestored && <RestoreCard />}
+      {meter && <MeterCard meter={meter} />}
       {isRestored && (
         <>
+          {!meter && <PairingPrompt isCompact={lastSummary !== undefined} />}
           {lastSummary ? (
             <LastSwimCard key={lastSummary.id} summary={lastSummary} />
           ) : (

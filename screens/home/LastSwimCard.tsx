@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LastSwimLaps, LastSwimTrack } from './LastSwimPicture';
 import { Card } from '../../components/Card';
 import { Quantity } from '../../components/Quantity';
 import { StatGrid } from '../../components/StatGrid';
@@ -52,8 +53,12 @@ export function LastSwimCard({ summary }: { summary: WorkoutSummary }): ReactNod
               color="textSecondary"
             >{`${dates.formatDayAndTime(getStartTime(summary))} · ${venue}`}</Text>
           </View>
-          <Quantity variant="display" value={quantities.formatDistanceParts(distanceM, unit)} />
+          <View style={styles.distanceRow}>
+            <Quantity variant="display" value={quantities.formatDistanceParts(distanceM, unit)} />
+            {summary.mode === 'open_water' && <LastSwimTrack workoutId={summary.id} />}
+          </View>
         </View>
+        {summary.mode === 'pool' && <LastSwimLaps workoutId={summary.id} />}
         <StatGrid stats={stats} />
       </Card>
     </Touchable>
@@ -68,4 +73,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
+  distanceRow: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
 });

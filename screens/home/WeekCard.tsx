@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { WeeklyDistanceChart } from './WeeklyDistanceChart';
 import { WeeklyGoalProgress } from './WeeklyGoalProgress';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -21,7 +22,7 @@ export function WeekCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { quantities } = useFormatters();
-  const { firstWeekday, weeklyGoalM } = useSettings();
+  const { firstWeekday, homeChart, weeklyGoalM } = useSettings();
   const summaries = useAccountData((data) => data.summaries);
   const weekStartDay = getWeekStartDay(useToday(), firstWeekday);
 
@@ -57,6 +58,7 @@ export function WeekCard(): ReactNode {
       {weeklyGoalM !== null && (
         <WeeklyGoalProgress distanceM={totals.distanceM} goalM={weeklyGoalM} />
       )}
+      {homeChart && <WeeklyDistanceChart />}
     </Card>
   );
 }

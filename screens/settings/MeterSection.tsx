@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { SettingsSection } from './SettingsSection';
 import { ListRow } from '../../components/ListRow';
-import { useAccountData } from '../../context/AccountContext';
-import { selectActiveMeter } from '../../stores/meter/selectors';
+import { useActiveMeter } from '../../context/useMeterStores';
 
 export function MeterSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const meter = useAccountData(selectActiveMeter);
+  const meter = useActiveMeter();
 
   return (
     <SettingsSection title={t('settings.sections.meter')}>

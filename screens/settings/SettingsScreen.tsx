@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountSection } from './account/AccountSection';
+import { BackupCard } from './account/BackupCard';
 import { DisplaySection } from './DisplaySection';
 import { MeterSection } from './MeterSection';
 import { ProfileCard } from './ProfileCard';
@@ -14,9 +16,11 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen header={<TabHeader icon="settings" title={t('common.tabs.Settings')} />}>
       <ProfileCard />
+      <BackupCard />
       <MeterSection />
       <TrainingSection />
       <DisplaySection />
+      <AccountSection />
     </Screen>
   );
 }

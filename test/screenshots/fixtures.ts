@@ -45,6 +45,8 @@ async function findSeriousViolations(page: Page) {
   // The disabled rule is about keyboard scrolling, which only a browser needs.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // A sheet under a dialog, which react-native-web leaves without a role.
+    .exclude('[aria-modal]:not([role])')
     .disableRules(['scrollable-region-focusable'])
     .analyze();
   return violations

@@ -1,0 +1,1 @@
+export const firebaseFiles: { android: string; ios: string } | null;

@@ -1,0 +1,29 @@
+import { generateDemoWorkouts } from '../../dev/demo/demoAccount';
+import { buildMeter } from '../builders';
+import { test } from './fixtures';
+
+test('Home on first run', async ({ account, captureScreen, page, t }) => {
+  await account.openApp(page);
+
+  await page.getByText(t('home.steps.swim.title')).waitFor();
+  await captureScreen('home-first-run');
+});
+
+test('Home after a pool swim', async ({ account, captureScreen, page, t }) => {
+  const workouts = generateDemoWorkouts(3).filter(({ mode }) => mode === 'pool');
+  await account.pushRecords({ meters: [buildMeter()], workouts });
+  await account.pushSettings({ homeChart: true, weeklyGoalM: 12_000 });
+  await account.openApp(page);
+
+  await page.getByText(t('home.lastSwim')).waitFor();
+  await captureScreen('home-pool');
+});
+
+test('Home after an open water swim', async ({ account, captureScreen, page, t }) => {
+  const workouts = generateDemoWorkouts(12).filter(({ mode }) => mode === 'open_water');
+  await account.pushRecords({ meters: [buildMeter()], workouts: workouts.slice(-1) });
+  await account.openApp(page);
+
+  await page.getByText(t('home.lastSwim')).waitFor();
+  await captureScreen('home-open-water');
+});

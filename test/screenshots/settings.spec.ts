@@ -1,0 +1,36 @@
+import { buildMeter } from '../builders';
+import { test } from './fixtures';
+
+test.beforeEach(async ({ account, page, t }) => {
+  await account.pushRecords({ meters: [buildMeter()] });
+  await account.pushSettings({ weightKg: 72, homeChart: true });
+  await account.openApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
+});
+
+test('Settings', async ({ captureScreen, page, t }) => {
+  await captureScreen('settings-top');
+
+  await page
+    .getByText(t('settings.sections.display'), { exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+  await captureScreen('settings-scrolled');
+});
+
+test('the weight sheet with an error', async ({ captureScreen, page, t }) => {
+  await page.getByRole('button', { name: t('settings.weight.title') }).click();
+  await page.getByLabel(t('settings.weight.label')).fill('7');
+  await page.getByRole('button', { name: t('common.save') }).click();
+
+  await page.getByRole('alert').waitFor();
+  await captureScreen('settings-weight');
+});
+
+test('the weekly goal sheet', async ({ captureScreen, page, t }) => {
+  await page.getByRole('button', { name: t('settings.weeklyGoal.title') }).click();
+  await page.getByLabel(t('settings.weeklyGoal.label')).fill('8');
+  await captureScreen('settings-goal');
+
+  await page.getByRole('button', { name: t('common.close'), exact: true }).click();
+  await captureScreen('settings-discard');
+});

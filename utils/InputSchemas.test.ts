@@ -1,0 +1,40 @@
+import { createI18n } from './i18n';
+import { allowBlank, InputSchemas } from './InputSchemas';
+import { QuantityFormatter } from './QuantityFormatter';
+
+const { t } = createI18n('en');
+const schemas = new InputSchemas(t, new QuantityFormatter(t, 'en', 'metric'));
+
+const getErrorMessage = (schema, text) => schema.safeParse(text).error?.issues[0].message;
+
+it.each(['33⅓', '33 ⅓', '33 1/3', '33,3', '33.33', '33.333', '３３．３'])(
+  'reads the pool length "%s" as 100/3',
+  (text) => {
+    expect(schemas.createPoolLengthSchema().parse(text)).toBe(100 / 3);
+  },
+);
+
+it('names the limits of a number that is out of range', () => {
+  expect(getErrorMessage(schemas.createPoolLengthSchema(), '9')).toBe('It must be from 10 to 100.');
+});
+
+it('gives the limits of a time in minutes and seconds', () => {
+  const schema = schemas.createTimeSchema({ min: 1, max: 600, fractionDigits: 0 });
+
+  expect(getErrorMessage(schema, '0')).toBe('It must be from 0:01 to 10:00.');
+});
+
+it('counts an emoji in a name as one character', () => {
+  expect(schemas.createNameSchema(1, 2).parse(' 🏊🏊 ')).toBe('🏊🏊');
+});
+
+it.each([
+  ['abc', 'Use 2 characters or fewer.'],
+  ['\u3000', 'Enter a name.'],
+])('refuses the name "%s"', (text, expected) => {
+  expect(getErrorMessage(schemas.createNameSchema(1, 2), text)).toBe(expected);
+});
+
+it('reads a blank optional field as null', () => {
+  expect(allowBlank(schemas.createPoolLengthSchema()).parse(' ')).toBeNull();
+});
