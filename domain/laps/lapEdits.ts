@@ -3,7 +3,7 @@ import { range } from 'd3-array';
 import type { Lap, Segment, SetSegment, Style, Workout } from '../entities';
 import { MS_PER_SECOND } from '../units';
 import { sumLaps } from './lapFigures';
-import type { TurnError } from './turnErrors';
+import { listAffectedLapIndexes, type TurnError } from './turnErrors';
 import { editWorkout } from '../workouts/workoutEdits';
 
 export const MIN_PART_COUNT = 2;
@@ -88,9 +88,9 @@ export function applySuggestedFix(workout: Workout, turnError: TurnError): Worko
 }
 
 /** Confirms the flagged laps as counted, so that they can set a personal best. */
-export function dismissTurnError(workout: Workout, { lapIndex, lapCount }: TurnError): Workout {
-  return range(lapIndex, lapIndex + lapCount).reduce(
-    (edited, index) => updateLap(edited, index, { isConfirmed: true }),
+export function dismissTurnError(workout: Workout, turnError: TurnError): Workout {
+  return listAffectedLapIndexes(turnError).reduce(
+    (edited, lapIndex) => updateLap(edited, lapIndex, { isConfirmed: true }),
     workout,
   );
 }

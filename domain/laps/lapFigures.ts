@@ -50,3 +50,9 @@ export function calculateSwolf(laps: LapTotals[]): number | null {
   const { durationS, strokes, lengths } = sumLaps(laps.filter(hasSwolf));
   return lengths > 0 ? (durationS + strokes) / lengths : null;
 }
+
+/** Over the same laps as `calculateSwolf`. */
+export function calculateStrokesPerLength(laps: LapTotals[]): number | null {
+  const { strokes, lengths } = sumLaps(laps.filter(hasSwolf));
+  return lengths > 0 ? strokes / lengths : null;
+}

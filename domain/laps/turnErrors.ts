@@ -20,7 +20,9 @@ export interface TurnError {
   suggestedLengths: number;
 }
 
-interface Candidate extends Pick<TurnError, 'lapIndex' | 'lapCount'> {
+type LapRange = Pick<TurnError, 'lapIndex' | 'lapCount'>;
+
+interface Candidate extends LapRange {
   countedLengths: number;
   /** Lengths swum, by time and strokes, minus `countedLengths`. */
   deviation: number;
@@ -42,6 +44,10 @@ export function detectTurnErrors(segments: Segment[]): TurnError[] {
     });
   }
   return sort(dropOverlaps(candidates), (candidate) => candidate.lapIndex).map(createTurnError);
+}
+
+export function listAffectedLapIndexes({ lapIndex, lapCount }: LapRange): number[] {
+  return range(lapIndex, lapIndex + lapCount);
 }
 
 function checkLap(
@@ -101,8 +107,8 @@ function dropOverlaps(candidates: Candidate[]): Candidate[] {
     (candidate) => candidate.lapCount,
     (candidate) => candidate.deviation,
   );
-  return rankedCandidates.filter(({ lapIndex, lapCount }) => {
-    const lapIndexes = range(lapIndex, lapIndex + lapCount);
+  return rankedCandidates.filter((candidate) => {
+    const lapIndexes = listAffectedLapIndexes(candidate);
     if (lapIndexes.some((index) => flaggedLapIndexes.has(index))) return false;
     lapIndexes.forEach((index) => flaggedLapIndexes.add(index));
     return true;

@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/Banner';
+import { useAccountData, useSettings } from '../../../context/AccountContext';
+import { useFormatters } from '../../../context/FormatterContext';
+import type { Workout } from '../../../domain/entities';
+import { DEFAULT_WEIGHT_KG } from '../../../domain/workouts/calories';
+import { WeightSheet } from '../../settings/WeightSheet';
+
+/** The notices that both kinds of workout can have. */
+export function WorkoutNotices({ workout }: { workout: Workout }): ReactNode {
+  const { t } = useTranslation();
+  const { quantities } = useFormatters();
+  const { weightKg, weightUnit } = useSettings();
+  const [isEditingWeight, setIsEditingWeight] = useState(false);
+  const isRejected = useAccountData(({ queue }) =>
+    queue.some((entry) => entry.isRejected && entry.id === workout.id),
+  );
+
+  return (
+    <>
+      {isRejected && (
+        <Banner
+          icon="cloud-offline"
+          title={t('common.backupRejected')}
+          message={t('workout.backupRejected')}
+        />
+      )}
+      {workout.weightKg === null && weightKg === null && (
+        <Banner
+          tone="accent"
+          icon="flame"
+          title={t('workout.weightPrompt.title')}
+          message={t('workout.weightPrompt.message', {
+            weight: quantities.formatWeight(DEFAULT_WEIGHT_KG, weightUnit),
+          })}
+          action={{
+            label: t('workout.weightPrompt.action'),
+            onPress: () => setIsEditingWeight(true),
+          }}
+        />
+      )}
+      {isEditingWeight && <WeightSheet onClose={() => setIsEditingWeight(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Stat } from '../../../components/StatGrid';
+import { useSettings } from '../../../context/AccountContext';
+import { useFormatters } from '../../../context/FormatterContext';
+import type { Workout } from '../../../domain/entities';
+import {
+  calculateStrokesPerLength,
+  calculateSwolf,
+  listLaps,
+} from '../../../domain/laps/lapFigures';
+import { calculatePace } from '../../../domain/pace';
+import { getWorkoutUnit } from '../../../domain/units';
+import { calculateCalories } from '../../../domain/workouts/calories';
+import { MISSING_VALUE } from '../../../utils/QuantityFormatter';
+
+export type FigureName =
+  | 'distance'
+  | 'swimTime'
+  | 'elapsedTime'
+  | 'pace'
+  | 'swolf'
+  | 'strokesPerLength'
+  | 'calories'
+  | 'style'
+  | 'lapCount';
+
+/** A workout's figures with their labels, so that its overview and every preview agree. */
+export function useWorkoutFigures(workout: Workout): Record<FigureName, Stat> {
+  const { t } = useTranslation();
+  const { quantities } = useFormatters();
+  const { units, weightKg } = useSettings();
+  const unit = getWorkoutUnit(workout, units);
+  const laps = listLaps(workout.segments);
+  const swolf = calculateSwolf(laps);
+  const strokesPerLength = calculateStrokesPerLength(laps);
+
+  return {
+    distance: {
+      label: t('common.figures.distance'),
+      value: quantities.formatDistanceParts(workout.distanceM, unit),
+    },
+    swimTime: {
+      label: t('common.figures.swimTime'),
+      value: quantities.formatClockTime(workout.durationS),
+    },
+    elapsedTime: {
+      label: t('workout.figures.elapsedTime'),
+      value: quantities.formatClockTime(workout.elapsedDurationS),
+    },
+    pace: {
+      label: t('common.figures.pacePer100', { unit }),
+      value: quantities.formatPace(calculatePace(workout.durationS, workout.distanceM, unit)),
+    },
+    swolf: {
+      label: t('common.figures.swolf'),
+      value: swolf === null ? MISSING_VALUE : quantities.formatNumber(swolf),
+    },
+    strokesPerLength: {
+      label: t('workout.figures.strokesPerLength'),
+      value:
+        strokesPerLength === null ? MISSING_VALUE : quantities.formatNumber(strokesPerLength, 1),
+    },
+    calories: {
+      label: t('common.figures.calories'),
+      value: quantities.formatCaloriesParts(calculateCalories(workout, weightKg)),
+    },
+    style: { label: t('common.figures.style'), value: t(`common.styles.${workout.style}`) },
+    lapCount: { label: t('workout.figures.lapCount'), value: quantities.formatNumber(laps.length) },
+  };
+}
