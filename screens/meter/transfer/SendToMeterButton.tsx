@@ -1,0 +1,39 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { TransferFailureSheet } from './TransferFailureSheet';
+import type { MeterTransfer } from './useMeterTransfer';
+import { Button } from '../../../components/Button';
+import { useAccount } from '../../../context/AccountContext';
+import { useFormatters } from '../../../context/FormatterContext';
+
+interface SendToMeterButtonProps extends Partial<Omit<ComponentProps<typeof Button>, 'isBusy'>> {
+  transfer: MeterTransfer;
+  onPress: () => void;
+}
+
+/** Shows the progress of `transfer` as its label, and a failure in a sheet. */
+export function SendToMeterButton({
+  transfer,
+  label,
+  ...buttonProps
+}: SendToMeterButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { quantities } = useFormatters();
+  const progress = useStore(useAccount().meter.transferStore, (state) => state.progress);
+  const isRunning = transfer.attempt.kind === 'running';
+
+  function getLabel(): string {
+    if (!isRunning) return label ?? t('meter.transfer.send');
+    if (progress?.phase !== 'sending') return t('meter.status.connecting');
+    return t('meter.transfer.sending', { percent: quantities.formatPercent(progress.fraction) });
+  }
+
+  return (
+    <>
+      <Button icon="bluetooth" {...buttonProps} label={getLabel()} isBusy={isRunning} />
+      <TransferFailureSheet transfer={transfer} />
+    </>
+  );
+}
