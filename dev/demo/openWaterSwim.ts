@@ -1,5 +1,6 @@
 import { pairs, range } from 'd3-array';
 
+import { FOLLOWED_DEMO_COURSE, LAKE_START } from './demoCourses';
 import { createRandom, type Random } from './random';
 import { CURRENT_BASE_PACE_S100 } from './swimmer';
 import type { Coordinate } from '../../domain/entities';
@@ -7,26 +8,35 @@ import { calculateDistanceM, EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../../do
 import { encodeTrack, type Fix } from '../../domain/tracks/trackEncoding';
 import type { OpenWaterRecording } from '../../domain/workouts/recording';
 
-/** In the north basin of Lake Annecy, France. */
-const START: Coordinate = { lat: 45.9015, lon: 6.149 };
+/** `id` is null for a route that is no course. */
+interface Route {
+  id: string | null;
+  waypoints: Coordinate[];
+}
 
-/** The buoys of loops that start and finish at `START`, about 1.3 to 2.8 km long. */
-const ROUTES: Coordinate[][] = [
-  [
-    { lat: 45.8985, lon: 6.1525 },
-    { lat: 45.8978, lon: 6.1472 },
-  ],
-  [
-    { lat: 45.8992, lon: 6.1535 },
-    { lat: 45.8948, lon: 6.1528 },
-    { lat: 45.8966, lon: 6.1458 },
-  ],
-  [
-    { lat: 45.8975, lon: 6.1542 },
-    { lat: 45.8922, lon: 6.1558 },
-    { lat: 45.8928, lon: 6.1498 },
-    { lat: 45.8972, lon: 6.1455 },
-  ],
+/** Loops of about 1.3 to 2.8 km. */
+const ROUTES: Route[] = [
+  {
+    id: null,
+    waypoints: [
+      LAKE_START,
+      { lat: 45.8985, lon: 6.1525 },
+      { lat: 45.8978, lon: 6.1472 },
+      LAKE_START,
+    ],
+  },
+  FOLLOWED_DEMO_COURSE,
+  {
+    id: null,
+    waypoints: [
+      LAKE_START,
+      { lat: 45.8975, lon: 6.1542 },
+      { lat: 45.8922, lon: 6.1558 },
+      { lat: 45.8928, lon: 6.1498 },
+      { lat: 45.8972, lon: 6.1455 },
+      LAKE_START,
+    ],
+  },
 ];
 
 const FIX_INTERVAL_S = 4;
@@ -45,16 +55,19 @@ export interface OpenWaterSwimOptions {
   seed: number;
   startTs: number;
   basePaceS100?: number;
+  /** By default, one of the lake's loops. */
+  course?: Route;
 }
 
 export function generateOpenWaterSwim(options: OpenWaterSwimOptions): OpenWaterRecording {
   const { seed, startTs, basePaceS100 = CURRENT_BASE_PACE_S100 } = options;
   const random = createRandom(seed);
-  const legs = pairs([START, ...random.sampleItem(ROUTES), START], (from, to) => {
+  const { id: courseId, waypoints } = options.course ?? random.sampleItem(ROUTES);
+  const legs = pairs(waypoints, (from, to) => {
     const paceS100 = basePaceS100 * OPEN_WATER_PACE_FACTOR * random.sampleNormal(1, 0.035);
     return generateLeg(from, to, paceS100, random);
   });
-  const positions = [START, ...legs.flat()];
+  const positions = [...waypoints.slice(0, 1), ...legs.flat()];
   const durationS = (positions.length - 1) * FIX_INTERVAL_S;
 
   return {
@@ -63,7 +76,7 @@ export function generateOpenWaterSwim(options: OpenWaterSwimOptions): OpenWaterR
     endTs: startTs + durationS,
     durationS,
     style: 'free',
-    courseId: null,
+    courseId,
     encodedTrack: encodeTrack(simulateGpsFixes(positions, random)),
   };
 }

@@ -17,6 +17,9 @@ import {
 } from './browserServices';
 import { PreviewMap } from './map/PreviewMap';
 
+/** Set it to `false` and reload to see the app as on Android without a Google Maps key. */
+const HAS_MAP_KEY = 'preview.hasMap';
+
 function doNothing(): void {}
 
 export function createPreviewServices(meterLink: MeterLink): Services {
@@ -40,7 +43,7 @@ export function createPreviewServices(meterLink: MeterLink): Services {
     speech: browserSpeech,
     haptics: { playSuccess: doNothing, playTick: doNothing },
     locationProvider,
-    MapView: PreviewMap,
+    MapView: localStorage.getItem(HAS_MAP_KEY) === 'false' ? null : PreviewMap,
     browser: createBrowser(`${window.location.origin}/`),
     shareFile: downloadFile,
     setSystemAppearance: doNothing,

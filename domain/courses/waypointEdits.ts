@@ -1,0 +1,49 @@
+import type { Coordinate } from '../entities';
+import { wrapLongitude } from '../map/longitude';
+import { roundHalfUp } from '../rounding';
+import { COORDINATE_FRACTION_DIGITS, MAX_WAYPOINT_COUNT } from './limits';
+
+export type WaypointEdit =
+  | { kind: 'add'; coordinate: Coordinate }
+  | { kind: 'move'; index: number; coordinate: Coordinate }
+  | { kind: 'delete'; index: number }
+  | { kind: 'reverse' }
+  | { kind: 'close_loop' };
+
+export function canAddWaypoint(waypoints: Coordinate[]): boolean {
+  return waypoints.length < MAX_WAYPOINT_COUNT;
+}
+
+/** True if the course ends away from its start and has room for another waypoint. */
+export function canCloseLoop(waypoints: Coordinate[]): boolean {
+  const [start] = waypoints;
+  const finish = waypoints.at(-1);
+  return canAddWaypoint(waypoints) && (start?.lat !== finish?.lat || start?.lon !== finish?.lon);
+}
+
+/** Never returns more than `MAX_WAYPOINT_COUNT` waypoints. */
+export function applyWaypointEdit(waypoints: Coordinate[], edit: WaypointEdit): Coordinate[] {
+  switch (edit.kind) {
+    case 'add':
+      return canAddWaypoint(waypoints)
+        ? [...waypoints, normalizeCoordinate(edit.coordinate)]
+        : waypoints;
+    case 'move':
+      return waypoints.map((waypoint, index) =>
+        index === edit.index ? normalizeCoordinate(edit.coordinate) : waypoint,
+      );
+    case 'delete':
+      return waypoints.filter((_, index) => index !== edit.index);
+    case 'reverse':
+      return [...waypoints].reverse();
+    case 'close_loop':
+      return canCloseLoop(waypoints) ? [...waypoints, ...waypoints.slice(0, 1)] : waypoints;
+  }
+}
+
+function normalizeCoordinate({ lat, lon }: Coordinate): Coordinate {
+  return {
+    lat: roundHalfUp(lat, COORDINATE_FRACTION_DIGITS),
+    lon: roundHalfUp(wrapLongitude(lon), COORDINATE_FRACTION_DIGITS),
+  };
+}

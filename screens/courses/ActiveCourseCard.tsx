@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { DotLabel } from '../../components/DotLabel';
+import { Quantity } from '../../components/Quantity';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { TrackOutline } from '../../components/TrackOutline';
+import { useSettings } from '../../context/AccountContext';
+import { useFormatters } from '../../context/FormatterContext';
+import type { Course } from '../../domain/entities';
+import { getDistanceUnit } from '../../domain/units';
+
+export function ActiveCourseCard({ course }: { course: Course }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { quantities } = useFormatters();
+  const unit = getDistanceUnit(useSettings().units);
+
+  return (
+    <Touchable onPress={() => navigation.navigate('CourseEditor', { courseId: course.id })}>
+      <Card isInverse style={styles.card}>
+        <View style={styles.row}>
+          <View style={styles.texts}>
+            <DotLabel dotColor="success" label={t('courses.active.title')} />
+            <Text variant="section" numberOfLines={2}>
+              {course.name}
+            </Text>
+            <Quantity
+              variant="display"
+              value={quantities.formatDistanceParts(course.distanceM, unit)}
+            />
+          </View>
+          <TrackOutline coordinates={course.waypoints} style={styles.outline} />
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {t('courses.active.message')}
+        </Text>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 4 },
+  row: { flexDirection: 'row', gap: 4 },
+  texts: { flex: 1, gap: 2 },
+  outline: { width: '33%' },
+});

@@ -1,0 +1,98 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CourseOverview } from './editor/CourseOverview';
+import { EditorButtons } from './editor/EditorButtons';
+import { EditorHeader } from './editor/EditorHeader';
+import { EditorHint } from './editor/EditorHint';
+import { EditorOverlay, type OverlayRequest } from './editor/EditorOverlay';
+import { ListEditor } from './editor/ListEditor';
+import { MapEditor } from './editor/MapEditor';
+import { useCourseDraft } from './editor/useCourseDraft';
+import { useEditorRegion } from './editor/useEditorRegion';
+import { WaypointList } from './editor/WaypointList';
+import { WaypointListButtons } from './editor/WaypointListButtons';
+import { MeterFullSheet } from './MeterFullSheet';
+import { useCoursePublishing } from './useCoursePublishing';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Screen } from '../../components/Screen';
+import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import { useServices } from '../../context/ServicesContext';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function CourseEditorScreen({ navigation, route }: ScreenProps<'CourseEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { MapView } = useServices();
+  const draft = useCourseDraft(route.params?.courseId);
+  const publishing = useCoursePublishing(draft.id);
+  const editorRegion = useEditorRegion(draft.waypoints);
+  const [request, setRequest] = useState<OverlayRequest | null>(null);
+  const [isListOpen, setIsListOpen] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // In an effect, so that the guard is already off when the screen closes.
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  const list = (
+    <WaypointList draft={draft} onEdit={(index) => setRequest({ kind: 'edit_waypoint', index })} />
+  );
+  const listButtons = (
+    <WaypointListButtons draft={draft} onAdd={() => setRequest({ kind: 'add_waypoint' })} />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <EditorHeader draft={draft} publishing={publishing} onDeleted={() => setIsDeleted(true)} />
+      }
+      footer={
+        <>
+          <CourseOverview
+            draft={draft}
+            status={publishing.status}
+            onRename={() => setRequest({ kind: 'rename' })}
+          />
+          <EditorHint waypointCount={draft.waypoints.length} />
+          <EditorButtons draft={draft} publishing={publishing} />
+        </>
+      }
+    >
+      {MapView ? (
+        <MapEditor
+          draft={draft}
+          editorRegion={editorRegion}
+          onOpenList={() => setIsListOpen(true)}
+          onRequest={setRequest}
+        />
+      ) : (
+        <ListEditor waypoints={draft.waypoints}>
+          {list}
+          {listButtons}
+        </ListEditor>
+      )}
+      {isListOpen && !request && (
+        <BottomSheet
+          title={t('courses.waypoints.title')}
+          subtitle={t('courses.waypoints.subtitle')}
+          footer={listButtons}
+          onClose={() => setIsListOpen(false)}
+        >
+          {list}
+        </BottomSheet>
+      )}
+      {request && (
+        <EditorOverlay
+          request={request}
+          draft={draft}
+          onTypedChange={editorRegion.showCoordinates}
+          onClose={() => setRequest(null)}
+        />
+      )}
+      <MeterFullSheet publishing={publishing} />
+      <UnsavedChangesGuard hasUnsavedChanges={draft.hasUnsavedChanges && !isDeleted} />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CourseDraft } from './useCourseDraft';
+import type { MenuAction } from '../../../components/ActionSheet';
+import { StackHeader } from '../../../components/StackHeader';
+import { MIN_WAYPOINT_COUNT } from '../../../domain/courses/limits';
+import { canCloseLoop } from '../../../domain/courses/waypointEdits';
+import { CourseMenu } from '../CourseMenu';
+import type { CoursePublishing } from '../useCoursePublishing';
+
+interface EditorHeaderProps {
+  draft: CourseDraft;
+  publishing: CoursePublishing;
+  onDeleted: () => void;
+}
+
+export function EditorHeader({ draft, publishing, onDeleted }: EditorHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const actions: MenuAction[] = [
+    {
+      label: t('courses.menu.closeLoop'),
+      icon: 'repeat',
+      isDisabled: !canCloseLoop(draft.waypoints),
+      onPress: () => draft.editWaypoints({ kind: 'close_loop' }),
+    },
+    {
+      label: t('courses.menu.reverse'),
+      icon: 'swap-horizontal',
+      isDisabled: draft.waypoints.length < MIN_WAYPOINT_COUNT,
+      onPress: () => draft.editWaypoints({ kind: 'reverse' }),
+    },
+  ];
+
+  return (
+    <StackHeader title={draft.isStored ? t('courses.editor.title') : t('courses.create')}>
+      <CourseMenu
+        name={draft.name}
+        publishing={publishing}
+        actions={actions}
+        canDelete={draft.isStored}
+        onDeleted={onDeleted}
+      />
+    </StackHeader>
+  );
+}

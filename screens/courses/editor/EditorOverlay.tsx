@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CourseNameSheet } from './CourseNameSheet';
+import type { CourseDraft } from './useCourseDraft';
+import { WaypointSheet } from './WaypointSheet';
+import { Dialog } from '../../../components/Dialog';
+import { applyWaypointEdit, type WaypointEdit } from '../../../domain/courses/waypointEdits';
+import type { Coordinate } from '../../../domain/entities';
+
+export type OverlayRequest =
+  | { kind: 'rename' }
+  | { kind: 'add_waypoint' }
+  | { kind: 'edit_waypoint' | 'delete_waypoint'; index: number };
+
+interface EditorOverlayProps {
+  request: OverlayRequest;
+  draft: CourseDraft;
+  /** Receives the waypoints after a typed change, which may lie outside the visible map. */
+  onTypedChange: (waypoints: Coordinate[]) => void;
+  onClose: () => void;
+}
+
+export function EditorOverlay({
+  request,
+  draft,
+  onTypedChange,
+  onClose,
+}: EditorOverlayProps): ReactNode {
+  const { t } = useTranslation();
+
+  function applyTypedEdit(edit: WaypointEdit): void {
+    draft.editWaypoints(edit);
+    onTypedChange(applyWaypointEdit(draft.waypoints, edit));
+  }
+
+  function deleteWaypoint(index: number): void {
+    draft.editWaypoints({ kind: 'delete', index });
+    onClose();
+  }
+
+  switch (request.kind) {
+    case 'rename':
+      return <CourseNameSheet name={draft.name} onChange={draft.renameCourse} onClose={onClose} />;
+    case 'add_waypoint':
+      return (
+        <WaypointSheet
+          number={draft.waypoints.length + 1}
+          onChange={(coordinate) => applyTypedEdit({ kind: 'add', coordinate })}
+          onClose={onClose}
+        />
+      );
+    case 'edit_waypoint':
+      return (
+        <WaypointSheet
+          number={request.index + 1}
+          coordinate={draft.waypoints[request.index]}
+          onChange={(coordinate) =>
+            applyTypedEdit({ kind: 'move', index: request.index, coordinate })
+          }
+          onDelete={() => deleteWaypoint(request.index)}
+          onClose={onClose}
+        />
+      );
+    case 'delete_waypoint':
+      return (
+        <Dialog
+          isDestructive
+          title={t('courses.waypoints.deleteTitle', { number: request.index + 1 })}
+          message={t('courses.waypoints.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => deleteWaypoint(request.index)}
+          onCancel={onClose}
+        />
+      );
+  }
+}

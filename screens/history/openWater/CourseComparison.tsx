@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { COURSE_STROKE } from './trackLines';
+import { Card } from '../../../components/Card';
+import { StatGrid } from '../../../components/StatGrid';
+import { Text } from '../../../components/Text';
+import { useFormatters } from '../../../context/FormatterContext';
+import { useTheme } from '../../../context/ThemeContext';
+import { calculateDistanceDifference } from '../../../domain/courses/distances';
+import type { Course, DistanceUnit, Workout } from '../../../domain/entities';
+
+const LEGEND_WIDTH = 28;
+
+interface CourseComparisonProps {
+  workout: Workout;
+  course: Course;
+  unit: DistanceUnit;
+}
+
+/** The distance swum against the distance of the course that the meter followed. */
+export function CourseComparison({ workout, course, unit }: CourseComparisonProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { quantities } = useFormatters();
+  const difference = calculateDistanceDifference(workout.distanceM, course.distanceM, unit);
+  const differenceText = `${difference < 0 ? '−' : '+'}${quantities.formatNumber(Math.abs(difference))}`;
+  const isEditedSinceSwim = !course.deleted && course.updatedAt > workout.startAt;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text role="heading" variant="section" style={styles.name}>
+          {course.name}
+        </Text>
+        <Svg width={LEGEND_WIDTH} height={COURSE_STROKE.width}>
+          <Line
+            x2={LEGEND_WIDTH}
+            y1="50%"
+            y2="50%"
+            stroke={colors.textPrimary}
+            strokeWidth={COURSE_STROKE.width}
+            strokeDasharray={COURSE_STROKE.dashPattern}
+          />
+        </Svg>
+        <Text variant="caption" color="textSecondary">
+          {t('openWater.course.legend')}
+        </Text>
+      </View>
+      <StatGrid
+        stats={[
+          {
+            label: t('openWater.course.planned'),
+            value: quantities.formatDistanceParts(course.distanceM, unit),
+          },
+          {
+            label: t('openWater.course.swum'),
+            value: quantities.formatDistanceParts(workout.distanceM, unit),
+          },
+          { label: t('openWater.course.difference'), value: [{ value: differenceText, unit }] },
+        ]}
+      />
+      {isEditedSinceSwim && (
+        <Text variant="caption" color="textSecondary">
+          {t('openWater.course.editedSinceSwim')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  header: { alignItems: 'center', flexDirection: 'row', gap: 8 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { RowGroupItem } from '../../../components/RowGroup';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SIZES } from '../../../context/theme';
+import type { DistanceUnit } from '../../../domain/entities';
+import { SPLIT_DISTANCES } from '../../../domain/tracks/splits';
+
+interface SplitsHeaderProps {
+  splitDistance: number;
+  unit: DistanceUnit;
+  onChange: (splitDistance: number) => void;
+}
+
+export function SplitsHeader({ splitDistance, unit, onChange }: SplitsHeaderProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <RowGroupItem isFirst isLast={false}>
+      <SectionHeader title={t('openWater.splits.title')} style={styles.header}>
+        <SegmentedControl
+          label={t('openWater.splits.distance')}
+          options={SPLIT_DISTANCES.map((value) => ({ value, label: `${value} ${unit}` }))}
+          value={splitDistance}
+          onChange={onChange}
+        />
+      </SectionHeader>
+    </RowGroupItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: 4, paddingTop: SIZES.gap, rowGap: 8 },
+});

@@ -1,0 +1,104 @@
+import type { Page } from '@playwright/test';
+
+import { test } from './fixtures';
+import { DEMO_COURSES } from '../../dev/demo/demoCourses';
+import { longPressElement, removeMap } from '../browser/previewMap';
+import { buildMeter } from '../builders';
+import { buildCourseTransfer } from '../courseBuilders';
+
+const [BAY_LOOP, , ZIGZAG] = DEMO_COURSES;
+const EARLIER = '2014-01-01T00:00:00.000Z';
+const RECORDS = {
+  meters: [buildMeter()],
+  courses: DEMO_COURSES,
+  transfers: [
+    buildCourseTransfer(BAY_LOOP),
+    buildCourseTransfer(ZIGZAG, { recordUpdatedAt: EARLIER, sentAt: EARLIER }),
+  ],
+};
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+test('a first course', async ({ account, captureScreen, page, t }) => {
+  await account.openApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.Courses') }).click();
+  await page.getByText(t('courses.empty.title')).waitFor();
+  await captureScreen('courses-empty');
+
+  await pressButton(page, t('courses.create'));
+  await page.getByText(t('courses.hints.first')).waitFor();
+  await captureScreen('courses-editor-new');
+
+  await pressButton(page, t('courses.locate.button'));
+  await page.getByRole('alert').waitFor();
+  await captureScreen('courses-editor-no-location');
+});
+
+test('the course list', async ({ account, captureScreen, page, t }) => {
+  await account.pushRecords(RECORDS);
+  await account.openApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.Courses') }).click();
+  await page.getByText(t('courses.active.title')).waitFor();
+  await captureScreen('courses-list');
+
+  await pressButton(page, t('courses.menu.open', { name: BAY_LOOP.name }));
+  await captureScreen('courses-list-menu');
+
+  await pressButton(page, t('courses.menu.delete'));
+  await captureScreen('courses-list-delete');
+});
+
+test('the course editor', async ({ account, captureScreen, page, t }) => {
+  await account.pushRecords(RECORDS);
+  await account.openApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.Courses') }).click();
+  await pressButton(page, /^North buoys/);
+  const marker = page.getByRole('button', { name: t('courses.waypoints.name', { number: 2 }) });
+  await marker.waitFor();
+  await captureScreen('courses-editor');
+
+  await pressButton(page, t('courses.waypoints.title'));
+  await captureScreen('courses-editor-waypoints');
+  await pressButton(page, t('common.close'));
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await marker.click();
+  await page.getByLabel(t('courses.waypoints.latitude')).fill('95');
+  await pressButton(page, t('common.done'));
+  await page.getByRole('alert').waitFor();
+  await captureScreen('courses-editor-coordinates');
+  await pressButton(page, t('common.delete'));
+
+  await longPressElement(marker);
+  await captureScreen('courses-editor-long-press');
+  await pressButton(page, t('common.cancel'));
+
+  await page.evaluate(() => meterLink.meters[0].setState({ forcedError: 'FULL' }));
+  await pressButton(page, t('courses.publish'));
+  await page.getByText(t('courses.full.message')).waitFor();
+  await captureScreen('courses-editor-meter-full');
+});
+
+test('a pool-only meter', async ({ account, captureScreen, page, t }) => {
+  await account.pushRecords({ meters: [buildMeter({ serial: 'LC-009C07', model: 'pool_only' })] });
+  await account.openApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.Courses') }).click();
+  await page.getByText(t('courses.poolOnly.title')).waitFor();
+  await captureScreen('courses-pool-only-empty');
+
+  await account.pushRecords({ courses: DEMO_COURSES });
+  await page.getByText(BAY_LOOP.name).waitFor();
+  await captureScreen('courses-pool-only-list');
+});
+
+test('the course editor without a map', async ({ account, captureScreen, page, t }) => {
+  await account.pushRecords(RECORDS);
+  await removeMap(page);
+  await account.openApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.Courses') }).click();
+  await pressButton(page, /^North buoys/);
+  await page.getByText(t('courses.hints.noMap')).waitFor();
+  await captureScreen('courses-editor-no-map');
+});
