@@ -64,8 +64,9 @@ export function listStyles(summaries: WorkoutSummary[]): Style[] {
 
 /** The style with the most distance at `venue`. */
 export function findMainStyle(summaries: WorkoutSummary[], venue: Venue): Style {
-  const distancesM = sumMetricByStyle(filterByVenue(summaries, venue), 'distanceM', null);
-  return greatest(STYLES, (style) => distancesM[style]) ?? 'free';
+  const venueSummaries = filterByVenue(summaries, venue);
+  const distancesM = sumMetricByStyle(venueSummaries, 'distanceM', null);
+  return greatest(listStyles(venueSummaries), (style) => distancesM[style]) ?? 'free';
 }
 
 /** The main style in the pool that recent swims used most. `summaries` are newest first. */

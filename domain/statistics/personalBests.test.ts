@@ -1,0 +1,71 @@
+import { findLongestSwims, findPersonalBests, findPersonalBestWorkoutIds } from './personalBests';
+import { buildLaps } from '../../test/builders';
+import { buildOpenWaterSummary, buildPoolSummary, FREE_25_M } from '../../test/statisticsBuilders';
+
+describe('findPersonalBests', () => {
+  it('takes each distance from the swim that was fastest over it', () => {
+    const sprint = buildPoolSummary('2026-09-09', buildLaps(2, { durationS: 20 }));
+    const steady = buildPoolSummary('2026-09-07', buildLaps(4));
+
+    expect(findPersonalBests([sprint, steady], FREE_25_M)).toEqual([
+      { effort: { style: 'free', distance: 50, durationS: 40 }, summary: sprint },
+      { effort: { style: 'free', distance: 100, durationS: 120 }, summary: steady },
+    ]);
+  });
+
+  it('leaves a tied best with the earlier swim', () => {
+    const later = buildPoolSummary('2026-09-09', buildLaps(2));
+    const earlier = buildPoolSummary('2026-09-07', buildLaps(2));
+
+    expect(findPersonalBests([later, earlier], FREE_25_M)).toMatchObject([{ summary: earlier }]);
+  });
+
+  it.each([
+    ['pool length', buildLaps(4), { poolLength: 50 }],
+    ['pool unit', buildLaps(4), { poolUnit: 'yd' }],
+    ['style', buildLaps(4, { style: 'fly' }), {}],
+  ])('ignores a swim of another %s', (_difference, laps, pool) => {
+    expect(findPersonalBests([buildPoolSummary('2026-09-09', laps, pool)], FREE_25_M)).toEqual([]);
+  });
+});
+
+describe('findLongestSwims', () => {
+  it('finds the longest swim of each mode', () => {
+    const lakeSwim = buildOpenWaterSummary('2026-09-10');
+    const longPoolSwim = buildPoolSummary('2026-09-09', buildLaps(30));
+    const shortPoolSwim = buildPoolSummary('2026-09-07', buildLaps(20));
+
+    expect(findLongestSwims([lakeSwim, longPoolSwim, shortPoolSwim])).toEqual([
+      longPoolSwim,
+      lakeSwim,
+    ]);
+  });
+
+  it('ignores a swim without a GPS fix', () => {
+    expect(findLongestSwims([buildOpenWaterSummary('2026-09-10', { distanceM: 0 })])).toEqual([]);
+  });
+});
+
+describe('findPersonalBestWorkoutIds', () => {
+  it('drops a swim once all its bests are beaten', () => {
+    const faster = buildPoolSummary('2026-09-09', buildLaps(6, { durationS: 25 }));
+    const slower = buildPoolSummary('2026-09-07', buildLaps(4));
+
+    expect(findPersonalBestWorkoutIds([faster, slower])).toEqual(new Set([faster.id]));
+  });
+
+  it('keeps a slower swim that is the best in its own pool', () => {
+    const yards = buildPoolSummary('2026-09-09', buildLaps(6, { durationS: 25 }), {
+      poolUnit: 'yd',
+    });
+    const metres = buildPoolSummary('2026-09-07', buildLaps(4));
+
+    expect(findPersonalBestWorkoutIds([yards, metres])).toEqual(new Set([yards.id, metres.id]));
+  });
+
+  it('includes the longest open water swim', () => {
+    const lakeSwim = buildOpenWaterSummary('2026-09-10');
+
+    expect(findPersonalBestWorkoutIds([lakeSwim])).toEqual(new Set([lakeSwim.id]));
+  });
+});
