@@ -11,7 +11,6 @@ from pydantic import BaseModel, SecretStr
 from app.exports.platforms.client import AuthorizationError, Tokens
 from app.exports.schemas import Platform
 
-STATE_MAX_AGE_S = 30 * 60
 STATE_KEY_PURPOSE = b"export link state"
 TOKENS_KEY_PURPOSE = b"export link tokens"
 
@@ -47,11 +46,13 @@ def encrypt_state(state: LinkState, secret_key: SecretStr) -> str:
     return fernet.encrypt(state.model_dump_json().encode()).decode()
 
 
-def decrypt_state(ciphertext: str, secret_key: SecretStr) -> LinkState | None:
-    """Return None if `ciphertext` is altered or older than `STATE_MAX_AGE_S`."""
+def decrypt_state(
+    ciphertext: str, secret_key: SecretStr, max_age_s: int | None
+) -> LinkState | None:
+    """Return None if `ciphertext` is altered or older than `max_age_s`."""
     fernet = create_fernet(secret_key, STATE_KEY_PURPOSE)
     try:
-        plaintext = fernet.decrypt(ciphertext.encode(), ttl=STATE_MAX_AGE_S)
+        plaintext = fernet.decrypt(ciphertext.encode(), ttl=max_age_s)
     except InvalidToken:
         return None
     return LinkState.model_validate_json(plaintext)

@@ -28,6 +28,8 @@ from app.exports.schemas import (
     Platform,
 )
 
+STATE_MAX_AGE_S = 30 * 60
+
 router = APIRouter()
 
 
@@ -67,7 +69,7 @@ def start_link(
     "/callback",
     response_class=RedirectResponse,
     status_code=status.HTTP_303_SEE_OTHER,
-    responses={400: {"description": "The state is invalid or has expired"}},
+    responses={400: {"description": "The state is invalid"}},
 )
 def forward_link_callback(
     settings: SettingsDep, state: str, code: str = "", scope: str = ""
@@ -77,9 +79,10 @@ def forward_link_callback(
     The browser has no bearer token, so this route links nothing. If it did, anyone could link a
     victim's platform account to their own user by sending the victim an authorization URL.
     """
-    link_state = decrypt_state(state, settings.secret_key)
+    # An expired state is forwarded too, so that the app reports it in the user's language.
+    link_state = decrypt_state(state, settings.secret_key, max_age_s=None)
     if link_state is None:
-        raise HTTPException(status.HTTP_400_BAD_REQUEST, "state is invalid or has expired")
+        raise HTTPException(status.HTTP_400_BAD_REQUEST, "state is invalid")
     parameters = {"code": code, "scope": scope, "state": state}
     query = urlencode({name: value for name, value in parameters.items() if value})
     return f"{link_state.return_url}?{query}"
@@ -103,7 +106,7 @@ def complete_link(
     settings: SettingsDep,
 ) -> ExportLink:
     """Connect or reconnect a platform. Only the user who started the link can complete it."""
-    state = decrypt_state(body.state, settings.secret_key)
+    state = decrypt_state(body.state, settings.secret_key, STATE_MAX_AGE_S)
     if state is None or state.user_id != user.id or state.platform != platform:
         raise HTTPException(status.HTTP_400_BAD_REQUEST, "state is invalid or has expired")
     tokens = exchange_code(client, body)
