@@ -1,6 +1,7 @@
 import { bisector, pairs, range } from 'd3-array';
 
 import type { Coordinate, DistanceUnit, TrackPoint, Workout } from '../entities';
+import { wrapLongitude } from '../map/longitude';
 import { calculatePace } from '../pace';
 import { convertToMetres, MS_PER_SECOND } from '../units';
 
@@ -96,8 +97,4 @@ function interpolateBoundary({ startAt, track }: TrackedWorkout, distanceM: numb
     },
     nextPointIndex,
   };
-}
-
-function wrapLongitude(degrees: number): number {
-  return degrees - 360 * Math.round(degrees / 360);
 }

@@ -16,7 +16,7 @@ import {
 import { buildWorkoutFromLaps } from '../workoutBuilders';
 
 const WORKOUT = buildPoolWorkout(
-  generatePoolSwim({ seed: 3, startTs: START_TS, turnError: 'missed_turn' }),
+  generatePoolSwim({ seed: 6, startTs: START_TS, turnError: 'missed_turn' }),
 );
 
 const test = screenshotTest.extend<{
@@ -51,6 +51,7 @@ test('pool workout', async ({ account, page, t, openWorkout, clickButton, captur
   await captureScreen('workout-laps');
 
   await clickButton(t('workout.sets.hideLaps'));
+  await clickButton(t('workout.bests.title', { count: 10 }));
   await captureScreen('workout-sets');
 });
 

@@ -27,7 +27,7 @@ interface LapEditSheetProps extends EditSheetProps {
   lapCount?: number;
 }
 
-/** Previews the affected laps and the workout's totals, before and after the edit. */
+/** Previews the affected laps before and after the edit, and the totals if they change. */
 export function LapEditSheet({
   lapIndex,
   lapCount = 1,
@@ -58,7 +58,9 @@ export function LapEditSheet({
           color="accent"
         />
       </RowGroup>
-      <TotalsPreview before={workout} after={edited} figureNames={['distance', 'pace']} />
+      {edited.distanceM !== workout.distanceM && (
+        <TotalsPreview before={workout} after={edited} figureNames={['distance', 'pace']} />
+      )}
     </EditSheet>
   );
 }

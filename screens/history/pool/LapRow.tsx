@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,21 +33,21 @@ export const LapRow = memo(function LapRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const description = t('workout.lap.description', useLapTexts(lap, unit));
-  const warning = lap.turnError && t(`workout.turnErrors.${lap.turnError.kind}.mark`);
+  const note = getLapNote(lap, t);
 
   return (
     <RowGroupItem isFirst={false} isLast={isLast}>
       <Touchable
-        aria-label={warning ? `${description}. ${warning}` : description}
+        aria-label={note ? `${description}. ${note}` : description}
         onPress={() => onPress(lap)}
         style={[styles.row, isSelected && { backgroundColor: colors.accentSurface }]}
       >
-        <LapTableRow lap={lap} unit={unit} color={warning ? 'warning' : 'textPrimary'} />
-        {warning && (
-          <View style={styles.warning}>
-            <Icon name="sparkles" size={13} color="warning" />
-            <Text variant="caption" color="warning">
-              {warning}
+        <LapTableRow lap={lap} unit={unit} color={lap.turnError ? 'warning' : 'textPrimary'} />
+        {note && (
+          <View style={styles.note}>
+            {lap.turnError && <Icon name="sparkles" size={13} color="warning" />}
+            <Text variant="caption" color={lap.turnError ? 'warning' : 'textSecondary'}>
+              {note}
             </Text>
           </View>
         )}
@@ -55,9 +56,14 @@ export const LapRow = memo(function LapRow({
   );
 });
 
+function getLapNote({ turnError, isEstimated }: AnalyzedLap, t: TFunction): string | null {
+  if (turnError) return t(`workout.turnErrors.${turnError.kind}.mark`);
+  return isEstimated ? t('workout.lap.estimated') : null;
+}
+
 const styles = StyleSheet.create({
   row: { borderRadius: SIZES.controlRadius, marginHorizontal: -8, paddingHorizontal: 8 },
-  warning: {
+  note: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: 5,

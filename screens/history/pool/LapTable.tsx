@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   identity: { alignItems: 'center', flexDirection: 'row' },
   identityColumn: { flex: 1 },
   identityLine: { width: '100%' },
-  number: { minWidth: 24, paddingRight: 4 },
+  number: { minWidth: 28, paddingRight: 2 },
   styleCell: { flexShrink: 1 },
   stackedStyleCell: { flexDirection: 'row' },
   distance: { marginLeft: 13 },

@@ -2,6 +2,7 @@ import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LapChartCard } from './LapChartCard';
+import { PersonalBestsCard } from './PersonalBestsCard';
 import { ProgramCard } from './ProgramCard';
 import { RepairSheet } from './RepairSheet';
 import { SetList } from './SetList';
@@ -54,6 +55,7 @@ export function PoolBody({ workout }: { workout: PoolWorkout }): ReactNode {
         onReview={(turnError) => setSheetRequest({ kind: 'turnError', workout, turnError })}
       />
       <WorkoutNotices workout={workout} />
+      <PersonalBestsCard workout={workout} />
       {programId !== null && <ProgramCard programId={programId} sets={analysis.sets} />}
     </>
   );

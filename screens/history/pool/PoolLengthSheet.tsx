@@ -41,7 +41,7 @@ export function PoolLengthSheet({ workout, onClose }: PoolLengthSheetProps): Rea
       <TotalsPreview
         before={workout}
         after={isValid ? edit(workout) : workout}
-        figureNames={['distance', 'pace']}
+        figureNames={['distance', 'paceWithUnit']}
       />
     </EditSheet>
   );

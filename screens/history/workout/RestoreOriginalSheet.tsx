@@ -8,7 +8,7 @@ import type { Mode } from '../../../domain/entities';
 import { restoreOriginal } from '../../../domain/workouts/workoutEdits';
 
 const EDITABLE_FIGURES: Record<Mode, FigureName[]> = {
-  pool: ['distance', 'pace', 'lapCount', 'style', 'calories'],
+  pool: ['distance', 'paceWithUnit', 'lapCount', 'style', 'calories'],
   open_water: ['style', 'calories'],
 };
 

@@ -66,5 +66,11 @@ function FigureChange({ before, after }: { before: Stat; after: Stat }): ReactNo
 const styles = StyleSheet.create({
   row: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 11 },
   label: { flexGrow: 1 },
-  values: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  values: {
+    alignItems: 'center',
+    columnGap: 6,
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+  },
 });

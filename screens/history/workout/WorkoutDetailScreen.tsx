@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WorkoutMenu } from './WorkoutMenu';
-import { WorkoutOverview } from './WorkoutOverview';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
@@ -10,6 +9,7 @@ import { StackHeader } from '../../../components/StackHeader';
 import { useWorkout } from '../../../context/useWorkout';
 import { isPoolWorkout, type Workout } from '../../../domain/entities';
 import type { ScreenProps } from '../../../navigation/routes';
+import { OpenWaterBody } from '../openWater/OpenWaterBody';
 import { PoolBody } from '../pool/PoolBody';
 
 const SKELETON_HEIGHTS = [72, 96, 240, 200];
@@ -54,13 +54,13 @@ function LoadedWorkout({ workout }: { workout: Workout }): ReactNode {
     </StackHeader>
   );
 
-  return isPoolWorkout(workout) ? (
+  return (
     <Screen isScrollable={false} header={header}>
-      <PoolBody workout={workout} />
-    </Screen>
-  ) : (
-    <Screen header={header}>
-      <WorkoutOverview workout={workout} />
+      {isPoolWorkout(workout) ? (
+        <PoolBody workout={workout} />
+      ) : (
+        <OpenWaterBody workout={workout} />
+      )}
     </Screen>
   );
 }

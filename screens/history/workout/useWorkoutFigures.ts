@@ -19,6 +19,7 @@ export type FigureName =
   | 'swimTime'
   | 'elapsedTime'
   | 'pace'
+  | 'paceWithUnit'
   | 'swolf'
   | 'strokesPerLength'
   | 'calories'
@@ -31,6 +32,7 @@ export function useWorkoutFigures(workout: Workout): Record<FigureName, Stat> {
   const { quantities } = useFormatters();
   const { units, weightKg } = useSettings();
   const unit = getWorkoutUnit(workout, units);
+  const pace = quantities.formatPace(calculatePace(workout.durationS, workout.distanceM, unit));
   const laps = listLaps(workout.segments);
   const swolf = calculateSwolf(laps);
   const strokesPerLength = calculateStrokesPerLength(laps);
@@ -50,7 +52,12 @@ export function useWorkoutFigures(workout: Workout): Record<FigureName, Stat> {
     },
     pace: {
       label: t('common.figures.pacePer100', { unit }),
-      value: quantities.formatPace(calculatePace(workout.durationS, workout.distanceM, unit)),
+      value: pace,
+    },
+    // For an edit that can change the unit, which a shared label could not name.
+    paceWithUnit: {
+      label: t('common.figures.pace'),
+      value: t('workout.paceWithUnit', { pace, unit }),
     },
     swolf: {
       label: t('common.figures.swolf'),
