@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 
 import type { AccountRoutes } from './routes';
 import { Tabs } from './Tabs';
+import { CourseEditorScreen } from '../screens/courses/CourseEditorScreen';
 import { WorkoutDetailScreen } from '../screens/history/workout/WorkoutDetailScreen';
+import { ConfigurationScreen } from '../screens/meter/configuration/ConfigurationScreen';
+import { DeviceInfoScreen } from '../screens/meter/deviceInfo/DeviceInfoScreen';
+import { PairMeterScreen } from '../screens/meter/pairing/PairMeterScreen';
+import { SyncScreen } from '../screens/meter/sync/SyncScreen';
 import { ChangePasswordScreen } from '../screens/settings/account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/settings/account/DeleteAccountScreen';
 import { PeriodSwimsScreen } from '../screens/statistics/PeriodSwimsScreen';
@@ -15,9 +20,14 @@ export function AccountStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="PairMeter" component={PairMeterScreen} />
+      <Stack.Screen name="DeviceInfo" component={DeviceInfoScreen} />
+      <Stack.Screen name="Configuration" component={ConfigurationScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
       <Stack.Screen name="Statistics" component={StatisticsScreen} />
       <Stack.Screen name="PeriodSwims" component={PeriodSwimsScreen} />
+      <Stack.Screen name="CourseEditor" component={CourseEditorScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>

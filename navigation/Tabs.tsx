@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { CoursesScreen } from '../screens/courses/CoursesScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -14,6 +15,7 @@ export function Tabs(): ReactNode {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Courses" component={CoursesScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

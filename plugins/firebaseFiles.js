@@ -1,4 +1,5 @@
-const { GOOGLE_SERVICES_JSON: android, GOOGLE_SERVICE_INFO_PLIST: ios } = process.env;
+const android = process.env.GOOGLE_SERVICES_JSON;
+const ios = process.env.GOOGLE_SERVICE_INFO_PLIST;
 
 /** The paths of both Firebase files, or null for a build without crash reports. */
 module.exports = { firebaseFiles: android && ios ? { android, ios } : null };

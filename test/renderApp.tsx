@@ -1,4 +1,6 @@
-import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEventAsync, renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { App } from '../App';
 import { createTestServices, type TestServices } from './createTestServices';
@@ -52,5 +54,16 @@ export const openTab = (name: string) => pressElement('tab', name);
 /** Replaces the text of the field that has `label`. */
 export async function fillField(label: string | RegExp, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
+
+/** Chooses an option of a `PickerField`, through the native picker's own event. */
+export async function pickOption(label: string, optionLabel: string) {
+  if (Platform.OS === 'ios') await pressButton(label);
+  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.prompt === label);
+  const options = picker.props.children.map(({ props }) => props);
+  const index = options.findIndex((option) => option.label === optionLabel);
+  await fireEventAsync(picker, 'valueChange', options[index].value, index);
+  if (Platform.OS === 'ios') await pressButton('Done');
   await advanceTime();
 }

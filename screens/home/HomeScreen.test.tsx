@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPoolWorkout, START_TS } from '../../test/builders';
+import { renderSignedInApp } from '../../test/renderApp';
+
+const DAY_S = 86_400;
+
+it("shows the last swim's distance, time, pace and calories", async () => {
+  await renderSignedInApp({ workouts: [buildPoolWorkout()] });
+
+  expect(screen.getByRole('button', { name: 'Last swim' })).toHaveTextContent(
+    /Today, 7:05 · 25 m pool500 m10:00Swim time2:00.0Pace \/100 m97 kcal/,
+  );
+});
+
+it("totals only this week's swims", async () => {
+  const workouts = [0, 1, 2, 7].map((dayCount) =>
+    buildPoolWorkout({ startTs: START_TS - dayCount * DAY_S }),
+  );
+
+  await renderSignedInApp({ workouts });
+
+  expect(screen.getByText('1.5 km')).toBeVisible();
+});
+
+it.each([
+  [2000, '1.5 km to your 2.0 km goal'],
+  [500, 'You’ve reached your 500 m goal'],
+])('compares 500 m with a weekly goal of %d m', async (weeklyGoalM, expected) => {
+  await renderSignedInApp({ workouts: [buildPoolWorkout()], settings: { weeklyGoalM } });
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
