@@ -9,6 +9,9 @@ import { ConfigurationScreen } from '../screens/meter/configuration/Configuratio
 import { DeviceInfoScreen } from '../screens/meter/deviceInfo/DeviceInfoScreen';
 import { PairMeterScreen } from '../screens/meter/pairing/PairMeterScreen';
 import { SyncScreen } from '../screens/meter/sync/SyncScreen';
+import { ProgramEditorScreen } from '../screens/programs/ProgramEditorScreen';
+import { ProgramTemplatesScreen } from '../screens/programs/templates/ProgramTemplatesScreen';
+import { TemplatePreviewScreen } from '../screens/programs/templates/TemplatePreviewScreen';
 import { ChangePasswordScreen } from '../screens/settings/account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/settings/account/DeleteAccountScreen';
 import { PeriodSwimsScreen } from '../screens/statistics/PeriodSwimsScreen';
@@ -27,6 +30,9 @@ export function AccountStack(): ReactNode {
       <Stack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
       <Stack.Screen name="Statistics" component={StatisticsScreen} />
       <Stack.Screen name="PeriodSwims" component={PeriodSwimsScreen} />
+      <Stack.Screen name="ProgramEditor" component={ProgramEditorScreen} />
+      <Stack.Screen name="ProgramTemplates" component={ProgramTemplatesScreen} />
+      <Stack.Screen name="TemplatePreview" component={TemplatePreviewScreen} />
       <Stack.Screen name="CourseEditor" component={CourseEditorScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

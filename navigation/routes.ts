@@ -2,7 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { EpochDay } from '../domain/calendar';
-import type { Mode } from '../domain/entities';
+import type { TemplateId } from '../domain/programs/templates';
+import type { ModeFilter } from '../domain/statistics/filters';
 
 export type AuthRoutes = {
   SignIn: { email: string } | undefined;
@@ -28,10 +29,10 @@ export type AccountRoutes = {
   Sync: undefined;
   WorkoutDetail: { workoutId: string };
   Statistics: undefined;
-  PeriodSwims: { startDay: EpochDay; endDay: EpochDay; mode: Mode | 'all' };
+  PeriodSwims: { startDay: EpochDay; endDay: EpochDay; mode: ModeFilter };
   ProgramEditor: { programId: string } | undefined;
   ProgramTemplates: undefined;
-  TemplatePreview: { templateId: string };
+  TemplatePreview: { templateId: TemplateId };
   CourseEditor: { courseId: string } | undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;

@@ -1,7 +1,9 @@
 import axios, { HttpStatusCode, isAxiosError } from 'axios';
 import { range } from 'd3-array';
 
+import { DEMO_COURSES } from './demoCourses';
 import { generateDemoHistory } from './demoHistory';
+import { applyDemoPrograms, DEMO_PROGRAMS } from './demoPrograms';
 import type { Settings, Workout } from '../../domain/entities';
 import { createDefaultSettings } from '../../domain/settings';
 import { MS_PER_SECOND } from '../../domain/units';
@@ -32,7 +34,8 @@ export function createScriptClient(baseUrl: string, token?: string): HttpClient 
 }
 
 export function generateDemoWorkouts(monthCount?: number): Workout[] {
-  return generateDemoHistory({ seed: DEMO_SEED, clock: systemClock, monthCount }).map((recording) =>
+  const recordings = generateDemoHistory({ seed: DEMO_SEED, clock: systemClock, monthCount });
+  return applyDemoPrograms(recordings).map((recording) =>
     importWorkout(recording, {
       serial: FULL_METER_SERIAL,
       utcOffsetMin: systemClock.getUtcOffsetMin(recording.startTs * MS_PER_SECOND),
@@ -52,7 +55,9 @@ export async function uploadWorkouts(http: HttpClient, workouts: Workout[]): Pro
 /** Safe to repeat: it adds the swims since the last run, and edits made in the app win. */
 export async function seedDemoAccount(apiUrl: string): Promise<void> {
   const { token } = await signUpOrLogIn(createScriptClient(apiUrl));
-  await uploadWorkouts(createScriptClient(apiUrl, token), generateDemoWorkouts());
+  const http = createScriptClient(apiUrl, token);
+  await postChangeSet(http, { programs: DEMO_PROGRAMS, courses: DEMO_COURSES });
+  await uploadWorkouts(http, generateDemoWorkouts());
 }
 
 async function signUpOrLogIn(http: HttpClient): Promise<SessionResponse> {

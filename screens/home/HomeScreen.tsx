@@ -13,6 +13,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useBackupRefreshControl } from '../../components/useBackupRefreshControl';
 import { useAccountData, useSettings } from '../../context/AccountContext';
 import { useActiveMeter } from '../../context/useMeterStores';
+import { ExpiredLinkBanners } from '../exports/ExpiredLinkBanners';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactNode {
     >
       {!isRestored && <RestoreCard />}
       {meter && <MeterCard meter={meter} />}
+      <ExpiredLinkBanners />
       {isRestored && (
         <>
           {!meter && <PairingPrompt isCompact={lastSummary !== undefined} />}

@@ -9,6 +9,7 @@ import { ProfileCard } from './ProfileCard';
 import { TrainingSection } from './TrainingSection';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
+import { ExportsSection } from '../exports/ExportsSection';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
       <MeterSection />
       <TrainingSection />
       <DisplaySection />
+      <ExportsSection />
       <AccountSection />
     </Screen>
   );

@@ -48,12 +48,16 @@ export class TestAccount {
     return fetchChangePage(this.http, null);
   }
 
-  /** Opens the app in `page`, signs in, and waits until the account's records are restored. */
-  async openApp(page: Page) {
+  async signIn(page: Page) {
     await page.goto('/');
     await page.getByLabel('Email').fill(this.credentials.email);
     await page.getByLabel('Password', { exact: true }).fill(this.credentials.password);
     await page.getByRole('button', { name: 'Sign in' }).click();
+  }
+
+  /** Opens the app in `page`, signs in, and waits until the account's records are restored. */
+  async openApp(page: Page) {
+    await this.signIn(page);
     await page.getByRole('tablist').waitFor();
     const { t } = createI18n(this.session.settings.language);
     await page
