@@ -9,8 +9,6 @@ export interface MapLine {
   color: string;
   /** In points. */
   width: number;
-  /** The lengths of a dash and a gap, in points. */
-  dashPattern?: [number, number];
 }
 
 export interface MarkerGestures {

@@ -13,7 +13,7 @@ interface MapLinesProps {
 export function MapLines({ lines, projection }: MapLinesProps): ReactNode {
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      {lines.map(({ id, coordinates, color, width, dashPattern }) => (
+      {lines.map(({ id, coordinates, color, width }) => (
         <Polyline
           key={id}
           points={coordinates
@@ -23,8 +23,7 @@ export function MapLines({ lines, projection }: MapLinesProps): ReactNode {
           fill="none"
           stroke={color}
           strokeWidth={width}
-          strokeDasharray={dashPattern}
-          strokeLinecap={dashPattern ? 'butt' : 'round'}
+          strokeLinecap="round"
           strokeLinejoin="round"
         />
       ))}

@@ -1,7 +1,7 @@
 import type { Coordinate } from '../entities';
 import { wrapLongitude } from '../map/longitude';
 import { roundHalfUp } from '../rounding';
-import { COORDINATE_FRACTION_DIGITS, MAX_WAYPOINT_COUNT } from './limits';
+import { COORDINATE_FRACTION_DIGITS, MAX_WAYPOINT_COUNT, MIN_WAYPOINT_COUNT } from './limits';
 
 export type WaypointEdit =
   | { kind: 'add'; coordinate: Coordinate }
@@ -14,11 +14,14 @@ export function canAddWaypoint(waypoints: Coordinate[]): boolean {
   return waypoints.length < MAX_WAYPOINT_COUNT;
 }
 
-/** True if the course ends away from its start and has room for another waypoint. */
+/** True if the last waypoint repeats the first. */
+export function isLoop([start, ...otherWaypoints]: Coordinate[]): boolean {
+  const finish = otherWaypoints.at(-1);
+  return finish !== undefined && finish.lat === start?.lat && finish.lon === start.lon;
+}
+
 export function canCloseLoop(waypoints: Coordinate[]): boolean {
-  const [start] = waypoints;
-  const finish = waypoints.at(-1);
-  return canAddWaypoint(waypoints) && (start?.lat !== finish?.lat || start?.lon !== finish?.lon);
+  return waypoints.length >= MIN_WAYPOINT_COUNT && canAddWaypoint(waypoints) && !isLoop(waypoints);
 }
 
 /** Never returns more than `MAX_WAYPOINT_COUNT` waypoints. */

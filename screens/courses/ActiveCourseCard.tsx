@@ -9,16 +9,18 @@ import { Quantity } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { TrackOutline } from '../../components/TrackOutline';
-import { useSettings } from '../../context/AccountContext';
+import { useAccountData, useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
 import type { Course } from '../../domain/entities';
 import { getDistanceUnit } from '../../domain/units';
+import { selectTransferStatus } from '../../stores/meter/selectors';
 
 export function ActiveCourseCard({ course }: { course: Course }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { quantities } = useFormatters();
   const unit = getDistanceUnit(useSettings().units);
+  const status = useAccountData((data) => selectTransferStatus(data, 'course', course.id).kind);
 
   return (
     <Touchable onPress={() => navigation.navigate('CourseEditor', { courseId: course.id })}>
@@ -37,7 +39,7 @@ export function ActiveCourseCard({ course }: { course: Course }): ReactNode {
           <TrackOutline coordinates={course.waypoints} style={styles.outline} />
         </View>
         <Text variant="caption" color="textSecondary">
-          {t('courses.active.message')}
+          {status === 'changed' ? t('courses.active.changed') : t('courses.active.message')}
         </Text>
       </Card>
     </Touchable>

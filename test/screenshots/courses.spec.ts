@@ -31,6 +31,10 @@ test('a first course', async ({ account, captureScreen, page, t }) => {
   await page.getByText(t('courses.hints.first')).waitFor();
   await captureScreen('courses-editor-new');
 
+  await page.getByText(t('courses.defaultName', { number: 1 })).click();
+  await captureScreen('courses-editor-rename');
+  await pressButton(page, t('common.done'));
+
   await pressButton(page, t('courses.locate.button'));
   await page.getByRole('alert').waitFor();
   await captureScreen('courses-editor-no-location');
@@ -91,6 +95,10 @@ test('a pool-only meter', async ({ account, captureScreen, page, t }) => {
   await account.pushRecords({ courses: DEMO_COURSES });
   await page.getByText(BAY_LOOP.name).waitFor();
   await captureScreen('courses-pool-only-list');
+
+  await pressButton(page, /^Bay loop/);
+  await page.getByRole('img', { name: t('courses.editor.map') }).waitFor();
+  await captureScreen('courses-pool-only-editor');
 });
 
 test('the course editor without a map', async ({ account, captureScreen, page, t }) => {

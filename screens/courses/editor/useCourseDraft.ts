@@ -35,8 +35,9 @@ export function useCourseDraft(openedId: string | undefined): CourseDraft {
   const [editedName, setEditedName] = useState<string | null>(null);
   const [undoStack, setUndoStack] = useState<Coordinate[][]>([]);
 
-  const stored = courses.find((course) => course.id === openedId || course.id === newId);
-  const id = stored?.id ?? newId;
+  const stored = useAccountData((data) => data.courses[newId] ?? data.courses[openedId ?? newId]);
+  const isStored = stored?.deleted === false;
+  const id = isStored ? stored.id : newId;
   const name =
     editedName ??
     stored?.name ??
@@ -45,7 +46,7 @@ export function useCourseDraft(openedId: string | undefined): CourseDraft {
   const hasUnsavedChanges = editedName !== null || undoStack.length > 0;
 
   async function saveDraft(): Promise<boolean> {
-    if (!hasUnsavedChanges) return true;
+    if (isStored && !hasUnsavedChanges) return true;
     if (!(await runAction(() => saveCourse(database, { id, name, waypoints })))) return false;
     setEditedName(null);
     // An edit made during the write stays unsaved.
@@ -57,7 +58,7 @@ export function useCourseDraft(openedId: string | undefined): CourseDraft {
     id,
     name,
     waypoints,
-    isStored: stored !== undefined,
+    isStored,
     hasUnsavedChanges,
     canUndo: undoStack.length > 0,
     renameCourse: setEditedName,

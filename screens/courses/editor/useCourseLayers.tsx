@@ -5,6 +5,7 @@ import { createCasedLine } from '../../../components/map/casedLine';
 import { MarkerBadge } from '../../../components/map/MarkerBadge';
 import { SIZES } from '../../../context/theme';
 import { useTheme } from '../../../context/ThemeContext';
+import { isLoop } from '../../../domain/courses/waypointEdits';
 import type { Coordinate } from '../../../domain/entities';
 import type { MapViewProps, MarkerGestures } from '../../../services/map';
 
@@ -18,23 +19,24 @@ export function useCourseLayers(
   const { t } = useTranslation();
   const { colors } = useTheme();
   const line = { id: 'course', coordinates: waypoints, color: colors.accent, width: LINE_WIDTH };
-  const markers = waypoints.map((coordinate, index) => ({
-    id: `waypoint-${index}`,
-    coordinate,
-    label: t('courses.waypoints.name', { number: index + 1 }),
-    gestures: createGestures?.(index),
-    view: (
-      <View collapsable={false} style={styles.touchTarget}>
-        <MarkerBadge text={String(index + 1)} isStart={index === 0} />
-      </View>
-    ),
-  }));
+  const markers = waypoints.map((coordinate, index) => {
+    const number = index + 1;
+    const coversStart = number === waypoints.length && isLoop(waypoints);
+    const text = coversStart ? `1·${number}` : String(number);
+    return {
+      id: `waypoint-${text}`,
+      coordinate,
+      label: t('courses.waypoints.name', { number }),
+      gestures: createGestures?.(index),
+      view: (
+        <View collapsable={false} style={styles.touchTarget}>
+          <MarkerBadge text={text} isStart={index === 0 || coversStart} />
+        </View>
+      ),
+    };
+  });
 
-  return {
-    lines: waypoints.length > 1 ? createCasedLine(line, colors.background) : [],
-    // Reversed, so that the start of a loop covers its finish.
-    markers: markers.reverse(),
-  };
+  return { lines: waypoints.length > 1 ? createCasedLine(line, colors.background) : [], markers };
 }
 
 const styles = StyleSheet.create({
@@ -42,6 +44,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     height: SIZES.touchTarget,
     justifyContent: 'center',
-    width: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
   },
 });

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 
-import { COURSE_STROKE } from './trackLines';
+import { getCourseColor } from './trackLines';
 import { Card } from '../../../components/Card';
 import { StatGrid } from '../../../components/StatGrid';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../context/FormatterContext';
+import { SIZES } from '../../../context/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { calculateDistanceDifference } from '../../../domain/courses/distances';
 import type { Course, DistanceUnit, Workout } from '../../../domain/entities';
-
-const LEGEND_WIDTH = 28;
 
 interface CourseComparisonProps {
   workout: Workout;
@@ -35,16 +33,7 @@ export function CourseComparison({ workout, course, unit }: CourseComparisonProp
         <Text role="heading" variant="section" style={styles.name}>
           {course.name}
         </Text>
-        <Svg width={LEGEND_WIDTH} height={COURSE_STROKE.width}>
-          <Line
-            x2={LEGEND_WIDTH}
-            y1="50%"
-            y2="50%"
-            stroke={colors.textPrimary}
-            strokeWidth={COURSE_STROKE.width}
-            strokeDasharray={COURSE_STROKE.dashPattern}
-          />
-        </Svg>
+        <View style={[styles.swatch, { backgroundColor: getCourseColor(colors) }]} />
         <Text variant="caption" color="textSecondary">
           {t('openWater.course.legend')}
         </Text>
@@ -75,4 +64,5 @@ const styles = StyleSheet.create({
   card: { gap: 8 },
   header: { alignItems: 'center', flexDirection: 'row', gap: 8 },
   name: { flex: 1 },
+  swatch: { borderRadius: SIZES.pillRadius, height: 10, width: 24 },
 });

@@ -5,16 +5,19 @@ import type { MapLine } from '../../../services/map';
 
 const TRACK_WIDTH = 4;
 const SELECTION_WIDTH = 6;
-
-export const COURSE_STROKE: Pick<MapLine, 'width' | 'dashPattern'> = {
-  width: 2,
-  dashPattern: [6, 5],
-};
+/** Wide enough to show on both sides of a track that follows it closely. */
+const COURSE_WIDTH = 18;
+/** 40%, as the last byte of a hexadecimal colour. */
+const COURSE_ALPHA = '66';
 
 interface TrackPaths {
   track: Coordinate[];
   course?: Coordinate[];
   selection?: Coordinate[];
+}
+
+export function getCourseColor(colors: Colors): string {
+  return `${colors.back}${COURSE_ALPHA}`;
 }
 
 /** From bottom to top: the planned course, the track, and the selected split's stretch. */
@@ -24,7 +27,12 @@ export function createTrackLines(
 ): MapLine[] {
   const lines: MapLine[] = [];
   if (course) {
-    lines.push({ id: 'course', coordinates: course, color: colors.textPrimary, ...COURSE_STROKE });
+    lines.push({
+      id: 'course',
+      coordinates: course,
+      color: getCourseColor(colors),
+      width: COURSE_WIDTH,
+    });
   }
   const trackLine = { id: 'track', coordinates: track, color: colors.accent, width: TRACK_WIDTH };
   lines.push(...createCasedLine(trackLine, colors.background));

@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import MapView, { type LatLng, type MapPressEvent } from 'react-native-maps';
 
 import { convertFromLatLng, convertToNativeRegion } from './conversions';
-import { NativeLine } from './NativeLine';
-import { NativeMarker } from './NativeMarker';
+import { NativeLayers } from './NativeLayers';
 import type { MapMarker, MapViewProps } from '../../map';
 
 /** On iOS a marker's tap reaches the map too, once the double-tap recognizer has failed. */
@@ -72,19 +71,12 @@ function NativeMapInstance({
       onPress={handleMapPress}
       style={styles.map}
     >
-      {lines.map((line, index) => (
-        // Apple Maps ignores `zIndex` and draws in mount order, so a line remounts at a new index.
-        <NativeLine key={`${index}-${line.id}`} line={line} zIndex={index} />
-      ))}
-      {markers.map((marker, index) => (
-        <NativeMarker
-          key={marker.id}
-          marker={marker}
-          zIndex={index}
-          measureDistance={measureDistance}
-          onPress={({ timeStamp }) => handleMarkerPress(marker, timeStamp)}
-        />
-      ))}
+      <NativeLayers
+        lines={lines}
+        markers={markers}
+        measureDistance={measureDistance}
+        onMarkerPress={handleMarkerPress}
+      />
     </MapView>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { type LatLng, Marker, type MarkerPressEvent } from 'react-native-maps';
 
 import { convertFromLatLng, convertToLatLng } from './conversions';
@@ -9,12 +9,14 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** In points. */
 const MIN_DRAG_DISTANCE = 8;
 
-interface NativeMarkerProps {
+export interface NativeMarkerProps {
   marker: MapMarker;
   zIndex: number;
   /** Resolves to the distance on screen, in points. */
   measureDistance: (from: LatLng, to: LatLng) => Promise<number>;
   onPress: (event: MarkerPressEvent) => void;
+  /** The native marker has moved although its coordinate has not. Remounting puts it back. */
+  onDisplaced: () => void;
 }
 
 /**
@@ -26,11 +28,11 @@ export function NativeMarker({
   zIndex,
   measureDistance,
   onPress,
+  onDisplaced,
 }: NativeMarkerProps): ReactNode {
   const { coordinate, gestures, label, view } = marker;
   // Google's marker jumps upward as a drag starts, so travel counts from the first drag event.
   const dragOriginRef = useRef<LatLng | null>(null);
-  const [resetCount, setResetCount] = useState(0);
 
   async function finishDrag(destination: LatLng): Promise<void> {
     const origin = dragOriginRef.current ?? destination;
@@ -38,14 +40,12 @@ export function NativeMarker({
       gestures?.onDragEnd(convertFromLatLng(destination));
       return;
     }
-    // The native marker has moved although `coordinate` has not. Remounting puts it back.
-    setResetCount((count) => count + 1);
+    onDisplaced();
     gestures?.onLongPress();
   }
 
   return (
     <Marker
-      key={resetCount}
       stopPropagation
       accessibilityLabel={label}
       anchor={CENTER_ANCHOR}

@@ -1,0 +1,85 @@
+import { deleteCourse, readRecentCoordinates, saveCourse, selectCourses } from './courses';
+import { buildWaypoints } from '../test/courseBuilders';
+import { createTestDependencies } from '../test/createTestDependencies';
+import { buildFixes, buildWorkoutFromFixes } from '../test/workoutBuilders';
+
+const COURSE = {
+  id: 'course-1',
+  name: 'Harbour',
+  waypoints: [
+    { lat: 10, lon: 20 },
+    { lat: 10.001, lon: 20 },
+  ],
+};
+/** Starts at latitude 45 on 2026-09-11, 07:05 UTC. */
+const WORKOUT = buildWorkoutFromFixes(buildFixes(100));
+
+describe('saveCourse', () => {
+  it('stores the haversine distance', async () => {
+    const { database } = await createTestDependencies();
+
+    await saveCourse(database, COURSE);
+
+    expect(database.cache.getState().courses['course-1'].distanceM).toBeCloseTo(111.2, 1);
+  });
+
+  it.each([1, 21])('rejects %d waypoints', async (waypointCount) => {
+    const { database } = await createTestDependencies();
+
+    const result = saveCourse(database, { ...COURSE, waypoints: buildWaypoints(waypointCount) });
+
+    await expect(result).rejects.toThrow(`waypoints.length must be 2..20, got ${waypointCount}`);
+  });
+});
+
+describe('selectCourses', () => {
+  it('lists the course edited last first', async () => {
+    const { database, services } = await createTestDependencies();
+    await saveCourse(database, COURSE);
+    services.clock.nowMs += 1000;
+
+    await saveCourse(database, { ...COURSE, id: 'course-2' });
+
+    expect(selectCourses(database.cache.getState())).toMatchObject([
+      { id: 'course-2' },
+      { id: 'course-1' },
+    ]);
+  });
+
+  it('omits a deleted course', async () => {
+    const { database } = await createTestDependencies();
+    await saveCourse(database, COURSE);
+
+    await deleteCourse(database, 'course-1');
+
+    expect(selectCourses(database.cache.getState())).toEqual([]);
+  });
+});
+
+describe('readRecentCoordinates', () => {
+  it('is empty without a course or a swim', async () => {
+    const { database } = await createTestDependencies();
+
+    expect(await readRecentCoordinates(database)).toEqual([]);
+  });
+
+  it.each([
+    ['a course that is later than the swim', '2026-09-12', WORKOUT, 10],
+    ['a swim that is later than the course', '2026-09-10', WORKOUT, 45],
+    [
+      'the course when the later swim has no track',
+      '2026-09-10',
+      buildWorkoutFromFixes([], { durationS: 60 }),
+      10,
+    ],
+  ])('reads %s', async (_description, courseDate, workout, expectedLat) => {
+    const { database, services } = await createTestDependencies();
+    services.clock.nowMs = Date.parse(courseDate);
+    await saveCourse(database, COURSE);
+    await database.insertWorkout(workout);
+
+    const [start] = await readRecentCoordinates(database);
+
+    expect(start.lat).toBeCloseTo(expectedLat);
+  });
+});
