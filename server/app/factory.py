@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -26,6 +27,9 @@ from app.sync.router import router as sync_router
 MAX_BODY_BYTES = 6_000_000
 # Higher levels cost several times the CPU for a slightly smaller page.
 GZIP_LEVEL = 4
+# About the number of objects in one page. At the default of 700, garbage collection takes half
+# of a pull's time.
+GC_THRESHOLD = 50_000
 
 
 def create_app(settings: Settings, mail_sender: MailSender) -> FastAPI:
@@ -66,6 +70,7 @@ def create_app(settings: Settings, mail_sender: MailSender) -> FastAPI:
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    gc.set_threshold(GC_THRESHOLD)
     async with anyio.create_task_group() as task_group:
         task_group.start_soon(app.state.change_listener.listen_forever)
         yield

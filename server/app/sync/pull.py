@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, func, select, union_all
 
+from app.auth.models import User
 from app.exports.status import read_export_links, read_workout_exports
 from app.schemas import format_timestamp
 from app.sync.models import SYNCED_TABLES, SettingsRow
@@ -13,20 +14,21 @@ MAX_PAGE_RECORD_COUNT = 200
 MAX_PAGE_BYTES = 1_000_000
 
 
-def pull_changes(session: Session, user_id: UUID, since: datetime) -> ChangePage:
+def pull_changes(session: Session, user: User, since: datetime) -> ChangePage:
     """Return the first page of the records that changed after `since`.
 
     A row that changes between the queries moves past `page_end`, and so to a later page.
     """
-    page_end = find_page_end(session, user_id, since)
+    page_end = since
     changes = ChangeSet()
     remaining_count = 0
-    if page_end > since:
-        changes = read_changes(session, user_id, since, page_end)
-        remaining_count = count_changes(session, user_id, page_end)
+    if user.last_changed_at > since:
+        page_end = find_page_end(session, user.id, since)
+        changes = read_changes(session, user.id, since, page_end)
+        remaining_count = count_changes(session, user.id, page_end)
     return ChangePage(
         **dict(changes),
-        export_links=read_export_links(session, user_id),
+        export_links=read_export_links(session, user.id),
         cursor=format_timestamp(page_end),
         has_more=remaining_count > 0,
         remaining_count=remaining_count,

@@ -19,7 +19,7 @@ def get_changes(
     since: Annotated[Timestamp | None, Query(description="The previous page's cursor.")] = None,
 ) -> ChangePage:
     """Returns one page of the records that changed on the server after `since`."""
-    return pull_changes(session, user.id, since or EPOCH)
+    return pull_changes(session, user, since or EPOCH)
 
 
 @router.post("", status_code=status.HTTP_204_NO_CONTENT)
