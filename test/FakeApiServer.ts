@@ -1,7 +1,8 @@
-import type { Settings } from '../domain/entities';
+import type { ExportPlatform, Settings } from '../domain/entities';
 import { createDefaultSettings, type RegionalSettings } from '../domain/settings';
 import { AccountRegistry } from './fakeApi/AccountRegistry';
 import { AUTH_ROUTES } from './fakeApi/authRoutes';
+import { EXPORT_ROUTES } from './fakeApi/exportRoutes';
 import type { FakeAccount } from './fakeApi/FakeAccount';
 import { FakeConnection } from './fakeApi/FakeConnection';
 import { type FakeRequest, type FakeResponse, matchRoute } from './fakeApi/Route';
@@ -15,7 +16,7 @@ export const REGIONAL_SETTINGS: RegionalSettings = {
   firstWeekday: 1,
 };
 
-const ROUTES = [...AUTH_ROUTES, ...SYNC_ROUTES];
+const ROUTES = [...AUTH_ROUTES, ...SYNC_ROUTES, ...EXPORT_ROUTES];
 
 interface AccountOptions {
   email?: string;
@@ -30,6 +31,8 @@ export class FakeApiServer {
   readonly rejectedIds = new Set<string>();
   /** The maximum number of records in one page of a pull. */
   pageSize = 200;
+  /** The platforms for which the server has credentials. */
+  exportPlatforms: ExportPlatform[] = ['strava', 'intervals_icu'];
 
   /** By default, an account with `CREDENTIALS` and default settings. */
   createAccount({ settings, ...credentials }: AccountOptions = {}): FakeAccount {

@@ -1,5 +1,6 @@
 import { HttpStatusCode } from 'axios';
 
+import { queueNewWorkout } from './exportRoutes';
 import { type FakeAccount, selectRecords } from './FakeAccount';
 import { type AccountContext, type FakeResponse, requireAccount, type Route } from './Route';
 import type { Workout } from '../../domain/entities';
@@ -53,7 +54,7 @@ function upsertRecord(account: FakeAccount, kind: RecordKind, record: SyncedReco
   const stored = account.getRecord(kind, getRecordId(kind, record));
   if (stored && !isReplacement(record, stored)) return;
 
-  const accepted = kind === 'workouts' ? keepExportFields(account, record as Workout) : record;
+  const accepted = kind === 'workouts' ? setExportFields(account, record as Workout) : record;
   account.writeRecords(kind, [accepted]);
 }
 
@@ -63,9 +64,10 @@ function isReplacement(pushed: RecordVersion, stored: RecordVersion): boolean {
   return pushed.updatedAt > stored.updatedAt;
 }
 
-function keepExportFields(account: FakeAccount, workout: Workout): Workout {
+function setExportFields(account: FakeAccount, workout: Workout): Workout {
   const stored = account.getRecord('workouts', workout.id);
-  return { ...workout, exports: stored?.exports ?? {}, exportDetails: stored?.exportDetails ?? {} };
+  if (!stored) return queueNewWorkout(account, workout);
+  return { ...workout, exports: stored.exports, exportDetails: stored.exportDetails };
 }
 
 export const SYNC_ROUTES: Route[] = [

@@ -9,6 +9,7 @@ import { StackHeader } from '../../../components/StackHeader';
 import { useWorkout } from '../../../context/useWorkout';
 import { isPoolWorkout, type Workout } from '../../../domain/entities';
 import type { ScreenProps } from '../../../navigation/routes';
+import { ShareWorkoutButton } from '../../exports/ShareWorkoutButton';
 import { OpenWaterBody } from '../openWater/OpenWaterBody';
 import { PoolBody } from '../pool/PoolBody';
 
@@ -50,6 +51,7 @@ function LoadedWorkout({ workout }: { workout: Workout }): ReactNode {
   const { t } = useTranslation();
   const header = (
     <StackHeader title={t(`workout.titles.${workout.mode}`)}>
+      <ShareWorkoutButton workout={workout} />
       <WorkoutMenu workout={workout} />
     </StackHeader>
   );

@@ -6,6 +6,7 @@ import { useAccountData, useSettings } from '../../../context/AccountContext';
 import { useFormatters } from '../../../context/FormatterContext';
 import type { Workout } from '../../../domain/entities';
 import { DEFAULT_WEIGHT_KG } from '../../../domain/workouts/calories';
+import { WorkoutExportsCard } from '../../exports/WorkoutExportsCard';
 import { WeightSheet } from '../../settings/WeightSheet';
 
 /** The notices that both kinds of workout can have. */
@@ -41,6 +42,7 @@ export function WorkoutNotices({ workout }: { workout: Workout }): ReactNode {
           }}
         />
       )}
+      <WorkoutExportsCard workout={workout} />
       {isEditingWeight && <WeightSheet onClose={() => setIsEditingWeight(false)} />}
     </>
   );

@@ -1,0 +1,45 @@
+import type { ExportLink, ExportPlatform, Workout } from '../entities';
+
+/** In display order. */
+const EXPORT_PLATFORMS = ['strava', 'intervals_icu'] as const satisfies ExportPlatform[];
+
+type FailureReason = NonNullable<Workout['exportDetails'][string]['failureReason']>;
+
+export type LinkState = ExportLink['status'] | 'disconnected';
+
+/** `outdated` is a done export whose workout has been edited since. */
+export type ExportState =
+  'not_backed_up' | 'not_sent' | 'pending' | 'done' | 'outdated' | FailureReason;
+
+export function getLinkState(links: ExportLink[], platform: ExportPlatform): LinkState {
+  return links.find((link) => link.platform === platform)?.status ?? 'disconnected';
+}
+
+export function getExportState(
+  workout: Workout,
+  platform: ExportPlatform,
+  { isBackedUp }: { isBackedUp: boolean },
+): ExportState {
+  const status = workout.exports[platform];
+  const detail = workout.exportDetails[platform];
+  switch (status) {
+    case undefined:
+      // The backup of a new workout queues its exports, so there is nothing to send before it.
+      return isBackedUp ? 'not_sent' : 'not_backed_up';
+    case 'pending':
+      return 'pending';
+    case 'done':
+      return detail?.workoutUpdatedAt === workout.updatedAt ? 'done' : 'outdated';
+    case 'failed':
+      return detail?.failureReason ?? 'unavailable';
+  }
+}
+
+/** The platforms of `links` and `otherPlatforms`, without those that only a newer app knows. */
+export function listPlatforms(
+  links: ExportLink[],
+  otherPlatforms: string[] = [],
+): ExportPlatform[] {
+  const platforms = new Set([...links.map(({ platform }) => platform), ...otherPlatforms]);
+  return EXPORT_PLATFORMS.filter((platform) => platforms.has(platform));
+}

@@ -1,0 +1,30 @@
+import { convertDayToUtcDate, type EpochDay, getStartTime, getWallClockDate } from '../calendar';
+import type { Workout } from '../entities';
+import { formatIsoParts } from './formatIsoParts';
+
+const MIME_TYPES = {
+  csv: 'text/csv',
+  fit: 'application/vnd.ant.fit',
+  gpx: 'application/gpx+xml',
+};
+
+export type FileFormat = keyof typeof MIME_TYPES;
+
+/** `name` holds no user text, so it is valid on every file system. */
+interface FileMetadata {
+  name: string;
+  mimeType: string;
+}
+
+export function getWorkoutFileMetadata(workout: Workout, format: FileFormat): FileMetadata {
+  const { date, time } = formatIsoParts(getWallClockDate(getStartTime(workout)));
+  return {
+    name: `lanecall-${date}-${time.replace(':', '')}.${format}`,
+    mimeType: MIME_TYPES[format],
+  };
+}
+
+export function getHistoryFileMetadata(today: EpochDay): FileMetadata {
+  const { date } = formatIsoParts(convertDayToUtcDate(today));
+  return { name: `lanecall-history-${date}.csv`, mimeType: MIME_TYPES.csv };
+}

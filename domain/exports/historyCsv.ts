@@ -1,0 +1,73 @@
+import { getStartTime, getWallClockDate } from '../calendar';
+import type { Course, Program, Settings } from '../entities';
+import { calculateSwolf } from '../laps/lapFigures';
+import { calculatePace } from '../pace';
+import { roundHalfUp } from '../rounding';
+import { convertFromMetres, getWorkoutUnit } from '../units';
+import { type CsvCell, type CsvLocale, escapeCellText, formatCsv } from './csv';
+import { formatIsoParts } from './formatIsoParts';
+import { calculateCalories } from '../workouts/calories';
+import type { WorkoutSummary } from '../workouts/summary';
+
+const COLUMNS = [
+  'date',
+  'startTime',
+  'mode',
+  'style',
+  'distance',
+  'unit',
+  'distanceM',
+  'swimTime',
+  'elapsedTime',
+  'pace',
+  'calories',
+  'swolf',
+  'poolLength',
+  'program',
+  'course',
+] as const;
+
+export type HistoryColumn = (typeof COLUMNS)[number];
+
+interface History {
+  summaries: WorkoutSummary[];
+  programs: Record<string, Program>;
+  courses: Record<string, Course>;
+  settings: Pick<Settings, 'units' | 'weightKg'>;
+}
+
+/** One row for each summary, rounded as the app shows it. */
+export function buildHistoryCsv(history: History, locale: CsvLocale<HistoryColumn>): string {
+  const rows = history.summaries.map((summary) => buildRow(summary, history, locale));
+  return formatCsv(COLUMNS, rows, locale);
+}
+
+function buildRow(
+  summary: WorkoutSummary,
+  { programs, courses, settings }: History,
+  { modes, styles }: CsvLocale<HistoryColumn>,
+): Record<HistoryColumn, CsvCell> {
+  const { date, time } = formatIsoParts(getWallClockDate(getStartTime(summary)));
+  const unit = getWorkoutUnit(summary, settings.units);
+  const swolf = calculateSwolf(summary.fullStrokeTotals);
+  const program = summary.programId ? programs[summary.programId] : undefined;
+  const course = summary.courseId ? courses[summary.courseId] : undefined;
+
+  return {
+    date,
+    startTime: time,
+    mode: modes[summary.mode],
+    style: styles[summary.style],
+    distance: roundHalfUp(convertFromMetres(summary.distanceM, unit)),
+    unit,
+    distanceM: roundHalfUp(summary.distanceM, 1),
+    swimTime: summary.durationS,
+    elapsedTime: summary.elapsedDurationS,
+    pace: calculatePace(summary.durationS, summary.distanceM, unit),
+    calories: roundHalfUp(calculateCalories(summary, settings.weightKg)),
+    swolf: swolf && roundHalfUp(swolf),
+    poolLength: summary.poolLength && roundHalfUp(summary.poolLength, 2),
+    program: program && escapeCellText(program.name),
+    course: course && escapeCellText(course.name),
+  };
+}

@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Spinner } from './Spinner';
+import { useBusyAction } from './useBusyAction';
+import { useWorkoutSharing } from './useWorkoutSharing';
+import { ActionSheet, type MenuAction } from '../../components/ActionSheet';
+import { IconButton } from '../../components/IconButton';
+import { useFormatters } from '../../context/FormatterContext';
+import { SIZES } from '../../context/theme';
+import { getStartTime } from '../../domain/calendar';
+import type { Workout } from '../../domain/entities';
+
+/** The header's share button, with its sheet of file formats. */
+export function ShareWorkoutButton({ workout }: { workout: Workout }): ReactNode {
+  const { t } = useTranslation();
+  const { dates } = useFormatters();
+  const sharing = useWorkoutSharing(workout);
+  const { isBusy, runAction } = useBusyAction();
+  const [isOpen, setIsOpen] = useState(false);
+  const { mode } = workout;
+  const isTrackMissing = mode === 'open_water' && workout.track.length === 0;
+  const missingTrackProps = isTrackMissing && {
+    isDisabled: true,
+    subtitle: t('exports.share.noTrack'),
+  };
+
+  const fitAction: MenuAction = {
+    icon: 'stopwatch-outline',
+    label: t('exports.share.fit.label'),
+    subtitle: t('exports.share.fit.hint'),
+    onPress: () => runAction(sharing.fit),
+  };
+  const gpxAction: MenuAction = {
+    icon: 'map-outline',
+    label: t('exports.share.gpx.label'),
+    subtitle: t('exports.share.gpx.hint'),
+    onPress: () => runAction(sharing.gpx),
+    ...missingTrackProps,
+  };
+  const csvAction: MenuAction = {
+    icon: 'grid-outline',
+    label: t('exports.share.csv.label'),
+    subtitle: t(`exports.share.csv.hints.${mode}`),
+    onPress: () => runAction(sharing.csv),
+    ...missingTrackProps,
+  };
+
+  if (isBusy) return <Spinner style={styles.spinner} />;
+  return (
+    <>
+      <IconButton
+        icon="share-outline"
+        label={t('exports.share.title')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ActionSheet
+          title={t('exports.share.title')}
+          subtitle={dates.formatDayAndTime(getStartTime(workout))}
+          actions={mode === 'pool' ? [fitAction, csvAction] : [fitAction, gpxAction, csvAction]}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { width: SIZES.touchTarget },
+});
