@@ -1,0 +1,24 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { ProfileChart } from './ProfileChart';
+import { useProgramTexts } from './useProgramTexts';
+import type { ProgramContent } from '../../domain/programs/steps';
+import { PlanSummary } from '../plans/PlanSummary';
+
+/** A program's profile, name and size. `children` are a further line of text. */
+export function ProgramSummary({
+  program,
+  children,
+}: PropsWithChildren<{ program: ProgramContent }>): ReactNode {
+  const { shortSummary } = useProgramTexts(program);
+
+  return (
+    <PlanSummary
+      name={program.name}
+      details={shortSummary}
+      thumbnail={<ProfileChart variant="thumbnail" program={program} />}
+    >
+      {children}
+    </PlanSummary>
+  );
+}

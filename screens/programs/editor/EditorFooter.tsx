@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ProgramDraft } from './useProgramDraft';
+import { DotLabel } from '../../../components/DotLabel';
+import { TransferStatusLabel } from '../../meter/transfer/TransferStatusLabel';
+import { SaveAndSendButtons } from '../../plans/SaveAndSendButtons';
+import { useProgramTransfer } from '../useProgramTransfer';
+
+export function EditorFooter({ draft }: { draft: ProgramDraft }): ReactNode {
+  const { t } = useTranslation();
+  const { transfer, sendProgram } = useProgramTransfer(draft.id);
+
+  return (
+    <>
+      {draft.hasUnsavedChanges || draft.isDeleted ? (
+        <View style={styles.status}>
+          <DotLabel dotColor="warning" label={t('programs.status.unsaved')} />
+        </View>
+      ) : (
+        !draft.isNew && <TransferStatusLabel kind="program" recordId={draft.id} />
+      )}
+      <SaveAndSendButtons
+        kind="programs"
+        transfer={transfer}
+        sendLabel={t('programs.send')}
+        canSave={draft.entries.length > 0}
+        saveDraft={draft.saveDraft}
+        sendPlan={sendProgram}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'center' },
+});

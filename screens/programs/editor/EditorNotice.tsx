@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { ProgramDraft } from './useProgramDraft';
+import { Banner } from '../../../components/Banner';
+import { useAccountData } from '../../../context/AccountContext';
+import { useFormatters } from '../../../context/FormatterContext';
+import { selectConfiguredPool } from '../../../stores/programs';
+
+/** The most urgent warning about the program as a whole, if there is one. */
+export function EditorNotice({ draft }: { draft: ProgramDraft }): ReactNode {
+  const { t } = useTranslation();
+  const { quantities } = useFormatters();
+  const pool = useAccountData(useShallow(selectConfiguredPool));
+
+  if (draft.isDeleted) {
+    return (
+      <Banner
+        icon="trash"
+        title={t('programs.notices.deleted.title')}
+        message={t('programs.notices.deleted.message')}
+      />
+    );
+  }
+  if (draft.hasConflict) {
+    return (
+      <Banner
+        icon="phone-portrait"
+        title={t('programs.notices.conflict.title')}
+        message={t('programs.notices.conflict.message')}
+        action={{ label: t('programs.notices.conflict.action'), onPress: draft.discardChanges }}
+      />
+    );
+  }
+  if (!pool || pool.poolUnit === draft.content.distanceUnit) return null;
+  return (
+    <Banner
+      icon="alert-circle"
+      title={t('programs.notices.unit.title', {
+        pool: quantities.formatPoolLength(pool.poolLength, pool.poolUnit),
+      })}
+      message={t(`programs.notices.unit.message.${draft.content.distanceUnit}`)}
+      action={{
+        label: t(`programs.menu.useUnit.${pool.poolUnit}`),
+        onPress: () => draft.setDistanceUnit(pool.poolUnit),
+      }}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, type TextInputProps, View } from 'react-native';
+
+import { KindField, StyleField, TargetField } from './StepChoiceFields';
+import type { StepControl } from './stepForm';
+import { FieldMessage } from '../../../components/FieldMessage';
+import { TextField } from '../../../components/TextField';
+import { useFormatters } from '../../../context/FormatterContext';
+import { SIZES } from '../../../context/theme';
+import type { DistanceUnit } from '../../../domain/entities';
+import { DISTANCE_LIMITS } from '../../../domain/programs/limits';
+import { useLengthWarning } from '../useLengthWarning';
+
+/** No numeric keypad has a colon. These layouts have digits and punctuation, and no suggestions. */
+const TIME_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password';
+
+const KEYBOARD_TYPES = {
+  repeats: 'number-pad',
+  distance: 'number-pad',
+  duration: TIME_KEYBOARD_TYPE,
+  pace: TIME_KEYBOARD_TYPE,
+  rest: TIME_KEYBOARD_TYPE,
+} as const satisfies Record<string, TextInputProps['keyboardType']>;
+
+interface StepFieldsProps {
+  control: StepControl;
+  unit: DistanceUnit;
+}
+
+export function StepFields({ control, unit }: StepFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const kind = useWatch({ control, name: 'kind' });
+
+  return (
+    <>
+      <KindField control={control} />
+      {kind === 'rest' ? (
+        <View style={styles.row}>
+          <NumericField control={control} name="duration" unit={t('programs.form.timeUnit')} />
+        </View>
+      ) : (
+        <SwimFields control={control} unit={unit} />
+      )}
+    </>
+  );
+}
+
+/** The style comes last, so that all typed fields stay above the keyboard. */
+function SwimFields({ control, unit }: StepFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { inputSchemas } = useFormatters();
+  const [target, distanceText] = useWatch({ control, name: ['target', 'distance'] });
+  const distance = inputSchemas.createNumberSchema(DISTANCE_LIMITS).safeParse(distanceText).data;
+  const warning = useLengthWarning(target === 'distance' ? distance : undefined, unit);
+  const timeUnit = t('programs.form.timeUnit');
+  const paceUnit = t('programs.step.per100', { unit });
+
+  return (
+    <>
+      <TargetField control={control} />
+      <View style={styles.row}>
+        <NumericField control={control} name="repeats" unit="×" />
+        {target === 'distance' && <NumericField control={control} name="distance" unit={unit} />}
+        {target === 'time' && <NumericField control={control} name="duration" unit={timeUnit} />}
+      </View>
+      {warning !== null && <FieldMessage tone="warning" message={warning} />}
+      <View style={styles.row}>
+        <NumericField isOptional control={control} name="pace" unit={paceUnit} />
+        <NumericField isOptional control={control} name="rest" unit={timeUnit} />
+      </View>
+      <StyleField control={control} />
+    </>
+  );
+}
+
+interface NumericFieldProps {
+  control: StepControl;
+  name: keyof typeof KEYBOARD_TYPES;
+  unit: string;
+  isOptional?: boolean;
+}
+
+function NumericField({ control, name, unit, isOptional }: NumericFieldProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <TextField
+      control={control}
+      name={name}
+      label={t(`programs.form.${name}`)}
+      unit={unit}
+      placeholder={isOptional ? t('programs.form.none') : undefined}
+      autoCorrect={false}
+      selectTextOnFocus
+      keyboardType={KEYBOARD_TYPES[name]}
+      returnKeyType="done"
+      style={styles.field}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SIZES.gap },
+  field: { flex: 1 },
+});
