@@ -1,0 +1,48 @@
+import { swimLastCourse, swimLastProgram } from './guidedSwims';
+import { buildConfig, buildProgram, buildStep, SERIAL } from '../../test/builders';
+import { createTestServices } from '../../test/createTestServices';
+import { FakeMeter, type FakeMeterState } from '../meter/FakeMeter';
+
+const { clock } = createTestServices();
+
+function createMeter(state: Partial<FakeMeterState>) {
+  const meter = new FakeMeter({ serial: SERIAL });
+  meter.setState(state);
+  return meter;
+}
+
+it('speaks the program received last in the configured language', () => {
+  const meter = createMeter({
+    config: buildConfig({ voiceLanguage: 'es' }),
+    programs: [buildProgram(), buildProgram({ id: 'last', steps: [buildStep({ value: 400 })] })],
+  });
+
+  expect(swimLastProgram(meter, clock)).toEqual(['400 metros a crol.']);
+});
+
+it('speaks the turn, distance and bearing at each waypoint', () => {
+  const pts = [
+    [0, 179.999],
+    [0, -179.999],
+    [0.001, -179.999],
+    [0.002, -179.999],
+    [0.002, -179.998],
+  ];
+  const meter = createMeter({ courses: [{ id: 'course-1', pts }] });
+
+  expect(swimLastCourse(meter, clock)).toEqual([
+    'Start. Waypoint 2 in 222 metres, bearing 90 degrees.',
+    'Turn left. Waypoint 3 in 111 metres, bearing 0 degrees.',
+    'Straight on. Waypoint 4 in 111 metres, bearing 0 degrees.',
+    'Turn right. Waypoint 5 in 111 metres, bearing 90 degrees.',
+    'Course complete.',
+  ]);
+});
+
+it.each([swimLastProgram, swimLastCourse])('%p records nothing on an empty meter', (swimLast) => {
+  const meter = createMeter({});
+
+  swimLast(meter, clock);
+
+  expect(meter.state.workouts).toEqual([]);
+});
