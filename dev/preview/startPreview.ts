@@ -4,16 +4,30 @@ import { systemClock } from '../../services/clock';
 import type { Services } from '../../services/Services';
 import type { FakeMeterLink } from '../meter/FakeMeterLink';
 import { createDemoMeterLink } from '../simulator/createDemoMeterLink';
+import { mountControlPanel } from '../simulator/panel/mountControlPanel';
+import { persistMeters } from '../simulator/persistMeters';
+import {
+  applyPhoneFaults,
+  createPhoneFaultStore,
+  type PhoneFaultStore,
+} from '../simulator/phoneFaults';
 import './preview.css';
 
+/** Lets browser tests, and the console, control the simulator. */
 declare global {
-  /** Lets browser tests, and the console, reach the fake meters. */
   var meterLink: FakeMeterLink;
+  var phoneFaultStore: PhoneFaultStore;
 }
 
 /** Prepares the page for the browser preview, and returns the services that it runs on. */
 export async function startPreview(): Promise<Services> {
   await loadFonts();
-  globalThis.meterLink = createDemoMeterLink(systemClock);
-  return createPreviewServices(globalThis.meterLink);
+  const link = createDemoMeterLink(systemClock);
+  const services = createPreviewServices(link);
+  await persistMeters(link.meters, services.keyValueStore);
+
+  globalThis.meterLink = link;
+  globalThis.phoneFaultStore = createPhoneFaultStore();
+  mountControlPanel({ link, phoneFaultStore, clock: systemClock });
+  return applyPhoneFaults(services, phoneFaultStore);
 }

@@ -176,3 +176,33 @@ it('reports a saved workout as backed up after the push', async () => {
 
   expect(selectNotBackedUpIds(phone.database.cache.getState(), ['LC-004F21-1000'])).toEqual([]);
 });
+
+describe('resumeSync', () => {
+  async function interruptSync() {
+    const phone = await startPairedPhone();
+    phone.link.injectFault({ kind: 'drop_after_workouts', workoutCount: 1 });
+    await runSync(phone);
+    return phone;
+  }
+
+  it('keeps every row if the meter is still unreachable', async () => {
+    const { meter, syncStore } = await interruptSync();
+    meter.setState({ isInRange: false });
+
+    await runWithTimers(syncStore.getState().resumeSync());
+
+    expect(syncStore.getState()).toMatchObject({
+      outcome: 'unreachable',
+      rows: [{ status: 'saved' }, { status: 'waiting' }, { status: 'waiting' }],
+    });
+  });
+
+  it('removes the rows of workouts that the meter no longer holds', async () => {
+    const { meter, syncStore } = await interruptSync();
+    meter.setState({ workouts: [] });
+
+    await runWithTimers(syncStore.getState().resumeSync());
+
+    expect(syncStore.getState()).toMatchObject({ outcome: 'synced', rows: [{ status: 'saved' }] });
+  });
+});

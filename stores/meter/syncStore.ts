@@ -28,6 +28,8 @@ interface SyncProgress {
 export interface SyncState extends SyncProgress {
   /** Downloads the active meter's new workouts. A call during a sync joins that sync. */
   startSync: () => Promise<void>;
+  /** Like `startSync`, and keeps the rows that the previous sync saved, so that totals continue. */
+  resumeSync: () => Promise<void>;
   stopSync: () => void;
 }
 
@@ -50,7 +52,8 @@ export function createSyncStore(
 
   const store = createStore<SyncState>(() => ({
     ...INITIAL_PROGRESS,
-    startSync: () => (currentRun ??= runSync()),
+    startSync: () => (currentRun ??= runSync([])),
+    resumeSync: () => (currentRun ??= runSync(store.getState().rows)),
     stopSync,
   }));
 
@@ -58,8 +61,8 @@ export function createSyncStore(
     if (currentRun) session.cancelOperations();
   }
 
-  async function runSync(): Promise<void> {
-    store.setState({ ...INITIAL_PROGRESS, phase: 'connecting' });
+  async function runSync(previousRows: DownloadRow[]): Promise<void> {
+    store.setState({ ...INITIAL_PROGRESS, phase: 'connecting', rows: previousRows });
     const releaseWakeLock = services.keepScreenAwake();
     const outcome = await session
       .runOperation(downloadNewWorkouts)
@@ -74,13 +77,19 @@ export function createSyncStore(
 
   async function downloadNewWorkouts(client: CommandClient): Promise<SyncOutcome> {
     const newWorkouts = filterNewWorkouts(await session.listWorkouts(client), database);
+    const savedRows = store.getState().rows.filter(({ status }) => status === 'saved');
+    // The other previous rows are in `newWorkouts` again, unless another phone has synced them.
+    if (newWorkouts.length === 0) store.setState({ rows: savedRows });
+
     const startMs = clock.getNowMs();
     const unreadableWorkouts = await downloadWorkouts(client, newWorkouts, {
       database,
       clock,
-      onProgress: (rows) => {
+      onProgress: (newRows) => {
+        const rows = [...savedRows, ...newRows];
         const fraction = calculateDownloadFraction(rows);
-        const remainingS = estimateRemainingS(fraction, clock.getNowMs() - startMs);
+        const elapsedMs = clock.getNowMs() - startMs;
+        const remainingS = estimateRemainingS(calculateDownloadFraction(newRows), elapsedMs);
         store.setState({ phase: 'downloading', rows, fraction, remainingS });
       },
     });
@@ -88,7 +97,7 @@ export function createSyncStore(
     const lastSyncAt = new Date(clock.getNowMs()).toISOString();
     await database.editRecord('meters', client.serial, (stored) => ({ ...stored, lastSyncAt }));
     if (unreadableWorkouts.length > 0) return 'unreadable';
-    return newWorkouts.length > 0 ? 'synced' : 'nothing_new';
+    return store.getState().rows.length > 0 ? 'synced' : 'nothing_new';
   }
 
   return store;

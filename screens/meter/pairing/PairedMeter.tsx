@@ -21,8 +21,8 @@ export function PairedMeter({ meter }: { meter: Meter }): ReactNode {
 
   return (
     <>
-      <Ripples size={240}>
-        <MeterIllustration width={140} />
+      <Ripples size={200}>
+        <MeterIllustration width={120} />
       </Ripples>
       <View style={styles.texts}>
         <Text role="heading" variant="headline" align="center">

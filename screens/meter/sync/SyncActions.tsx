@@ -9,10 +9,11 @@ import type { MeterFailure } from '../../../stores/meter/meterFailure';
 import { useBluetoothRecovery } from '../failure/useBluetoothRecovery';
 import { useFailureNotice } from '../failure/useFailureNotice';
 
-export function SyncActions({ onStart }: { onStart: () => void }): ReactNode {
+export function SyncActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Sync'>['navigation']>();
   const outcome = useSync((state) => state.outcome);
+  const resumeSync = useSync((state) => state.resumeSync);
   const stopSync = useSync((state) => state.stopSync);
 
   switch (outcome) {
@@ -33,15 +34,15 @@ export function SyncActions({ onStart }: { onStart: () => void }): ReactNode {
     case 'unreadable':
       return (
         <>
-          <Button label={t('common.retry')} onPress={onStart} />
+          <Button label={t('common.retry')} onPress={resumeSync} />
           <Button variant="plain" label={t('common.done')} onPress={navigation.goBack} />
         </>
       );
     case 'link_dropped':
     case 'cancelled':
-      return <Button icon="sync" label={t('sync.resume')} onPress={onStart} />;
+      return <Button icon="sync" label={t('sync.resume')} onPress={resumeSync} />;
     default:
-      return <FailureAction failure={outcome} onRetry={onStart} />;
+      return <FailureAction failure={outcome} onRetry={resumeSync} />;
   }
 }
 

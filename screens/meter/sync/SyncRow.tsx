@@ -14,6 +14,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { type ColorName, SIZES } from '../../../context/theme';
 import { getLocalDay } from '../../../domain/calendar';
 import { getWorkoutUnit, MS_PER_SECOND } from '../../../domain/units';
+import type { WorkoutSummary } from '../../../domain/workouts/summary';
 import { getZonedTime } from '../../../services/clock';
 import type { DownloadRow } from '../../../services/meter/downloadWorkouts';
 import { selectNotBackedUpIds } from '../../../stores/meter/selectors';
@@ -27,39 +28,21 @@ const STATUS_ICONS = {
   unreadable: { name: 'alert-circle', color: 'error' },
 } as const satisfies Partial<Record<RowStatus, { name: IconName; color: ColorName }>>;
 
-/** Memoised, because the list renders again for every frame that the meter sends. */
-export const SyncRow = memo(function SyncRow({ row }: { row: DownloadRow }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { dates, quantities } = useFormatters();
-  const { clock } = useServices();
-  const { units } = useSettings();
-  const { workoutId } = row;
-  const summary = useAccountData(({ summaries }) => summaries.find(({ id }) => id === workoutId));
-  const isQueued = useAccountData((data) => selectNotBackedUpIds(data, [workoutId]).length > 0);
+interface SyncRowProps {
+  row: DownloadRow;
+  hasPersonalBest?: boolean;
+}
 
-  const status: RowStatus = row.status === 'saved' && !isQueued ? 'backed_up' : row.status;
-  const day = getLocalDay(getZonedTime(clock, row.startTs * MS_PER_SECOND));
-  const title = summary
-    ? quantities.formatDistance(summary.distanceM, getWorkoutUnit(summary, units))
-    : t(`meter.swimNames.${row.mode}`);
-  const content = (
-    <>
-      <IconTile icon={MODE_ICONS[row.mode]} />
-      <View style={styles.texts}>
-        <Text variant="rowTitle">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {`${dates.formatRelativeDay(day)} · ${t(`sync.rows.${status}`)}`}
-        </Text>
-      </View>
-      <StatusMark status={status} fraction={row.fraction} />
-    </>
-  );
+/** Memoised, because the list renders again for every frame that the meter sends. */
+export const SyncRow = memo(function SyncRow(props: SyncRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { workoutId } = props.row;
+  const summary = useAccountData(({ summaries }) => summaries.find(({ id }) => id === workoutId));
 
   if (!summary) {
     return (
       <View accessible style={styles.row}>
-        {content}
+        <RowContent {...props} />
       </View>
     );
   }
@@ -68,10 +51,45 @@ export const SyncRow = memo(function SyncRow({ row }: { row: DownloadRow }): Rea
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId })}
       style={styles.row}
     >
-      {content}
+      <RowContent {...props} summary={summary} />
     </Touchable>
   );
 });
+
+function RowContent({
+  row,
+  hasPersonalBest,
+  summary,
+}: SyncRowProps & { summary?: WorkoutSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { dates, quantities } = useFormatters();
+  const { clock } = useServices();
+  const { units } = useSettings();
+  const isQueued = useAccountData((data) => selectNotBackedUpIds(data, [row.workoutId]).length > 0);
+  const status: RowStatus = row.status === 'saved' && !isQueued ? 'backed_up' : row.status;
+  const day = getLocalDay(getZonedTime(clock, row.startTs * MS_PER_SECOND));
+  const title = summary
+    ? quantities.formatDistance(summary.distanceM, getWorkoutUnit(summary, units))
+    : t(`meter.swimNames.${row.mode}`);
+
+  return (
+    <>
+      <IconTile icon={MODE_ICONS[row.mode]} />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="rowTitle">{title}</Text>
+          {hasPersonalBest && (
+            <Icon name="trophy" size={15} color="trophy" label={t('common.personalBest')} />
+          )}
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {`${dates.formatRelativeDay(day)} · ${t(`sync.rows.${status}`)}`}
+        </Text>
+      </View>
+      <StatusMark status={status} fraction={row.fraction} />
+    </>
+  );
+}
 
 function StatusMark({ status, fraction }: { status: RowStatus; fraction: number }): ReactNode {
   const { quantities } = useFormatters();
@@ -87,4 +105,5 @@ function StatusMark({ status, fraction }: { status: RowStatus; fraction: number 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SIZES.gap, paddingVertical: SIZES.gap },
   texts: { flex: 1 },
+  titleLine: { alignItems: 'center', flexDirection: 'row', gap: 6 },
 });

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGuardedAction } from '../../../components/useGuardedAction';
@@ -16,8 +16,8 @@ export interface MeterVoice {
   t: TFunction;
   quantities: QuantityFormatter;
   isSpeaking: boolean;
-  /** Interrupts any text that is being spoken. */
-  speakText: (text: string) => Promise<void>;
+  /** Interrupts any text that is being spoken. Resolves to true if `text` was spoken to its end. */
+  speakText: (text: string) => Promise<boolean>;
   stopSpeaking: () => void;
 }
 
@@ -36,20 +36,23 @@ export function useMeterVoice(): MeterVoice {
     return { t, quantities: new QuantityFormatter(t, language, units) };
   }, [i18n, language, units]);
 
-  useEffect(() => () => speech.stopSpeaking(), [speech]);
+  const stopSpeaking = useCallback(() => {
+    latestUtteranceIdRef.current += 1;
+    speech.stopSpeaking();
+    setIsSpeaking(false);
+  }, [speech]);
 
-  async function speakText(text: string): Promise<void> {
+  useEffect(() => stopSpeaking, [stopSpeaking]);
+
+  async function speakText(text: string): Promise<boolean> {
     const utteranceId = ++latestUtteranceIdRef.current;
     if (isSpeaking) speech.stopSpeaking();
     setIsSpeaking(true);
-    await runGuarded(() => speech.speakText(text, language));
+    const isSpoken = await runGuarded(() => speech.speakText(text, language));
     // An interrupted utterance settles after its successor has started.
-    if (utteranceId === latestUtteranceIdRef.current) setIsSpeaking(false);
-  }
-
-  function stopSpeaking(): void {
-    speech.stopSpeaking();
+    if (utteranceId !== latestUtteranceIdRef.current) return false;
     setIsSpeaking(false);
+    return isSpoken;
   }
 
   return { ...formatters, isSpeaking, speakText, stopSpeaking };

@@ -1,0 +1,48 @@
+import { createDemoMeterLink } from './createDemoMeterLink';
+import type { TurnError } from '../../domain/laps/turnErrors';
+import { MS_PER_SECOND } from '../../domain/units';
+import type { Clock } from '../../services/clock';
+import { moveRecordingToEnd } from '../demo/moveRecording';
+import { generateOpenWaterSwim } from '../demo/openWaterSwim';
+import { generatePoolSwim } from '../demo/poolSwim';
+import type { FakeMeter } from '../meter/FakeMeter';
+import type { FakeMeterLink } from '../meter/FakeMeterLink';
+import type { WorkoutDefect } from '../meter/workoutReplies';
+
+interface SwimFaults {
+  turnError?: TurnError['kind'];
+  defect?: WorkoutDefect;
+}
+
+/** Records a swim that has just ended, with the pool and laps of the meter's configuration. */
+export function recordPoolSwim(meter: FakeMeter, clock: Clock, faults: SwimFaults = {}): void {
+  const nowMs = clock.getNowMs();
+  const { config } = meter.state;
+  const recording = generatePoolSwim({
+    seed: nowMs,
+    startTs: 0,
+    poolLength: config?.poolLength,
+    poolUnit: config?.poolUnit,
+    announceEvery: config?.announceEvery,
+    turnError: faults.turnError,
+  });
+  meter.recordSwim(moveRecordingToEnd(recording, convertToTimestamp(nowMs)), faults.defect);
+}
+
+/** Records a lake swim that has just ended. */
+export function recordOpenWaterSwim(meter: FakeMeter, clock: Clock): void {
+  const nowMs = clock.getNowMs();
+  const recording = generateOpenWaterSwim({ seed: nowMs, startTs: 0 });
+  meter.recordSwim(moveRecordingToEnd(recording, convertToTimestamp(nowMs)));
+}
+
+/** Removes every fault, and leaves each meter with its three demo swims and nothing else. */
+export function resetSimulator(link: FakeMeterLink, clock: Clock): void {
+  const initialLink = createDemoMeterLink(clock);
+  link.setState(initialLink.state);
+  initialLink.meters.forEach(({ state }, index) => link.meters[index]?.setState(state));
+}
+
+export function convertToTimestamp(timeMs: number): number {
+  return Math.floor(timeMs / MS_PER_SECOND);
+}

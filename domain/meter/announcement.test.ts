@@ -1,0 +1,23 @@
+import { createSampleFigures, getAnnounceInterval } from './announcement';
+import { buildConfig } from '../../test/builders';
+
+it.each([
+  ['pool', 25, 'length', 100],
+  ['pool', 25, 'lap', 200],
+  ['pool', 25, '100', 400],
+  ['pool', 30, '100', 360],
+  ['open_water', 30, 'length', 400],
+] as const)(
+  'puts the sample for %s, poolLength %d, announceEvery %s at %d',
+  (mode, poolLength, announceEvery, expectedDistance) => {
+    const figures = createSampleFigures({ mode, poolLength, announceEvery });
+
+    expect(figures.totalDistance).toBe(expectedDistance);
+  },
+);
+
+it('announces every 100 in open water whatever announceEvery is', () => {
+  expect(getAnnounceInterval(buildConfig({ mode: 'open_water', announceEvery: 'lap' }))).toBe(
+    '100',
+  );
+});

@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import { createMeter } from '../../test/meter/meterHarness';
+import { changeFakeState, renderPairedApp } from '../../test/meter/renderMeterApp';
+import { advanceTime, pressButton } from '../../test/renderApp';
+
+it('shows the connection and the battery level', async () => {
+  await renderPairedApp();
+
+  expect(screen.getByText('Connected · 82% battery')).toBeOnTheScreen();
+});
+
+it('counts the workouts that the phone lacks', async () => {
+  await renderPairedApp();
+
+  expect(screen.getByText('3 new swims waiting')).toBeOnTheScreen();
+});
+
+it('warns of a low battery', async () => {
+  await renderPairedApp({ meter: createMeter({ battery: 20 }) });
+
+  expect(screen.getByText('Battery low. Charge it before you swim.')).toBeOnTheScreen();
+});
+
+it('shows that the meter has left range', async () => {
+  const { meter } = await renderPairedApp();
+
+  await changeFakeState(meter, { isInRange: false });
+
+  expect(screen.getByText('Not in range')).toBeOnTheScreen();
+});
+
+it('shows that Bluetooth is off', async () => {
+  const { link } = await renderPairedApp();
+
+  await changeFakeState(link, { bluetoothState: 'powered_off' });
+
+  expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
+});
+
+it('shows the progress of a sync whose screen was closed', async () => {
+  const { link } = await renderPairedApp();
+  link.setState({ bytesPerSecond: 100 });
+  await pressButton('Sync');
+  await advanceTime(6000);
+
+  await pressButton('Back');
+
+  expect(screen.getByText(/^Syncing · \d+%$/)).toBeOnTheScreen();
+});

@@ -1,0 +1,58 @@
+import { test } from './fixtures';
+import { corruptOpenWaterSwim, setLinkState, setMeterState } from '../browser/simulator';
+import { buildConfig, buildMeter } from '../builders';
+
+test.beforeEach(async ({ page, account, t }) => {
+  await account.pushRecords({
+    meters: [
+      buildMeter({ lastSyncAt: new Date().toISOString() }),
+      buildMeter({ serial: 'LC-009C07', name: 'Meter 9C07', model: 'pool_only' }),
+    ],
+    configs: [buildConfig({ tempoBpm: 60 })],
+  });
+  await account.openApp(page);
+  await page.getByRole('button', { name: 'Meter 4F21' }).click();
+  await page.getByText(t('meter.clear.hint.new', { count: 3 })).waitFor();
+});
+
+test('device info', async ({ page, t, captureScreen }) => {
+  await captureScreen('device-connected');
+
+  await setMeterState(page, { battery: 12 });
+  await page.getByRole('button', { name: t('meter.device.refresh') }).click();
+  await page.getByRole('progressbar', { name: t('meter.device.batteryLow') }).waitFor();
+  await setMeterState(page, { isInRange: false });
+  await page.getByText(t('meter.device.lastKnown')).waitFor();
+  await captureScreen('device-out-of-range');
+
+  await page.getByRole('button', { name: t('meter.forget.action') }).click();
+  await page.getByText(t('meter.forget.message')).waitFor();
+  await captureScreen('device-forget');
+
+  await page.getByRole('button', { name: t('common.cancel') }).click();
+  await captureScreen('device-scrolled');
+
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await page.getByText(t('meter.lowBattery')).waitFor();
+  await captureScreen('device-home-low-battery');
+});
+
+test('clear flash', async ({ page, t, captureScreen }) => {
+  await corruptOpenWaterSwim(page);
+  await setLinkState(page, { bytesPerSecond: 400 });
+  await page.getByRole('button', { name: t('meter.clear.action') }).click();
+  await page.getByText(t('meter.clear.preparing.title')).waitFor();
+  await captureScreen('device-clear-preparing');
+
+  await setLinkState(page, { bytesPerSecond: null });
+  await page.getByText(t('meter.clear.backedUp'), { exact: true }).waitFor();
+  await captureScreen('device-clear-confirm');
+
+  await page.getByRole('button', { name: t('meter.clear.confirm'), exact: true }).click();
+  await page.getByRole('switch', { name: t('meter.clear.loss.consent') }).click();
+  await captureScreen('device-clear-loss');
+
+  await page.getByRole('button', { name: t('meter.clear.loss.confirm') }).click();
+  await page.getByText(t('meter.clear.done')).waitFor();
+  await captureScreen('device-cleared');
+});
