@@ -12,7 +12,7 @@ import { pushChanges } from '../services/sync/pushChanges';
 
 export interface BackupState {
   isRunning: boolean;
-  /** Why the last run failed. It keeps its value during retries, until a run succeeds. */
+  /** Why the last run failed. It keeps its value during retries, until a page is pulled. */
   failure: ApiErrorKind | 'storage' | null;
   /** The number of records that the current pull has yet to fetch. */
   remainingCount: number;
@@ -62,9 +62,10 @@ export function createBackupStore({ services, database, http }: AccountDependenc
     store.setState({ isRunning: true });
     try {
       await pushChanges(database, http);
-      await pullChanges(database, http, ({ remainingCount }) => store.setState({ remainingCount }));
-      failureCount = 0;
-      store.setState({ failure: null });
+      await pullChanges(database, http, ({ remainingCount }) => {
+        failureCount = 0;
+        store.setState({ failure: null, remainingCount });
+      });
     } catch (error) {
       if (!(error instanceof DatabaseClosedError)) handleFailure(error);
     }

@@ -16,7 +16,7 @@ import { SIZES } from '../../context/theme';
 export function RestoreCard(): ReactNode {
   const { t } = useTranslation();
   const { failure, isRunning, runBackup } = useBackup((backup) => backup);
-  const isPaused = failure !== null && !isRunning;
+  const isPaused = failure !== null;
 
   return (
     <Card isInverse style={styles.card}>
@@ -32,7 +32,14 @@ export function RestoreCard(): ReactNode {
         </Text>
       </View>
       <RestoreProgress />
-      {isPaused && <Button label={t('backup.restore.resume')} icon="refresh" onPress={runBackup} />}
+      {isPaused && (
+        <Button
+          label={t('backup.restore.resume')}
+          icon="refresh"
+          isBusy={isRunning}
+          onPress={runBackup}
+        />
+      )}
     </Card>
   );
 }

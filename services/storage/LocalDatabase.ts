@@ -42,7 +42,7 @@ export class LocalDatabase {
     // The previous process may have ended between writing a workout and writing its summary.
     const { queue } = records.cache.getState();
     const queuedIds = queue.filter(({ kind }) => kind === 'workouts').map(({ id }) => id);
-    records.indexWorkouts(await records.readRecords('workouts', queuedIds));
+    records.rebuildSummaries(await records.readRecords('workouts', queuedIds));
     return new LocalDatabase(records, clock);
   }
 
@@ -83,7 +83,7 @@ export class LocalDatabase {
       const stored = await records.readRecord('workouts', workout.id);
       if (stored) {
         // An interrupted pull may have stored the workout without its summary.
-        records.indexWorkouts([stored]);
+        records.rebuildSummaries([stored]);
         await records.flushSummaries();
       } else {
         await writeLocalChange(records, 'workouts', workout);

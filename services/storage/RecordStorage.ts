@@ -6,7 +6,12 @@ import { readAccountData } from './readAccountData';
 import { SummaryIndex } from './SummaryIndex';
 import type { UserStorage } from './UserStorage';
 import type { Workout } from '../../domain/entities';
-import { getRecordId, type RecordKind, type RecordTypes } from '../../domain/records';
+import {
+  getRecordId,
+  type RecordKind,
+  type RecordTypes,
+  type SyncedRecord,
+} from '../../domain/records';
 
 /**
  * Reads and writes an account's records. `cache` shows a record only once it is stored.
@@ -53,25 +58,35 @@ export class RecordStorage {
     records: RecordTypes[Kind][],
   ): Promise<void> {
     if (records.length === 0) return;
+    if (kind === 'workouts') return this.writeWorkouts(records as Workout[]);
 
-    const entries = records.map((record) => [getRecordId(kind, record), record] as const);
-    for (const [id, record] of entries) {
+    const recordsById: Record<string, SyncedRecord> = {
+      ...this.cache.getState()[kind as CachedKind],
+    };
+    for (const record of records) {
+      const id = getRecordId(kind, record);
       await this.storage.writeValue(getRecordKey(kind, id), record);
+      recordsById[id] = record;
     }
-
-    if (kind === 'workouts') {
-      this.indexWorkouts(records as Workout[]);
-    } else {
-      const cachedRecords = this.cache.getState()[kind as CachedKind];
-      this.cache.setState({ [kind]: { ...cachedRecords, ...Object.fromEntries(entries) } });
-    }
+    this.cache.setState({ [kind]: recordsById });
   }
 
-  /** Updates the summaries in memory. `flushSummaries` stores them. */
-  indexWorkouts(workouts: Workout[]): void {
-    if (workouts.length === 0) return;
+  private async writeWorkouts(workouts: Workout[]): Promise<void> {
+    // Summarising between the writes keeps a large page from blocking the UI.
+    for (const workout of workouts) {
+      await this.storage.writeValue(getRecordKey('workouts', workout.id), workout);
+      this.summaryIndex.indexWorkout(workout);
+    }
+    this.publishSummaries();
+  }
 
-    this.summaryIndex.indexWorkouts(workouts);
+  /** Like `writeRecords`, it changes summaries in memory only. `flushSummaries` stores them. */
+  rebuildSummaries(workouts: Workout[]): void {
+    for (const workout of workouts) this.summaryIndex.indexWorkout(workout);
+    this.publishSummaries();
+  }
+
+  private publishSummaries(): void {
     this.cache.setState({ summaries: this.summaryIndex.listSummaries() });
   }
 

@@ -1,4 +1,4 @@
-import { descending, group } from 'd3-array';
+import { descending } from 'd3-array';
 
 import { getShardKey, SHARD_KEY_PREFIX } from './layout';
 import type { UserStorage } from './UserStorage';
@@ -43,12 +43,10 @@ export class SummaryIndex {
     );
   }
 
-  indexWorkouts(workouts: Workout[]): void {
-    for (const [key, shardWorkouts] of group(workouts, ({ startAt }) => getShardKey(startAt))) {
-      const shard = updateShard(this.shardsByKey.get(key) ?? EMPTY_SHARD, shardWorkouts);
-      this.shardsByKey.set(key, shard);
-      this.dirtyKeys.add(key);
-    }
+  indexWorkout(workout: Workout): void {
+    const key = getShardKey(workout.startAt);
+    this.shardsByKey.set(key, updateShard(this.shardsByKey.get(key) ?? EMPTY_SHARD, workout));
+    this.dirtyKeys.add(key);
   }
 
   async flushShards(): Promise<void> {
@@ -59,18 +57,17 @@ export class SummaryIndex {
   }
 }
 
-function updateShard(shard: Shard, workouts: Workout[]): Shard {
-  const changedIds = new Set(workouts.map(({ id }) => id));
-  const summaries = [
-    ...shard.summaries.filter(({ id }) => !changedIds.has(id)),
-    ...workouts.filter(({ deleted }) => !deleted).map(summarizeWorkout),
-  ];
-  const deletedIds = workouts.filter(({ deleted }) => deleted).map(({ id }) => id);
-
+function updateShard({ summaries, deletedIds }: Shard, workout: Workout): Shard {
+  const otherSummaries = summaries.filter(({ id }) => id !== workout.id);
+  if (workout.deleted) {
+    return { summaries: otherSummaries, deletedIds: [...new Set([...deletedIds, workout.id])] };
+  }
   return {
-    summaries: summaries.sort(
-      (left, right) => descending(left.startAt, right.startAt) || descending(left.id, right.id),
-    ),
-    deletedIds: [...new Set([...shard.deletedIds, ...deletedIds])],
+    summaries: [summarizeWorkout(workout), ...otherSummaries].sort(compareNewestFirst),
+    deletedIds,
   };
+}
+
+function compareNewestFirst(left: WorkoutSummary, right: WorkoutSummary): number {
+  return descending(left.startAt, right.startAt) || descending(left.id, right.id);
 }

@@ -1,0 +1,51 @@
+import {
+  createEmailSchema,
+  createNewPasswordSchema,
+  createResetCodeSchema,
+} from './credentialSchemas';
+import { createI18n } from '../../utils/i18n';
+
+const { t } = createI18n('en');
+
+describe('createEmailSchema', () => {
+  it.each([
+    ' Swimmer@Example.COM ',
+    'ｓｗｉｍｍｅｒ＠ｅｘａｍｐｌｅ．ｃｏｍ',
+    'swimmer@example。com',
+  ])('normalises "%s"', (text) => {
+    expect(createEmailSchema(t).parse(text)).toBe('swimmer@example.com');
+  });
+
+  it.each(['swimmer', 'swimmer@example', 'swimmer@example,com', 'swim mer@example.com'])(
+    'refuses "%s"',
+    (text) => {
+      expect(() => createEmailSchema(t).parse(text)).toThrow('Enter an email like');
+    },
+  );
+});
+
+describe('createNewPasswordSchema', () => {
+  it.each([
+    ['8 characters, with its spaces', ' 123456 '],
+    ['128 emoji', '🏊'.repeat(128)],
+  ])('accepts %s', (_name, password) => {
+    expect(createNewPasswordSchema(t).parse(password)).toBe(password);
+  });
+
+  it.each([
+    ['7 emoji', '🏊'.repeat(7), 'Use at least 8 characters.'],
+    ['129 characters', 'a'.repeat(129), 'Use 128 characters or fewer.'],
+  ])('refuses %s', (_name, password, expectedMessage) => {
+    expect(() => createNewPasswordSchema(t).parse(password)).toThrow(expectedMessage);
+  });
+});
+
+describe('createResetCodeSchema', () => {
+  it.each(['4061 7283', '4061-7283', '４０６１７２８３'])('normalises "%s"', (text) => {
+    expect(createResetCodeSchema(t).parse(text)).toBe('40617283');
+  });
+
+  it('refuses 7 digits', () => {
+    expect(() => createResetCodeSchema(t).parse('4061728')).toThrow('Enter the 8 digits');
+  });
+});

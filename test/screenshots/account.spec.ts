@@ -1,0 +1,71 @@
+import type { Route } from '@playwright/test';
+
+import { test } from './fixtures';
+import { API_URL } from '../browser/environment';
+import { buildCourse, buildMeter, buildProgram } from '../builders';
+import { buildWorkouts } from '../syncActions';
+
+test('backup states', async ({ account, context, page, t, captureScreen }) => {
+  await account.openApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
+  await context.setOffline(true);
+  await page.getByRole('switch', { name: t('settings.homeChart') }).click();
+  await page.getByRole('button', { name: t('account.signOut.label') }).click();
+  await page.getByText(t('account.signOut.title')).waitFor();
+  await captureScreen('account-sign-out');
+
+  await page.getByRole('button', { name: t('common.cancel') }).click();
+  await page.getByText(account.credentials.email).scrollIntoViewIfNeeded();
+  await page.getByText(t('backup.failures.offline')).waitFor();
+  await captureScreen('account-backup-offline');
+
+  await page.route(`${API_URL}/sync`, (route) => route.fulfill({ status: 422 }));
+  await context.setOffline(false);
+  await page.getByText(t('backup.rejected.message')).waitFor();
+  await captureScreen('account-backup-rejected');
+
+  await page.route(`${API_URL}/sync`, () => undefined);
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await page.getByText(t('backup.running')).waitFor();
+  await captureScreen('account-backup-running');
+
+  await page.getByText(t('backup.paused')).hover();
+  await captureScreen('account-backup-timeout');
+});
+
+test('account screens', async ({ account, page, t, captureScreen }) => {
+  await account.pushRecords({
+    workouts: buildWorkouts(42),
+    programs: [buildProgram()],
+    courses: [buildCourse()],
+  });
+  await account.openApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
+  await page.getByRole('button', { name: t('account.changePassword.title') }).click();
+  await page.getByText(t('account.changePassword.heading')).waitFor();
+  await captureScreen('account-change-password');
+
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await page.getByRole('button', { name: t('account.deleteAccount.title') }).click();
+  await page.getByLabel(t('auth.password'), { exact: true }).fill('incorrect');
+  await captureScreen('account-delete');
+
+  await page.getByRole('button', { name: t('account.deleteAccount.submit') }).click();
+  await page.getByText(t('auth.errors.passwordIncorrect')).waitFor();
+  await captureScreen('account-delete-incorrect');
+});
+
+test('restore', async ({ account, page, t, captureScreen }) => {
+  await account.pushRecords({ workouts: buildWorkouts(320), meters: [buildMeter()] });
+  const isLaterPage = (url: URL) => url.searchParams.has('since');
+  const secondPage = new Promise<Route>((resolve) => void page.route(isLaterPage, resolve));
+  await account.signIn(page);
+  const pendingRoute = await secondPage;
+  await page.getByText(t('backup.restore.message')).waitFor();
+  await captureScreen('account-restore');
+
+  await page.route(isLaterPage, (route) => route.abort());
+  await pendingRoute.abort();
+  await page.getByText(t('backup.restore.paused')).waitFor();
+  await captureScreen('account-restore-paused');
+});
