@@ -4,7 +4,7 @@ import type { Coordinate } from '../entities';
 import { calculateDistanceM } from '../geo';
 import type { Split } from './splits';
 
-const TARGET_SPLIT_MARKER_COUNT = 8;
+const TARGET_SPLIT_MARKER_COUNT = 6;
 /** Markers that are closer than this share of the track's extent would overlap. */
 const MIN_SEPARATION_FRACTION = 0.16;
 

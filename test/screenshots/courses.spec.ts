@@ -107,6 +107,6 @@ test('the course editor without a map', async ({ account, captureScreen, page, t
   await account.openApp(page);
   await page.getByRole('tab', { name: t('common.tabs.Courses') }).click();
   await pressButton(page, /^North buoys/);
-  await page.getByText(t('courses.hints.noMap')).waitFor();
+  await page.getByText(t('courses.waypoints.add')).waitFor();
   await captureScreen('courses-editor-no-map');
 });

@@ -32,6 +32,7 @@ export function EditorHint({ waypointCount }: { waypointCount: number }): ReactN
       />
     );
   }
+  if (!MapView && waypointCount >= MIN_WAYPOINT_COUNT) return null;
   return (
     <Card style={styles.card}>
       <Text variant="caption" color="textSecondary">

@@ -22,7 +22,7 @@ export function useCourseLayers(
   const markers = waypoints.map((coordinate, index) => {
     const number = index + 1;
     const coversStart = number === waypoints.length && isLoop(waypoints);
-    const text = coversStart ? `1·${number}` : String(number);
+    const text = coversStart ? `1/${number}` : String(number);
     return {
       id: `waypoint-${text}`,
       coordinate,

@@ -7,7 +7,7 @@ import { fitRegion, type Region } from '../../../domain/map/region';
 import { readRecentCoordinates } from '../../../stores/courses';
 
 /** Leaves a margin for the map's buttons and for further waypoints. */
-const FIT_OPTIONS = { scale: 1.8, minSpanM: 600 };
+const FIT_OPTIONS = { scale: 2, minSpanM: 600 };
 
 export interface EditorRegion {
   region: Region | null;

@@ -26,6 +26,7 @@ export function SplitsHeader({ splitDistance, unit, onChange }: SplitsHeaderProp
           options={SPLIT_DISTANCES.map((value) => ({ value, label: `${value} ${unit}` }))}
           value={splitDistance}
           onChange={onChange}
+          style={styles.control}
         />
       </SectionHeader>
     </RowGroupItem>
@@ -33,5 +34,6 @@ export function SplitsHeader({ splitDistance, unit, onChange }: SplitsHeaderProp
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: 4, paddingTop: SIZES.gap, rowGap: 8 },
+  header: { columnGap: 20, paddingBottom: 4, paddingTop: SIZES.gap, rowGap: 8 },
+  control: { flexGrow: 1 },
 });

@@ -25,7 +25,7 @@ interface TrackMapProps {
 export function TrackMap({ track, course, splits, selectedIndex }: TrackMapProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const markers = useTrackMarkers(splits);
+  const markers = useTrackMarkers(splits, selectedIndex !== null);
   const waypoints = course?.waypoints;
   const selection = selectedIndex === null ? undefined : splits[selectedIndex]?.coordinates;
   const zoomTarget = splits.length > MAX_OVERVIEW_SPLIT_COUNT ? selection : undefined;

@@ -6,7 +6,8 @@ import type { Split } from '../../../domain/tracks/splits';
 import { listTrackMarkers } from '../../../domain/tracks/trackMarkers';
 import type { MapMarker } from '../../../services/map';
 
-export function useTrackMarkers(splits: Split[]): MapMarker[] {
+/** Omits the split markers while `hasSelection`, because they can cover a short stretch. */
+export function useTrackMarkers(splits: Split[], hasSelection: boolean): MapMarker[] {
   const { t } = useTranslation();
   const markers = useMemo(() => listTrackMarkers(splits), [splits]);
   const startInitial = t('openWater.markers.startInitial');
@@ -16,7 +17,8 @@ export function useTrackMarkers(splits: Split[]): MapMarker[] {
     start_and_finish: <MarkerBadge isStart text={startInitial} icon="flag" />,
   };
 
-  return markers.map((marker) => {
+  const visibleMarkers = hasSelection ? markers.filter(({ kind }) => kind !== 'split') : markers;
+  return visibleMarkers.map((marker) => {
     const { coordinate, kind } = marker;
     if (kind !== 'split') {
       return {
