@@ -1,5 +1,6 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { getSlotPosition, listSlotLabels } from './axisLabels';
@@ -9,6 +10,8 @@ import { useTheme } from '../../context/ThemeContext';
 
 /** With more points than this, their markers would hide the line. */
 const MAX_MARKER_COUNT = 24;
+/** Room on both sides of the plot for half a marker. */
+const MARKER_MARGIN = 7;
 
 type Coordinates = [x: number, y: number];
 
@@ -53,11 +56,17 @@ function LinePlot({ plot, vertices, color, selectedIndex }: LinePlotProps): Reac
   const gradientId = `line-chart-${color}`;
   const linePath = line().curve(curveMonotoneX)(vertices) ?? '';
   const areaPath = area().y0(plot.baselineY).curve(curveMonotoneX)(vertices) ?? '';
+  const width = plot.width + 2 * MARKER_MARGIN;
   const markers = vertices.length <= MAX_MARKER_COUNT ? vertices : [];
   const [activeX, activeY] = vertices.at(selectedIndex ?? -1) ?? [];
 
   return (
-    <Svg width={plot.width} height={plot.height}>
+    <Svg
+      width={width}
+      height={plot.height}
+      viewBox={`${-MARKER_MARGIN} 0 ${width} ${plot.height}`}
+      style={styles.plot}
+    >
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={stroke} stopOpacity={0.2} />
@@ -98,3 +107,7 @@ function LinePlot({ plot, vertices, color, selectedIndex }: LinePlotProps): Reac
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  plot: { marginLeft: -MARKER_MARGIN },
+});

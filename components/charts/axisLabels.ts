@@ -4,7 +4,7 @@ import { pairs, sum } from 'd3-array';
 const NARROW_CHARACTER_WIDTH = 6.5;
 const WIDE_CHARACTER_WIDTH = 11;
 /** The room that a label needs, relative to its width. */
-const SPACING_FACTOR = 1.25;
+const SPACING_FACTOR = 1.35;
 /** How far a label may reach past an edge of the plot. */
 const MAX_OVERHANG = 6;
 /** Kana, kanji and their punctuation start here. */

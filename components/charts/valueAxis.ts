@@ -2,7 +2,8 @@ import { range, tickStep } from 'd3-array';
 
 import { SECONDS_PER_MINUTE } from '../../domain/units';
 
-const TARGET_INTERVAL_COUNT = 3;
+/** Gives two to four intervals once the step has been rounded. */
+const TARGET_INTERVAL_COUNT = 2.5;
 /** Steps that divide a minute, so that every tick is round in minutes and seconds. */
 const CLOCK_STEPS_S = [1, 2, 5, 10, 15, 20, 30];
 /** A sum of 2,000 yd that is a floating-point error too large must not add a tick. */

@@ -41,7 +41,7 @@ export function findPersonalBestWorkoutIds(summaries: WorkoutSummary[]): Set<str
 }
 
 /** The bests of every style, from `summaries` of one pool. */
-function findPoolBests(summaries: WorkoutSummary[]): PersonalBest[] {
+export function findPoolBests(summaries: WorkoutSummary[]): PersonalBest[] {
   const bestsByStyle: Partial<Record<Style, Map<number, PersonalBest>>> = {};
   for (const summary of listOldestFirst(summaries)) {
     summary.bestEfforts.forEach((effort) => {

@@ -30,13 +30,16 @@ type CopiedField =
   | 'startAt'
   | 'utcOffsetMin'
   | 'durationS'
+  | 'elapsedDurationS'
   | 'distanceM'
   | 'poolLength'
   | 'poolUnit'
   | 'style'
-  | 'weightKg';
+  | 'weightKg'
+  | 'programId'
+  | 'courseId';
 
-/** What Home, History and Statistics need of a workout, so that they read no laps or tracks. */
+/** What lists, Statistics and the CSV export need of a workout, so that they read no laps or tracks. */
 export interface WorkoutSummary extends Pick<Workout, CopiedField> {
   localDay: EpochDay;
   styleTotals: StyleTotals[];
@@ -55,11 +58,14 @@ export function summarizeWorkout(workout: Workout): WorkoutSummary {
     startAt: workout.startAt,
     utcOffsetMin: workout.utcOffsetMin,
     durationS: workout.durationS,
+    elapsedDurationS: workout.elapsedDurationS,
     distanceM: workout.distanceM,
     poolLength: workout.poolLength,
     poolUnit: workout.poolUnit,
     style: workout.style,
     weightKg: workout.weightKg,
+    programId: workout.programId,
+    courseId: workout.courseId,
     localDay: getLocalDay(getStartTime(workout)),
     styleTotals: calculateStyleTotals(workout, laps),
     fullStrokeTotals: sumLapsByStyle(laps.filter(hasSwolf)),

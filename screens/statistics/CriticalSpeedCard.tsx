@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BestRowList, BestTimeRow } from './BestRow';
+import { BestTimeList } from './BestTimeList';
 import { useCategoryFormat } from './useCategoryFormat';
 import { Card } from '../../components/Card';
 import { Quantity } from '../../components/Quantity';
@@ -53,13 +53,7 @@ export function CriticalSpeedCard({ summaries, category }: CriticalSpeedCardProp
           })}
         </Text>
       </View>
-      {speed && (
-        <BestRowList>
-          {speed.trials.map((trial) => (
-            <BestTimeRow key={trial.effort.distance} best={trial} />
-          ))}
-        </BestRowList>
-      )}
+      {speed && <BestTimeList bests={speed.trials} />}
     </Card>
   );
 }

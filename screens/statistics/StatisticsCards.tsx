@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { CategoryPicker } from './CategoryPicker';
 import { CriticalSpeedCard } from './CriticalSpeedCard';
+import { LongestSwimCard } from './LongestSwimCard';
 import { MetricCard } from './MetricCard';
 import { PeriodCaption } from './PeriodCaption';
 import { PeriodPicker } from './PeriodPicker';
@@ -97,6 +98,7 @@ export function StatisticsCards({ summaries, mode }: StatisticsCardsProps): Reac
         category={category}
         categoryPicker={categoryPicker}
       />
+      <LongestSwimCard summaries={summaries} />
       <CriticalSpeedCard summaries={summaries} category={category} />
     </>
   );

@@ -23,6 +23,7 @@ interface SwimDaysCardProps {
   mode: ModeFilter;
 }
 
+/** Days are shaded by time, so that a swim without a GPS fix shows too. */
 export function SwimDaysCard({ summaries, lastDay, mode }: SwimDaysCardProps): ReactNode {
   const { t } = useTranslation();
   const { dates, quantities } = useFormatters();

@@ -34,13 +34,11 @@ export function TrendChart({ trend, category, measure }: TrendChartProps): React
   return (
     <>
       {point && (
-        <View>
-          <View style={styles.valueRow}>
-            <Quantity variant="tabTitle" value={formatParts(point.value)} />
-            <Text variant="caption" color="textSecondary">
-              {pointTitle}
-            </Text>
-          </View>
+        <View style={styles.headline}>
+          <Text variant="caption" color="textSecondary">
+            {pointTitle}
+          </Text>
+          <Quantity variant="tabTitle" value={formatParts(point.value)} />
           <Text
             variant={isImproving ? 'captionStrong' : 'caption'}
             color={isImproving ? 'success' : 'textSecondary'}
@@ -66,11 +64,5 @@ export function TrendChart({ trend, category, measure }: TrendChartProps): React
 }
 
 const styles = StyleSheet.create({
-  valueRow: {
-    alignItems: 'baseline',
-    columnGap: 8,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-  },
+  headline: { marginTop: -4 },
 });

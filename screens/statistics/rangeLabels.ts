@@ -14,9 +14,11 @@ export function formatRangeTitle(range: DayRange, dates: DateFormatter): string 
   const dayCount = countDays(range);
   if (dayCount === 1) return dates.formatDay(startDay);
   if (dayCount <= DAYS_PER_WEEK) return dates.formatDayRange(startDay, endDay);
-  if (dayCount <= MAX_DAYS_PER_MONTH)
-    return dates.formatDayFields(startDay, { month: 'long', year: 'numeric' });
-  return dates.formatDayFields(startDay, { year: 'numeric' });
+  if (dayCount > MAX_DAYS_PER_MONTH) return dates.formatDayFields(startDay, { year: 'numeric' });
+
+  // Spanish month names are in lower case.
+  const month = dates.formatDayFields(startDay, { month: 'long', year: 'numeric' });
+  return month.charAt(0).toUpperCase() + month.slice(1);
 }
 
 /** The text under a bar: "Fri", "7–13", "S" or "2026". */
@@ -39,8 +41,9 @@ export function formatTrendLabel(
 ): string | undefined {
   if (unit !== 'month') return dates.formatDayFields(startDay, { month: 'short', day: 'numeric' });
   if (slots.length <= MONTHS_PER_YEAR) return dates.formatDayFields(startDay, { month: 'short' });
-  if (slots.length <= MAX_NAMED_MONTH_COUNT)
+  if (slots.length <= MAX_NAMED_MONTH_COUNT) {
     return dates.formatDayFields(startDay, { month: 'short', year: 'numeric' });
+  }
   const date = convertDayToUtcDate(startDay);
   return date.getUTCMonth() === 0 ? String(date.getUTCFullYear()) : undefined;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createValueAxis, type ValueAxis } from '../../components/charts/valueAxis';
 import { useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
+import { roundHalfUp } from '../../domain/rounding';
 import type { Metric } from '../../domain/statistics/metrics';
 import {
   convertToMetres,
@@ -15,6 +16,7 @@ import type { QuantityPart } from '../../utils/QuantityFormatter';
 /** About one swim, so that a chart without bars still has a believable axis. */
 const EMPTY_AXIS_MAX: Record<Metric, number> = { distanceM: 1800, durationS: 3600, calories: 600 };
 const MAX_MINUTE_AXIS_S = 2 * SECONDS_PER_HOUR;
+const MIN_LONG_DURATION_S = 100 * SECONDS_PER_HOUR;
 
 export const METRIC_LABEL_KEYS = {
   distanceM: 'common.figures.distance',
@@ -42,7 +44,7 @@ export function useMetricFormat(metric: Metric): MetricFormat {
 
   function formatParts(value: number): QuantityPart[] {
     if (metric === 'distanceM') return quantities.formatTotalDistanceParts(value);
-    if (metric === 'durationS') return quantities.formatDurationParts(value);
+    if (metric === 'durationS') return quantities.formatDurationParts(roundLongDuration(value));
     return quantities.formatCaloriesParts(value);
   }
 
@@ -61,7 +63,7 @@ export function useMetricFormat(metric: Metric): MetricFormat {
     formatParts,
     formatValue: (value) =>
       metric === 'durationS'
-        ? quantities.formatDuration(value)
+        ? quantities.formatDuration(roundLongDuration(value))
         : quantities.joinParts(formatParts(value)),
     createAxis: (maxValue) => {
       const max = maxValue > 0 ? maxValue : EMPTY_AXIS_MAX[metric];
@@ -73,4 +75,10 @@ export function useMetricFormat(metric: Metric): MetricFormat {
       });
     },
   };
+}
+
+/** Drops the minutes of a duration that would be too wide with them. */
+function roundLongDuration(durationS: number): number {
+  if (durationS < MIN_LONG_DURATION_S) return durationS;
+  return roundHalfUp(durationS / SECONDS_PER_HOUR) * SECONDS_PER_HOUR;
 }

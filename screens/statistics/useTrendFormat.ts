@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatRangeTitle } from './rangeLabels';
 import { createValueAxis, type ValueAxis } from '../../components/charts/valueAxis';
 import { useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
@@ -11,7 +10,7 @@ import type { QuantityFormatter, QuantityPart } from '../../utils/QuantityFormat
 /** Typical values, so that a chart without points still has a believable axis. */
 const EMPTY_AXIS_VALUES = { pace: [95, 145], swolf: [36, 49] };
 /** Keeps points off the edges of the plot, and a change of a few tenths from filling it. */
-const AXIS_PADDING = 0.5;
+const AXIS_PADDING = 1;
 
 interface TrendFormat {
   /** "6.3 s per 100 m faster since January 2026", or why there is no change to report. */
@@ -35,7 +34,7 @@ export function useTrendFormat(trend: Trend, measure: TrendMeasure, venue: Venue
 
     const start =
       trend.unit === 'month'
-        ? formatRangeTitle(firstPoint, dates)
+        ? dates.formatDayFields(firstPoint.startDay, { month: 'short', year: 'numeric' })
         : t('statistics.trend.startDay', { day: dates.formatDay(firstPoint.startDay, 'short') });
     if (improvement === 0) return t('statistics.trend.unchanged', { start });
     const value = quantities.formatNumber(Math.abs(improvement), 1);

@@ -34,6 +34,8 @@ test('Statistics by period', async ({ account, captureScreen, page, t }) => {
   await selectOption(page, t('statistics.period.year'));
   await page.getByRole('button', { name: t('statistics.period.previous') }).click();
   await captureScreen('statistics-year');
+  await page.getByText(t('common.styles.mixed')).last().scrollIntoViewIfNeeded();
+  await captureScreen('statistics-styles');
   await selectOption(page, t('statistics.period.month'));
   await selectOption(page, t('common.figures.time'));
   await captureScreen('statistics-month-time');
