@@ -133,7 +133,7 @@ describe('correctLengths', () => {
     });
   });
 
-  it.each([0, 1.5, 1000])('rejects %d lengths', (lengths) => {
+  it.each([0, 1.5, 10_001])('rejects %d lengths', (lengths) => {
     expect(() => correctLengths(buildPoolWorkout(), 0, lengths)).toThrow(RangeError);
   });
 

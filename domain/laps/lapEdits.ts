@@ -8,7 +8,8 @@ import { editWorkout } from '../workouts/workoutEdits';
 
 export const MIN_PART_COUNT = 2;
 const MAX_PART_COUNT = 10;
-export const MAX_LAP_LENGTHS = 999;
+/** The server's limit. */
+export const MAX_LAP_LENGTHS = 10_000;
 
 interface LapLocation {
   lap: Lap;

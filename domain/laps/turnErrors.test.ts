@@ -70,6 +70,13 @@ it('compares a set of one lap with the sets around it', () => {
   expect(detectTurnErrors(segments)).toMatchObject([{ kind: 'missed_turn', lapIndex: 4 }]);
 });
 
+it('compares the laps of a long slow set with each other, not with a faster set', () => {
+  const slowLaps = [...buildLaps(3, buildCountedLap(4, 4.8)), buildCountedLap(4, 3.6)];
+  const segments = [buildSet(slowLaps), buildSet(buildLaps(12, buildCountedLap(4)))];
+
+  expect(detectTurnErrors(segments)).toMatchObject([{ kind: 'false_turn', lapIndex: 3 }]);
+});
+
 it('pairs no laps across a rest', () => {
   const half = buildCountedLap(1, 0.5);
   const segments = [
@@ -83,6 +90,7 @@ it('pairs no laps across a rest', () => {
 
 it.each([
   ['a pause at the wall', [buildLap({ durationS: 65 })]],
+  ['a lap too long to estimate', [buildCountedLap(1, 40)]],
   ['a sprint', buildLaps(2, { durationS: 19, strokes: 18 })],
   ['one slow length of kick', [buildLap({ durationS: 70, strokes: 0 })]],
   ['a slower style', buildLaps(6, { style: 'breast', durationS: 55, strokes: 30 })],

@@ -1,13 +1,15 @@
 import { range, sort } from 'd3-array';
 
 import type { Lap, Segment } from '../entities';
-import { type LapTotals, listLaps } from './lapFigures';
+import type { LapTotals } from './lapFigures';
 import { calculateBaselines, type LengthBaseline } from './lengthBaselines';
 
 /** Time and strokes must each be off by half a length, so a pause or a sprint is no error. */
 const MIN_DEVIATION_LENGTHS = 0.5;
 /** Their mean must be off by a little more, which leaves borderline laps alone. */
 const MIN_MEAN_DEVIATION_LENGTHS = 0.6;
+/** Beyond this, an error of 5% in the baseline would already suggest the wrong count. */
+const MAX_MEAN_DEVIATION_LENGTHS = 10;
 
 export interface TurnError {
   /** A missed turn counts too few lengths, and a false turn too many. */
@@ -30,7 +32,7 @@ interface Candidate extends LapRange {
 
 /** Laps whose time and strokes both fit another length count, in order and never overlapping. */
 export function detectTurnErrors(segments: Segment[]): TurnError[] {
-  const baselines = calculateBaselines(listLaps(segments));
+  const baselines = calculateBaselines(segments);
   const candidates: Candidate[] = [];
   let lapIndex = 0;
   for (const segment of segments) {
@@ -94,6 +96,7 @@ function measureDeviation(totals: LapTotals, baseline: LengthBaseline | undefine
   const meanDeviation = (byTime + byStrokes) / 2;
   const isMiscount =
     Math.abs(meanDeviation) >= MIN_MEAN_DEVIATION_LENGTHS &&
+    Math.abs(meanDeviation) <= MAX_MEAN_DEVIATION_LENGTHS &&
     Math.sign(byTime) === Math.sign(byStrokes) &&
     Math.min(Math.abs(byTime), Math.abs(byStrokes)) >= MIN_DEVIATION_LENGTHS;
   return isMiscount ? meanDeviation : 0;
