@@ -51,8 +51,10 @@ test('pool workout', async ({ account, page, t, openWorkout, clickButton, captur
   await captureScreen('workout-laps');
 
   await clickButton(t('workout.sets.hideLaps'));
-  await clickButton(t('workout.bests.title', { count: 10 }));
   await captureScreen('workout-sets');
+
+  await clickButton(t('workout.bests.title', { count: 10 }));
+  await captureScreen('workout-personal-bests');
 });
 
 test('suggested fix', async ({ page, t, openWorkout, clickButton, captureScreen }) => {

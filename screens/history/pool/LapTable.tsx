@@ -1,21 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsStacked } from './LapTableLayout';
 import { useLapTexts } from './useLapTexts';
 import { DotLabel } from '../../../components/DotLabel';
 import { Text, type TextProps } from '../../../components/Text';
 import { type ColorName, SIZES } from '../../../context/theme';
 import type { DistanceUnit } from '../../../domain/entities';
 import type { AnalyzedLap } from '../../../domain/laps/poolAnalysis';
-
-/** The narrowest window that holds all six columns on one line, at the default text size. */
-const MIN_SINGLE_LINE_WIDTH = 370;
-
-function useIsStacked(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_SINGLE_LINE_WIDTH;
-}
 
 /** Screen readers skip the column titles, because each row's label names its figures. */
 export function LapTableHeader(): ReactNode {
@@ -113,7 +106,7 @@ const styles = StyleSheet.create({
   },
   stackedRow: { flexWrap: 'wrap', paddingVertical: 8, rowGap: 2 },
   identity: { alignItems: 'center', flexDirection: 'row' },
-  identityColumn: { flex: 1 },
+  identityColumn: { flex: 1, minWidth: 107 },
   identityLine: { width: '100%' },
   number: { minWidth: 28, paddingRight: 2 },
   styleCell: { flexShrink: 1 },

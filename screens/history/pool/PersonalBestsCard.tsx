@@ -5,11 +5,13 @@ import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAccountData } from '../../../context/AccountContext';
 import { useFormatters } from '../../../context/FormatterContext';
-import { type PoolWorkout, STYLES } from '../../../domain/entities';
-import { findPersonalBests } from '../../../domain/statistics/personalBests';
+import type { PoolWorkout } from '../../../domain/entities';
+import { filterByVenue } from '../../../domain/statistics/categories';
+import { findPoolBests } from '../../../domain/statistics/personalBests';
 import { convertToMetres } from '../../../domain/units';
 
 /** The best times that this workout still holds, in its own pool. */
@@ -21,9 +23,9 @@ export function PersonalBestsCard({ workout }: { workout: PoolWorkout }): ReactN
   const { id, poolLength, poolUnit } = workout;
   const bests = useMemo(
     () =>
-      STYLES.flatMap((style) =>
-        findPersonalBests(summaries, { style, venue: { poolLength, poolUnit } }),
-      ).filter(({ summary }) => summary.id === id),
+      findPoolBests(filterByVenue(summaries, { poolLength, poolUnit })).filter(
+        ({ summary }) => summary.id === id,
+      ),
     [id, poolLength, poolUnit, summaries],
   );
   if (bests.length === 0) return null;
@@ -54,7 +56,11 @@ export function PersonalBestsCard({ workout }: { workout: PoolWorkout }): ReactN
               ),
               style: t(`common.styles.${effort.style}`).toLowerCase(),
             })}
-            value={quantities.formatLapTime(effort.durationS)}
+            trailing={
+              <Text isTabular variant="rowTitle">
+                {quantities.formatLapTime(effort.durationS)}
+              </Text>
+            }
           />
         ))}
     </RowGroup>

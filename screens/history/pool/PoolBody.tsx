@@ -2,6 +2,7 @@ import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LapChartCard } from './LapChartCard';
+import { LapTableLayout } from './LapTableLayout';
 import { PersonalBestsCard } from './PersonalBestsCard';
 import { ProgramCard } from './ProgramCard';
 import { RepairSheet } from './RepairSheet';
@@ -61,7 +62,7 @@ export function PoolBody({ workout }: { workout: PoolWorkout }): ReactNode {
   );
 
   return (
-    <>
+    <LapTableLayout>
       <SetList
         header={header}
         analysis={analysis}
@@ -70,6 +71,6 @@ export function PoolBody({ workout }: { workout: PoolWorkout }): ReactNode {
         onPressLap={openLapMenu}
       />
       {sheetRequest && <RepairSheet request={sheetRequest} onChange={setSheetRequest} />}
-    </>
+    </LapTableLayout>
   );
 }

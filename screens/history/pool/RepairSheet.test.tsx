@@ -18,6 +18,9 @@ function listLapDistances() {
   return rows.map((row) => within(row).getByText(/^\d+ m$/).props.children);
 }
 
+// A toast that is still scheduled would offer its Undo in the next test.
+afterEach(() => jest.clearAllTimers());
+
 describe('a suggested fix', () => {
   beforeEach(async () => {
     await renderWorkoutDetail(MISSED_TURN_WORKOUT);
@@ -39,7 +42,7 @@ describe('a suggested fix', () => {
 
     await pressButton('Undo');
 
-    expect(await screen.findByText('Missed turn in lap 2?')).toBeOnTheScreen();
+    expect(screen.getByText('Missed turn in lap 2?')).toBeOnTheScreen();
   });
 
   it('is not offered again after a dismissal', async () => {
