@@ -1,4 +1,4 @@
-import { createUniqueName, listLivePlans } from './plans';
+import { createUniqueName, findUnusedName, listLivePlans } from './plans';
 import { buildProgram } from '../test/builders';
 
 describe('listLivePlans', () => {
@@ -10,6 +10,18 @@ describe('listLivePlans', () => {
     });
 
     expect(plans.map(({ id }) => id)).toEqual(['recent', 'old']);
+  });
+});
+
+describe('findUnusedName', () => {
+  it.each([
+    [[], 'Course 1'],
+    [['Course 1', 'Course 2'], 'Course 3'],
+    [['Course 1', 'Course 3'], 'Course 2'],
+  ])('names the course after %j "%s"', (names, expected) => {
+    const courses = names.map((name) => ({ name }));
+
+    expect(findUnusedName(courses, (number) => `Course ${number}`)).toBe(expected);
   });
 });
 

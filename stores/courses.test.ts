@@ -1,4 +1,5 @@
-import { deleteCourse, readRecentCoordinates, saveCourse, selectCourses } from './courses';
+import { readRecentCoordinates, saveCourse, selectCourses } from './courses';
+import { deletePlan } from './plans';
 import { buildWaypoints } from '../test/courseBuilders';
 import { createTestDependencies } from '../test/createTestDependencies';
 import { buildFixes, buildWorkoutFromFixes } from '../test/workoutBuilders';
@@ -50,7 +51,7 @@ describe('selectCourses', () => {
     const { database } = await createTestDependencies();
     await saveCourse(database, COURSE);
 
-    await deleteCourse(database, 'course-1');
+    await deletePlan(database, 'courses', 'course-1');
 
     expect(selectCourses(database.cache.getState())).toEqual([]);
   });

@@ -1,16 +1,15 @@
-import { descending, greatest, sort } from 'd3-array';
+import { greatest } from 'd3-array';
 
 import { selectPublishedCourses, selectTransferStatus } from './meter/selectors';
 import { calculateCourseDistanceM } from '../domain/courses/distances';
 import { MAX_WAYPOINT_COUNT, MIN_WAYPOINT_COUNT } from '../domain/courses/limits';
 import type { Coordinate, Course } from '../domain/entities';
+import { listLivePlans } from '../domain/plans';
 import type { AccountData } from '../services/storage/AccountData';
 import type { LocalDatabase } from '../services/storage/LocalDatabase';
 
-/** Last edited first, without deleted courses. */
 export function selectCourses(data: AccountData): Course[] {
-  const courses = Object.values(data.courses).filter((course) => !course.deleted);
-  return sort(courses, (first, second) => descending(first.updatedAt, second.updatedAt));
+  return listLivePlans(data.courses);
 }
 
 /** The course that the active meter navigates, which is the one published last. */
@@ -38,11 +37,6 @@ export async function saveCourse(
     distanceM,
     deleted: false,
   }));
-}
-
-/** The meter stores send the delete command for a published course, now or at the next connection. */
-export async function deleteCourse(database: LocalDatabase, courseId: string): Promise<void> {
-  await database.editRecord('courses', courseId, (stored) => ({ ...stored, deleted: true }));
 }
 
 /** The coordinates of the last course or open water swim, whichever is later. Empty with neither. */

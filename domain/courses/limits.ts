@@ -1,6 +1,5 @@
 export const MIN_WAYPOINT_COUNT = 2;
 export const MAX_WAYPOINT_COUNT = 20;
-export const MAX_COURSE_NAME_LENGTH = 40;
 
 /** The precision that the meter stores, about 0.1 m. */
 export const COORDINATE_FRACTION_DIGITS = 6;

@@ -1,7 +1,7 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { ActiveCourseCard } from './ActiveCourseCard';
@@ -10,13 +10,11 @@ import { useHasPoolOnlyMeter } from './useHasPoolOnlyMeter';
 import { Banner } from '../../components/Banner';
 import { type Action, Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { RestorePlaceholder } from '../../components/RestorePlaceholder';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
-import { useBackupRefreshControl } from '../../components/useBackupRefreshControl';
 import { useAccountData } from '../../context/AccountContext';
-import { SIZES } from '../../context/theme';
 import { selectActiveCourse, selectCourses } from '../../stores/courses';
+import { PlanList } from '../plans/PlanList';
 
 export function CoursesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,9 +22,6 @@ export function CoursesScreen(): ReactNode {
   const courses = useAccountData(useShallow(selectCourses));
   const activeCourse = useAccountData(selectActiveCourse);
   const hasPoolOnlyMeter = useHasPoolOnlyMeter();
-  const refreshControl = useBackupRefreshControl();
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
 
   const hasCourses = courses.length > 0;
   const createAction: Action = {
@@ -51,14 +46,11 @@ export function CoursesScreen(): ReactNode {
       header={<TabHeader icon="map" title={t('common.tabs.Courses')} />}
       footer={hasCourses && <Button {...createAction} isDisabled={hasPoolOnlyMeter} />}
     >
-      <FlatList
-        ref={listRef}
-        data={courses}
-        renderItem={({ item }) => <CourseRow course={item} />}
-        ListHeaderComponent={listHeader}
-        ListEmptyComponent={<EmptyCourses createAction={createAction} />}
-        refreshControl={refreshControl}
-        contentContainerStyle={styles.list}
+      <PlanList
+        plans={courses}
+        renderRow={(course) => <CourseRow course={course} />}
+        header={listHeader}
+        emptyState={<EmptyCourses createAction={createAction} />}
       />
     </Screen>
   );
@@ -66,11 +58,9 @@ export function CoursesScreen(): ReactNode {
 
 function EmptyCourses({ createAction }: { createAction: Action }): ReactNode {
   const { t } = useTranslation();
-  const isRestored = useAccountData(({ pullState }) => pullState.isRestored);
   const hasPoolOnlyMeter = useHasPoolOnlyMeter();
   const reason = hasPoolOnlyMeter ? 'poolOnly' : 'empty';
 
-  if (!isRestored) return <RestorePlaceholder />;
   return (
     <EmptyState
       icon="map"
@@ -83,6 +73,5 @@ function EmptyCourses({ createAction }: { createAction: Action }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { ...LIST_CONTENT_STYLE, gap: SIZES.gap },
   emptyButton: { minWidth: 220 },
 });

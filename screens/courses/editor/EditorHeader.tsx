@@ -38,7 +38,6 @@ export function EditorHeader({ draft, publishing, onDeleted }: EditorHeaderProps
         name={draft.name}
         publishing={publishing}
         actions={actions}
-        canDelete={draft.isStored}
         onDeleted={onDeleted}
       />
     </StackHeader>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CourseNameSheet } from './CourseNameSheet';
 import type { CourseDraft } from './useCourseDraft';
 import { WaypointSheet } from './WaypointSheet';
 import { Dialog } from '../../../components/Dialog';
 import { applyWaypointEdit, type WaypointEdit } from '../../../domain/courses/waypointEdits';
 import type { Coordinate } from '../../../domain/entities';
+import { PlanNameSheet } from '../../plans/PlanNameSheet';
 
 export type OverlayRequest =
   | { kind: 'rename' }
@@ -41,7 +41,14 @@ export function EditorOverlay({
 
   switch (request.kind) {
     case 'rename':
-      return <CourseNameSheet name={draft.name} onChange={draft.renameCourse} onClose={onClose} />;
+      return (
+        <PlanNameSheet
+          kind="courses"
+          name={draft.name}
+          onChange={draft.renameCourse}
+          onClose={onClose}
+        />
+      );
     case 'add_waypoint':
       return (
         <WaypointSheet

@@ -5,9 +5,9 @@ import { useShallow } from 'zustand/react/shallow';
 import { useGuardedAction } from '../../../components/useGuardedAction';
 import { useAccount, useAccountData } from '../../../context/AccountContext';
 import { useServices } from '../../../context/ServicesContext';
-import { findUnusedName } from '../../../domain/courses/defaultName';
 import { applyWaypointEdit, type WaypointEdit } from '../../../domain/courses/waypointEdits';
 import type { Coordinate } from '../../../domain/entities';
+import { findUnusedName } from '../../../domain/plans';
 import { saveCourse, selectCourses } from '../../../stores/courses';
 
 export interface CourseDraft {
