@@ -5,6 +5,7 @@ import { createRandom, type Random } from './random';
 import { CURRENT_BASE_PACE_S100 } from './swimmer';
 import type { Coordinate } from '../../domain/entities';
 import { calculateDistanceM, EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../../domain/geo';
+import { wrapLongitude } from '../../domain/map/longitude';
 import { encodeTrack, type Fix } from '../../domain/tracks/trackEncoding';
 import type { OpenWaterRecording } from '../../domain/workouts/recording';
 
@@ -97,7 +98,7 @@ function generateLeg(
     return offsetCoordinate(
       {
         lat: from.lat + (to.lat - from.lat) * fraction,
-        lon: from.lon + (to.lon - from.lon) * fraction,
+        lon: from.lon + wrapLongitude(to.lon - from.lon) * fraction,
       },
       northDriftM * Math.sin(Math.PI * fraction),
       eastDriftM * Math.sin(2 * Math.PI * fraction),
@@ -126,6 +127,6 @@ function offsetCoordinate({ lat, lon }: Coordinate, northM: number, eastM: numbe
   const metresPerDegree = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
   return {
     lat: lat + northM / metresPerDegree,
-    lon: lon + eastM / (metresPerDegree * Math.cos(lat * RADIANS_PER_DEGREE)),
+    lon: wrapLongitude(lon + eastM / (metresPerDegree * Math.cos(lat * RADIANS_PER_DEGREE))),
   };
 }

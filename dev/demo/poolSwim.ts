@@ -25,10 +25,13 @@ export interface PoolSwimOptions {
   /** A turn that the meter miscounts in the warm-up. */
   turnError?: TurnError['kind'];
   basePaceS100?: number;
+  /** By default, one of the training plans. */
+  program?: { id: string; sets: PlannedSet[] };
 }
 
 interface SwimConditions {
   random: Random;
+  poolLength: number;
   poolLengthM: number;
   basePaceS100: number;
 }
@@ -38,25 +41,27 @@ export function generatePoolSwim(options: PoolSwimOptions): PoolRecording {
   const random = createRandom(options.seed);
   const conditions = {
     random,
+    poolLength,
     poolLengthM: convertToMetres(poolLength, poolUnit),
     basePaceS100: (options.basePaceS100 ?? CURRENT_BASE_PACE_S100) * random.sampleNormal(1, 0.01),
   };
   const lapSize = { length: 1, lap: 2, 100: Math.round(100 / poolLength) }[announceEvery];
-  const repeats = random
-    .sampleItem(TRAINING_PLANS)
-    .flatMap((set) => range(set.repeatCount).map(() => set));
+  const { id: programId, sets } = options.program ?? {
+    id: null,
+    sets: random.sampleItem(TRAINING_PLANS),
+  };
+  const repeats = sets.flatMap((set) => range(set.repeatCount).map(() => set));
 
   const segments = repeats.flatMap((set, repeatIndex): Segment[] => {
+    if (set.distance === 0) return generateRest(set, random);
+    const { programStepIndex = null, targetPaceS100 = null } = set;
     const swum = generateLengths(set, Math.ceil(set.distance / poolLength), conditions);
     const counted = turnError && repeatIndex === 0 ? injectTurnError(swum, turnError) : swum;
     const laps = groupIntoLaps(counted, set.style, lapSize);
-    return [
-      { kind: 'set', programStepIndex: null, targetPaceS100: null, laps },
-      ...generateRest(set, random),
-    ];
+    return [{ kind: 'set', programStepIndex, targetPaceS100, laps }, ...generateRest(set, random)];
   });
   const endTs = startTs + Math.ceil(sum(segments, getSegmentDurationS));
-  return { mode: 'pool', startTs, endTs, poolLength, poolUnit, programId: null, segments };
+  return { mode: 'pool', startTs, endTs, poolLength, poolUnit, programId, segments };
 }
 
 function generateLengths(
@@ -64,12 +69,14 @@ function generateLengths(
   lengthCount: number,
   conditions: SwimConditions,
 ): Length[] {
-  const { random, poolLengthM, basePaceS100 } = conditions;
+  const { random, poolLength, poolLengthM, basePaceS100 } = conditions;
   // A longer pool has fewer push-offs, so each metre takes more time and more strokes.
   const effectiveLengthM =
     (poolLengthM - PUSH_OFF_DISTANCE_M) / (1 - PUSH_OFF_DISTANCE_M / REFERENCE_POOL_LENGTH_M);
-  const paceS100 = calculateSetPaceS100(set, basePaceS100) * random.sampleNormal(1, 0.012);
-  const durationS = (paceS100 * effectiveLengthM) / 100;
+  const plannedDurationS = set.targetPaceS100
+    ? (set.targetPaceS100 * poolLength) / 100
+    : (calculateSetPaceS100(set, basePaceS100) * effectiveLengthM) / 100;
+  const durationS = plannedDurationS * random.sampleNormal(1, 0.012);
   const strokes = calculateStrokesPerM(set.style, set.effort, basePaceS100) * effectiveLengthM;
 
   return range(lengthCount).map((lengthIndex) => {
@@ -85,8 +92,9 @@ function getSegmentDurationS(segment: Segment): number {
   return segment.kind === 'rest' ? segment.durationS : sumLaps(segment.laps).durationS;
 }
 
-function generateRest({ restDurationS }: PlannedSet, random: Random): Segment[] {
+function generateRest(set: PlannedSet, random: Random): Segment[] {
+  const { restDurationS, programStepIndex = null } = set;
   if (restDurationS === 0) return [];
   const durationS = Math.round(restDurationS * random.sampleUniform(0.85, 1.25));
-  return [{ kind: 'rest', programStepIndex: null, durationS }];
+  return [{ kind: 'rest', programStepIndex, durationS }];
 }

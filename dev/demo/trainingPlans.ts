@@ -9,6 +9,9 @@ export interface PlannedSet {
   style: Style;
   effort: Effort;
   restDurationS: number;
+  programStepIndex?: number;
+  /** Per 100 of the pool's unit. It replaces the pace that `effort` gives. */
+  targetPaceS100?: number;
 }
 
 function createSet(
