@@ -10,9 +10,12 @@ describe('roundToWholeLengths', () => {
     { distance: 100, poolLength: 100 / 3, expected: 100 },
     { distance: 67, poolLength: 100 / 3, expected: 67 },
     { distance: 50, poolLength: 100 / 3, expected: 67 },
-  ])('gives $expected for $distance in a pool of $poolLength', (testCase) => {
-    expect(roundToWholeLengths(testCase.distance, testCase.poolLength)).toBe(testCase.expected);
-  });
+  ])(
+    'gives $expected for $distance in a pool of $poolLength',
+    ({ distance, poolLength, expected }) => {
+      expect(roundToWholeLengths(distance, poolLength).distance).toBe(expected);
+    },
+  );
 });
 
 describe('isSameContent', () => {

@@ -59,8 +59,11 @@ export function isSameContent(first: ProgramContent, second: ProgramContent): bo
   );
 }
 
-/** Distances are whole numbers, so two lengths of 33⅓ give 67. Both arguments have one unit. */
-export function roundToWholeLengths(distance: number, poolLength: number): number {
+/** Both arguments are in the pool's unit. Distances are integers, so two lengths of 33⅓ give 67. */
+export function roundToWholeLengths(
+  distance: number,
+  poolLength: number,
+): { lengthCount: number; distance: number } {
   const lengthCount = Math.max(1, roundHalfUp(distance / poolLength));
-  return roundHalfUp(lengthCount * poolLength);
+  return { lengthCount, distance: roundHalfUp(lengthCount * poolLength) };
 }

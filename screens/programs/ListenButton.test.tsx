@@ -32,7 +32,7 @@ it('starts at the cue that is tapped', async () => {
   await pressButton('Listen');
   speech.speakText.mockClear();
 
-  await pressButton('Step 3');
+  await pressButton('Cooldown. 200 metres breaststroke.');
 
   expect(speech.speakText.mock.calls).toEqual([['Cooldown. 200 metres breaststroke.', 'en']]);
 });

@@ -2,11 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { CueRow } from './CueRow';
 import { useCuePlayer } from './useCuePlayer';
 import { BottomSheet } from '../../components/BottomSheet';
 import { type Action, Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import type { ProgramContent } from '../../domain/programs/steps';
 
@@ -55,11 +54,11 @@ export function ListenButton({ program, style }: ListenButtonProps): ReactNode {
         >
           <RowGroup>
             {cues.map((cue, index) => (
-              <ListRow
+              <CueRow
                 key={index}
-                title={t('programs.listen.step', { number: index + 1 })}
-                subtitle={cue}
-                trailing={<PlaybackIcon isActive={index === activeIndex} />}
+                number={index + 1}
+                cue={cue}
+                isActive={index === activeIndex}
                 onPress={() => playCues(index)}
               />
             ))}
@@ -68,11 +67,4 @@ export function ListenButton({ program, style }: ListenButtonProps): ReactNode {
       )}
     </>
   );
-}
-
-function PlaybackIcon({ isActive }: { isActive: boolean }): ReactNode {
-  const { t } = useTranslation();
-
-  if (!isActive) return <Icon name="play-circle" size={30} color="inactive" />;
-  return <Icon name="volume-high" size={30} color="accent" label={t('programs.listen.playing')} />;
 }

@@ -1,4 +1,3 @@
-import { max } from 'd3-array';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
@@ -12,7 +11,7 @@ import type { ProgramContent } from '../../domain/programs/steps';
 
 const DIMENSIONS = {
   card: { height: 48, minBarWidth: 6, gap: 2, radius: 3 },
-  thumbnail: { height: 30, minBarWidth: 3, gap: 1, radius: 1.5 },
+  thumbnail: { height: 34, minBarWidth: 3, gap: 1, radius: 1.5 },
 };
 /** Keeps the bars of a very long program visible. */
 const MAX_GAP_FRACTION = 1 / 3;
@@ -29,7 +28,6 @@ export function ProfileChart({ program, variant = 'card' }: ProfileChartProps): 
   const [width, setWidth] = useState(0);
   const { height, minBarWidth, gap, radius } = DIMENSIONS[variant];
   const bars = layOutProfile(program, { paces, width, minBarWidth });
-  const maxIntensity = max(bars, (bar) => bar.intensity) ?? 1;
 
   return (
     <View
@@ -41,7 +39,7 @@ export function ProfileChart({ program, variant = 'card' }: ProfileChartProps): 
         <Svg width={width} height={height}>
           {bars.map((bar, index) => {
             const barGap = Math.min(gap, bar.width * MAX_GAP_FRACTION);
-            const barHeight = (bar.intensity / maxIntensity) * height;
+            const barHeight = bar.intensity * height;
             return (
               <Rect
                 key={index}

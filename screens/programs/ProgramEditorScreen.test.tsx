@@ -126,6 +126,15 @@ describe('the name', () => {
 });
 
 describe('the configured pool', () => {
+  it('gives the number of lengths of a typed distance', async () => {
+    await renderProgramEditor();
+    await pressButton(WARM_UP);
+
+    await fillField('Distance', '275');
+
+    expect(screen.getByText('11 lengths of your 25 m pool')).toBeOnTheScreen();
+  });
+
   it('gives a warning for a distance that is no whole number of lengths', async () => {
     await renderProgramEditor({ configs: [buildConfig({ poolLength: 50 })] });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getStepColor } from './stepColor';
-import { useLengthWarning } from './useLengthWarning';
+import { usePoolFit } from './usePoolFit';
 import { DotLabel } from '../../components/DotLabel';
 import { FieldMessage } from '../../components/FieldMessage';
 import { Text } from '../../components/Text';
@@ -14,7 +14,7 @@ export function StepSummary({ step, unit }: { step: Step; unit: DistanceUnit }):
   const { t } = useTranslation();
   const { quantities } = useFormatters();
   const { caption, title } = useStepTexts(step, unit);
-  const warning = useLengthWarning(step.target === 'distance' ? step.value : undefined, unit);
+  const poolFit = usePoolFit(step.target === 'distance' ? step.value : undefined, unit);
 
   return (
     <View style={styles.container}>
@@ -34,9 +34,9 @@ export function StepSummary({ step, unit }: { step: Step; unit: DistanceUnit }):
           </View>
         )}
       </View>
-      {warning !== null && (
+      {poolFit?.kind === 'partial_length' && (
         <View style={styles.warning}>
-          <FieldMessage tone="warning" message={warning} />
+          <FieldMessage tone="warning" message={poolFit.message} />
         </View>
       )}
     </View>

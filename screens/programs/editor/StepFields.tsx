@@ -6,12 +6,13 @@ import { Platform, StyleSheet, type TextInputProps, View } from 'react-native';
 import { KindField, StyleField, TargetField } from './StepChoiceFields';
 import type { StepControl } from './stepForm';
 import { FieldMessage } from '../../../components/FieldMessage';
+import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useFormatters } from '../../../context/FormatterContext';
 import { SIZES } from '../../../context/theme';
 import type { DistanceUnit } from '../../../domain/entities';
 import { DISTANCE_LIMITS } from '../../../domain/programs/limits';
-import { useLengthWarning } from '../useLengthWarning';
+import { usePoolFit } from '../usePoolFit';
 
 /** No numeric keypad has a colon. These layouts have digits and punctuation, and no suggestions. */
 const TIME_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password';
@@ -53,19 +54,28 @@ function SwimFields({ control, unit }: StepFieldsProps): ReactNode {
   const { inputSchemas } = useFormatters();
   const [target, distanceText] = useWatch({ control, name: ['target', 'distance'] });
   const distance = inputSchemas.createNumberSchema(DISTANCE_LIMITS).safeParse(distanceText).data;
-  const warning = useLengthWarning(target === 'distance' ? distance : undefined, unit);
+  const poolFit = usePoolFit(target === 'distance' ? distance : undefined, unit);
   const timeUnit = t('programs.form.timeUnit');
   const paceUnit = t('programs.step.per100', { unit });
 
   return (
     <>
       <TargetField control={control} />
-      <View style={styles.row}>
-        <NumericField control={control} name="repeats" unit="×" />
-        {target === 'distance' && <NumericField control={control} name="distance" unit={unit} />}
-        {target === 'time' && <NumericField control={control} name="duration" unit={timeUnit} />}
+      <View style={styles.rowWithNote}>
+        <View style={styles.row}>
+          <NumericField control={control} name="repeats" unit="×" />
+          {target === 'distance' && <NumericField control={control} name="distance" unit={unit} />}
+          {target === 'time' && <NumericField control={control} name="duration" unit={timeUnit} />}
+        </View>
+        {poolFit?.kind === 'partial_length' && (
+          <FieldMessage tone="warning" message={poolFit.message} />
+        )}
+        {poolFit?.kind === 'whole_lengths' && (
+          <Text variant="caption" color="textSecondary" align="right" style={styles.note}>
+            {poolFit.message}
+          </Text>
+        )}
       </View>
-      {warning !== null && <FieldMessage tone="warning" message={warning} />}
       <View style={styles.row}>
         <NumericField isOptional control={control} name="pace" unit={paceUnit} />
         <NumericField isOptional control={control} name="rest" unit={timeUnit} />
@@ -104,4 +114,6 @@ function NumericField({ control, name, unit, isOptional }: NumericFieldProps): R
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SIZES.gap },
   field: { flex: 1 },
+  rowWithNote: { gap: 6 },
+  note: { paddingHorizontal: 4 },
 });
