@@ -24,8 +24,12 @@ function createPhoneProject(platform, testMatch) {
     ...commonConfig,
     displayName: platform,
     fakeTimers: { enableGlobally: true },
+    // Metro loads this package's source; its compiled build uses an outdated JSX transform.
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+    },
     preset: `jest-expo/${platform}`,
-    setupFilesAfterEnv: ['<rootDir>/test/mockNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpPhoneTests.ts'],
     testMatch,
   };
 }

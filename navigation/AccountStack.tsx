@@ -19,9 +19,12 @@ import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 
 const Stack = createNativeStackNavigator<AccountRoutes>();
 
+// From iOS 26 the back swipe starts anywhere by default, and would take over sliders and charts.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false, headerShown: false };
+
 export function AccountStack(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="PairMeter" component={PairMeterScreen} />
       <Stack.Screen name="DeviceInfo" component={DeviceInfoScreen} />

@@ -6,7 +6,12 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 import { DEVELOPMENT_PORTS, getLoopbackUrl } from '../../dev/ports';
 
 const TEST_PORTS = { api: 8100, platforms: 8101, app: 8181 };
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** With `USE_DEV_SERVER=1`, tests run against `npm run dev` instead of exporting the preview. */
 export const USES_DEV_SERVER = process.env.USE_DEV_SERVER === '1';
@@ -34,7 +39,7 @@ export const BROWSER_CONFIG = {
     actionTimeout: 30_000,
     baseURL: `http://localhost:${PORTS.app}`,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { args: ['--disable-gpu'], executablePath: findChromium() },
     locale: 'en-GB',
     viewport: { width: 390, height: 844 },
   },

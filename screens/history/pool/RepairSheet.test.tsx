@@ -18,9 +18,6 @@ function listLapDistances() {
   return rows.map((row) => within(row).getByText(/^\d+ m$/).props.children);
 }
 
-// A toast that is still scheduled would offer its Undo in the next test.
-afterEach(() => jest.clearAllTimers());
-
 describe('a suggested fix', () => {
   beforeEach(async () => {
     await renderWorkoutDetail(MISSED_TURN_WORKOUT);

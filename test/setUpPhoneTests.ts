@@ -15,3 +15,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// Fake timers outlive a test, so a toast that one test scheduled would appear in the next.
+afterEach(() => jest.clearAllTimers());
