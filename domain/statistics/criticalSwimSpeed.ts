@@ -9,7 +9,7 @@ export const RECENT_DAY_COUNT = 90;
 const SHORT_DISTANCE = 200;
 const LONG_DISTANCE = 400;
 
-export interface CriticalSwimSpeed {
+interface CriticalSwimSpeed {
   /** Per 100 of the pool's unit. */
   paceS100: number;
   /** The 200 and the 400 that give the pace. */

@@ -74,6 +74,11 @@ export function countDays({ startDay, endDay }: DayRange): number {
   return endDay - startDay + 1;
 }
 
+/** The number of months that the range touches. */
+export function countMonths({ startDay, endDay }: DayRange): number {
+  return utcMonth.count(convertDayToUtcDate(startDay), convertDayToUtcDate(endDay)) + 1;
+}
+
 export function isDayInRange(day: EpochDay, range: DayRange): boolean {
   return day >= range.startDay && day <= range.endDay;
 }

@@ -18,7 +18,7 @@ import { calculateAveragePace, calculateTotals, type Totals } from './totals';
 import type { WorkoutSummary } from '../workouts/summary';
 
 /** One bar: a day, week, month or year of a period. Values are in the chosen metric. */
-export interface Bucket extends DayRange {
+interface Bucket extends DayRange {
   swimCount: number;
   value: number;
   valuesByStyle: ValuesByStyle;

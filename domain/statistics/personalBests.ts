@@ -1,6 +1,6 @@
 import { flatGroup } from 'd3-array';
 
-import type { Mode, Style } from '../entities';
+import { type Mode, type Style, STYLES } from '../entities';
 import { type Category, filterByVenue } from './categories';
 import type { BestEffort } from '../workouts/bestEfforts';
 import type { WorkoutSummary } from '../workouts/summary';
@@ -12,9 +12,8 @@ export interface PersonalBest {
 
 /** The fastest effort of `category` at each distance, shortest distance first. */
 export function findPersonalBests(summaries: WorkoutSummary[], category: Category): PersonalBest[] {
-  return findPoolBests(filterByVenue(summaries, category.venue))
-    .filter(({ effort }) => effort.style === category.style)
-    .sort((left, right) => left.effort.distance - right.effort.distance);
+  const bests = findPoolBests(filterByVenue(summaries, category.venue), [category.style]);
+  return bests.sort((left, right) => left.effort.distance - right.effort.distance);
 }
 
 /** The longest pool swim and the longest open water swim, as far as they exist. */
@@ -40,12 +39,18 @@ export function findPersonalBestWorkoutIds(summaries: WorkoutSummary[]): Set<str
   return new Set(holders.map(({ id }) => id));
 }
 
-/** The bests of every style, from `summaries` of one pool. */
-export function findPoolBests(summaries: WorkoutSummary[]): PersonalBest[] {
-  const bestsByStyle: Partial<Record<Style, Map<number, PersonalBest>>> = {};
+/** The bests of `styles`, from `summaries` of one pool. */
+export function findPoolBests(
+  summaries: WorkoutSummary[],
+  styles: readonly Style[] = STYLES,
+): PersonalBest[] {
+  const bestsByStyle = Object.fromEntries(
+    styles.map((style) => [style, new Map<number, PersonalBest>()]),
+  );
   for (const summary of listOldestFirst(summaries)) {
     summary.bestEfforts.forEach((effort) => {
-      const bests = (bestsByStyle[effort.style] ??= new Map<number, PersonalBest>());
+      const bests = bestsByStyle[effort.style];
+      if (!bests) return;
       const best = bests.get(effort.distance);
       if (!best || effort.durationS < best.effort.durationS) {
         bests.set(effort.distance, { effort, summary });

@@ -5,7 +5,7 @@ import { splitRange } from './dayRanges';
 import { calculateRangeTotals, type RangeTotals } from './totals';
 import type { WorkoutSummary } from '../workouts/summary';
 
-export interface WeeklyStreaks {
+interface WeeklyStreaks {
   currentWeekCount: number;
   longestWeekCount: number;
 }

@@ -7,14 +7,14 @@ import { type Category, filterByVenue, type Venue } from './categories';
 import {
   type CalendarUnit,
   countDays,
+  countMonths,
   type DayRange,
   groupByRange,
   listRecentRanges,
-  splitRange,
 } from './dayRanges';
 import { MONTHS_PER_YEAR, type PeriodKind } from './periods';
 import { calculateAveragePace } from './totals';
-import type { WorkoutSummary } from '../workouts/summary';
+import type { StyleLapTotals, WorkoutSummary } from '../workouts/summary';
 
 /** A history up to this long has too few weeks for a line, and is shown by day. */
 const MAX_DAY_COUNT = 21;
@@ -26,7 +26,7 @@ export type TrendMeasure = (typeof TREND_MEASURES)[number];
 
 interface TrendWindow {
   unit: CalendarUnit;
-  slots: DayRange[];
+  slotCount: number;
 }
 
 export interface TrendPoint extends DayRange {
@@ -35,7 +35,9 @@ export interface TrendPoint extends DayRange {
   value: number;
 }
 
-export interface Trend extends TrendWindow {
+export interface Trend {
+  unit: CalendarUnit;
+  slots: DayRange[];
   /** One for each slot that has swims of the category. */
   points: TrendPoint[];
   /** The first point's value minus the last point's. Null with fewer than two points. */
@@ -56,8 +58,10 @@ export function getPaceUnit(venue: Venue, units: UnitSystem): DistanceUnit {
 }
 
 export function calculateTrend(summaries: WorkoutSummary[], options: TrendOptions): Trend {
-  const { unit, slots } = getTrendWindow(options);
-  const groups = groupByRange(filterByVenue(summaries, options.category.venue), slots);
+  const { category, periodKind, range, settings } = options;
+  const { unit, slotCount } = selectTrendWindow(periodKind, range);
+  const slots = listRecentRanges(unit, slotCount, range.endDay, settings.firstWeekday);
+  const groups = groupByRange(filterByVenue(summaries, category.venue), slots);
   const points = groups.flatMap((group, slotIndex) => {
     const value = calculateTrendValue(group.summaries, options);
     return value === null ? [] : { ...group.range, slotIndex, value };
@@ -70,24 +74,19 @@ function calculateImprovement([firstPoint, ...laterPoints]: TrendPoint[]): numbe
   return firstPoint && lastPoint ? roundHalfUp(firstPoint.value - lastPoint.value, 1) : null;
 }
 
-/** Progress takes longer than a week or a month to show, so a trend reaches back before its period. */
-function getTrendWindow({
-  periodKind,
-  range,
-  settings: { firstWeekday },
-}: TrendOptions): TrendWindow {
+/** Progress takes longer than a week or a month to show, so a trend starts before its period. */
+function selectTrendWindow(periodKind: PeriodKind, range: DayRange): TrendWindow {
   const dayCount = countDays(range);
-  const createWindow = (unit: CalendarUnit, count: number): TrendWindow => ({
-    unit,
-    slots: listRecentRanges(unit, count, range.endDay, firstWeekday),
-  });
-
-  if (dayCount <= MAX_DAY_COUNT) return createWindow('day', Math.max(dayCount, DAYS_PER_WEEK));
-  if (periodKind === 'week' || dayCount <= (WEEK_COUNT - 1) * DAYS_PER_WEEK)
-    return createWindow('week', WEEK_COUNT);
-  if (periodKind === 'all')
-    return createWindow('month', splitRange(range, 'month', firstWeekday).length);
-  return createWindow('month', MONTH_COUNTS[periodKind]);
+  if (dayCount <= MAX_DAY_COUNT) {
+    return { unit: 'day', slotCount: Math.max(dayCount, DAYS_PER_WEEK) };
+  }
+  if (periodKind === 'week' || dayCount <= (WEEK_COUNT - 1) * DAYS_PER_WEEK) {
+    return { unit: 'week', slotCount: WEEK_COUNT };
+  }
+  return {
+    unit: 'month',
+    slotCount: periodKind === 'all' ? countMonths(range) : MONTH_COUNTS[periodKind],
+  };
 }
 
 function calculateTrendValue(
@@ -107,8 +106,7 @@ function calculateTrendValue(
 }
 
 function sumFullStrokeLaps(summaries: WorkoutSummary[], style: Style): LapTotals {
-  const styleTotals = summaries.map(({ fullStrokeTotals }) =>
-    fullStrokeTotals.find((totals) => totals.style === style),
-  );
+  const hasStyle = (totals: StyleLapTotals): boolean => totals.style === style;
+  const styleTotals = summaries.map(({ fullStrokeTotals }) => fullStrokeTotals.find(hasStyle));
   return sumLaps(styleTotals.filter((totals) => totals !== undefined));
 }

@@ -6,7 +6,7 @@ import { detectTurnErrors } from '../laps/turnErrors';
 import { roundHalfUp } from '../rounding';
 
 /** The distances that have a personal best, in the pool's own unit. */
-export const BEST_EFFORT_DISTANCES: Record<DistanceUnit, number[]> = {
+const BEST_EFFORT_DISTANCES: Record<DistanceUnit, number[]> = {
   m: [50, 100, 200, 400, 800, 1000, 1500],
   yd: [50, 100, 200, 400, 500, 1000, 1650],
 };

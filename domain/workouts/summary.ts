@@ -13,7 +13,7 @@ import {
 } from '../laps/lapFigures';
 
 /** The part of a workout that was swum in one style. The parts sum to the workout's totals. */
-export interface StyleTotals {
+interface StyleTotals {
   style: Style;
   distanceM: number;
   durationS: number;
