@@ -13,7 +13,6 @@ import { useToday } from '../../context/TodayContext';
 import { getHistoryFileMetadata } from '../../domain/exports/fileMetadata';
 import { buildHistoryCsv } from '../../domain/exports/historyCsv';
 
-/** Disabled during a restore, when the file would silently lack swims. */
 export function HistoryExportRow(): ReactNode {
   const { t } = useTranslation();
   const { quantities } = useFormatters();
@@ -25,26 +24,28 @@ export function HistoryExportRow(): ReactNode {
   const isRestored = useAccountData(({ pullState }) => pullState.isRestored);
   const { isBusy, runAction } = useBusyAction();
 
-  function shareHistory(): Promise<void> {
+  async function shareHistory(): Promise<void> {
+    // Lets the spinner render before a long history occupies the JavaScript thread.
+    await new Promise(requestAnimationFrame);
     const { summaries, programs, courses } = database.cache.getState();
     const content = buildHistoryCsv({ summaries, programs, courses, settings }, createCsvLocale(t));
-    return shareFile({ ...getHistoryFileMetadata(today), content });
+    await shareFile({ ...getHistoryFileMetadata(today), content });
   }
 
-  function getSubtitle(): string {
-    if (!isRestored) return t('exports.history.restoring');
-    if (swimCount === 0) return t('exports.history.empty');
-    const formattedCount = quantities.formatNumber(swimCount);
-    return t('exports.history.contents', { count: swimCount, formattedCount });
-  }
+  const rowProps = { icon: 'document-text-outline', title: t('exports.history.action') } as const;
+  // During a restore, the file would silently lack swims.
+  if (!isRestored) return <ListRow {...rowProps} subtitle={t('exports.history.restoring')} />;
+  if (swimCount === 0) return <ListRow {...rowProps} subtitle={t('exports.history.empty')} />;
 
   return (
     <ListRow
-      icon="grid-outline"
-      title={t('exports.history.action')}
-      subtitle={getSubtitle()}
+      {...rowProps}
+      subtitle={t('exports.history.contents', {
+        count: swimCount,
+        formattedCount: quantities.formatNumber(swimCount),
+      })}
       trailing={isBusy ? <Spinner /> : <Icon name="share-outline" color="textSecondary" />}
-      isDisabled={isBusy || !isRestored || swimCount === 0}
+      isDisabled={isBusy}
       onPress={() => runAction(shareHistory)}
     />
   );

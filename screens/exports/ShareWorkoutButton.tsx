@@ -19,12 +19,7 @@ export function ShareWorkoutButton({ workout }: { workout: Workout }): ReactNode
   const sharing = useWorkoutSharing(workout);
   const { isBusy, runAction } = useBusyAction();
   const [isOpen, setIsOpen] = useState(false);
-  const { mode } = workout;
-  const isTrackMissing = mode === 'open_water' && workout.track.length === 0;
-  const missingTrackProps = isTrackMissing && {
-    isDisabled: true,
-    subtitle: t('exports.share.noTrack'),
-  };
+  const { mode, track } = workout;
 
   const fitAction: MenuAction = {
     icon: 'stopwatch-outline',
@@ -37,15 +32,14 @@ export function ShareWorkoutButton({ workout }: { workout: Workout }): ReactNode
     label: t('exports.share.gpx.label'),
     subtitle: t('exports.share.gpx.hint'),
     onPress: () => runAction(sharing.gpx),
-    ...missingTrackProps,
   };
   const csvAction: MenuAction = {
-    icon: 'grid-outline',
+    icon: 'document-text-outline',
     label: t('exports.share.csv.label'),
     subtitle: t(`exports.share.csv.hints.${mode}`),
     onPress: () => runAction(sharing.csv),
-    ...missingTrackProps,
   };
+  const trackActions = track.length > 0 ? [gpxAction, csvAction] : [];
 
   if (isBusy) return <Spinner style={styles.spinner} />;
   return (
@@ -59,7 +53,7 @@ export function ShareWorkoutButton({ workout }: { workout: Workout }): ReactNode
         <ActionSheet
           title={t('exports.share.title')}
           subtitle={dates.formatDayAndTime(getStartTime(workout))}
-          actions={mode === 'pool' ? [fitAction, csvAction] : [fitAction, gpxAction, csvAction]}
+          actions={mode === 'pool' ? [fitAction, csvAction] : [fitAction, ...trackActions]}
           onClose={() => setIsOpen(false)}
         />
       )}

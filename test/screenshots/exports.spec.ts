@@ -49,6 +49,15 @@ test('connecting and disconnecting', async ({ account, captureScreen, page, t })
   await page.getByText(t('exports.link.failures.missing_scope.title')).waitFor();
   await captureScreen('exports-missing-scope');
 
+  await clickButton(await openConsentPage(page, t('common.retry')), 'Cancel');
+  await page.getByText(t('exports.link.failures.declined.message')).waitFor();
+  await captureScreen('exports-declined');
+
+  await page.route('**/exports/links/strava', (route) => route.fulfill({ status: 502 }));
+  await authorizeAthlete(await openConsentPage(page, t('common.retry')), createAthlete());
+  await page.getByText(t('exports.link.failures.unavailable.message')).waitFor();
+  await captureScreen('exports-platform-unavailable');
+
   await clickButton(page, t('exports.link.notNow'));
   await clickButton(page, 'intervals.icu');
   await captureScreen('exports-sheet-connected');
@@ -125,6 +134,14 @@ test('an earlier open water swim', async ({ account, captureScreen, page, t }) =
   await clickButton(page, t('exports.send'));
   await page.getByText(t('exports.states.pending.message')).waitFor();
   await captureScreen('exports-workout-not-sent-and-pending');
+
+  await page.evaluate(() => phoneFaultStore.setState({ isOffline: true }));
+  await clickButton(page, t('common.moreOptions'));
+  await clickButton(page, t('workout.style.action'));
+  await page.getByRole('radio', { name: t('common.styles.breast') }).click();
+  await clickButton(page, t('common.save'));
+  await page.getByText(t('exports.states.not_backed_up.message')).waitFor();
+  await captureScreen('exports-workout-not-backed-up');
 
   await clickButton(page, t('exports.share.title'));
   await captureScreen('exports-share-open-water');
