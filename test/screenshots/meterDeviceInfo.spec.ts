@@ -21,6 +21,7 @@ test('device info', async ({ page, t, captureScreen }) => {
   await setMeterState(page, { battery: 12 });
   await page.getByRole('button', { name: t('meter.device.refresh') }).click();
   await page.getByRole('progressbar', { name: t('meter.device.batteryLow') }).waitFor();
+  await page.getByRole('button', { name: t('meter.device.refresh'), disabled: false }).waitFor();
   await setMeterState(page, { isInRange: false });
   await page.getByText(t('meter.device.lastKnown')).waitFor();
   await captureScreen('device-out-of-range');

@@ -53,7 +53,7 @@ export function SyncCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4, padding: 22 },
+  card: { gap: 4, paddingBottom: 22 },
   progress: { gap: 8, marginTop: SIZES.gap },
   captions: { flexDirection: 'row', gap: SIZES.gap },
   detail: { flex: 1 },

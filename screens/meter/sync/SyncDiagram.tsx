@@ -9,6 +9,8 @@ import { useTheme } from '../../../context/ThemeContext';
 
 export type StageStatus = 'waiting' | 'running' | 'done' | 'failed';
 
+/** The meter and the cloud take the same width, so that the phone is centred. */
+const ENDPOINT_WIDTH = 54;
 const DOT_DELAYS_MS = [0, 150, 300, 450];
 const DOT_CYCLE_MS = 1100;
 const DOT_KEYFRAMES = { '50%': { opacity: 0.2 } };
@@ -32,7 +34,7 @@ export interface SyncDiagramProps {
 export function SyncDiagram({ downloadStatus, backupStatus }: SyncDiagramProps): ReactNode {
   return (
     <View aria-hidden style={styles.diagram}>
-      <MeterIllustration width={60} />
+      <MeterIllustration width={ENDPOINT_WIDTH} />
       <StageLink status={downloadStatus} />
       <Icon name="phone-portrait-outline" size={38} />
       <StageLink status={backupStatus} />
@@ -87,13 +89,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'center',
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    gap: 4,
     maxWidth: 296,
     paddingVertical: SIZES.gap,
     width: '100%',
   },
-  link: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between', width: 42 },
+  link: { alignItems: 'center', flex: 1, flexDirection: 'row', justifyContent: 'space-evenly' },
   dot: { borderRadius: SIZES.pillRadius, height: 5, width: 5 },
-  // As wide as the meter, so that the phone is centred.
-  cloud: { alignItems: 'center', flexShrink: 1, width: 60 },
+  cloud: { alignItems: 'center', width: ENDPOINT_WIDTH },
 });

@@ -27,8 +27,8 @@ export function SyncList(): ReactNode {
   const hasNote = rows.length > 0 && outcome !== 'synced';
   // A later workout of the same sync can take a best away, so trophies wait for the end.
   const personalBestIds = useMemo(
-    () => (isRunning ? null : findPersonalBestWorkoutIds(summaries)),
-    [isRunning, summaries],
+    () => (outcome === 'synced' ? findPersonalBestWorkoutIds(summaries) : null),
+    [outcome, summaries],
   );
 
   return (
