@@ -50,7 +50,7 @@ export function createSyncStore(
   const { clock } = services;
   let currentRun: Promise<void> | null = null;
 
-  const store = createStore<SyncState>(() => ({
+  const store: SyncStore = createStore<SyncState>(() => ({
     ...INITIAL_PROGRESS,
     startSync: () => (currentRun ??= runSync([])),
     resumeSync: () => (currentRun ??= runSync(store.getState().rows)),
