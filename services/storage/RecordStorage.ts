@@ -26,7 +26,11 @@ export class RecordStorage {
 
   static async load(storage: UserStorage): Promise<RecordStorage> {
     await checkFormatVersion(storage);
-    const storedKeys = await storage.listKeys();
+    // Nearly all keys are those of full workouts, which start-up does not read.
+    const workoutKeyPrefix = getRecordKey('workouts', '');
+    const storedKeys = (await storage.listKeys()).filter(
+      (key) => !key.startsWith(workoutKeyPrefix),
+    );
     const summaryIndex = await SummaryIndex.load(storage, storedKeys);
     const data = await readAccountData(storage, storedKeys);
     const cache = createStore(() => ({ ...data, summaries: summaryIndex.listSummaries() }));

@@ -29,9 +29,18 @@ export function AccountContentsCard(): ReactNode {
       <Text variant="label">{user.email}</Text>
       <StatGrid
         stats={[
-          { label: t('common.figures.swims'), value: formatCount(swimCount) },
-          { label: t('common.tabs.Programs'), value: formatCount(programCount) },
-          { label: t('common.tabs.Courses'), value: formatCount(courseCount) },
+          {
+            label: t('account.deleteAccount.swims', { count: swimCount }),
+            value: formatCount(swimCount),
+          },
+          {
+            label: t('account.deleteAccount.programs', { count: programCount }),
+            value: formatCount(programCount),
+          },
+          {
+            label: t('account.deleteAccount.courses', { count: courseCount }),
+            value: formatCount(courseCount),
+          },
         ]}
       />
       <Divider />

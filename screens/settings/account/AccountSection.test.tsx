@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { setOnline } from '../../../test/createTestServices';
 import { CREDENTIALS } from '../../../test/FakeApiServer';
@@ -20,7 +20,7 @@ async function openSettings() {
 describe('Sign out', () => {
   async function openDialogWithChange() {
     const { services } = await openSettings();
-    setOnline(services, false);
+    act(() => setOnline(services, false));
     await pressElement('switch', 'Chart on Home');
     await pressButton('Sign out');
   }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildProgram } from '../../../test/builders';
 import { createTestDependencies } from '../../../test/createTestDependencies';
@@ -39,7 +39,7 @@ describe('BackupCard', () => {
     setOnline(services, false);
     await openSettings(services);
 
-    setOnline(services, true);
+    act(() => setOnline(services, true));
     await advanceTime();
 
     expect(screen.getByText('All backed up')).toBeVisible();
