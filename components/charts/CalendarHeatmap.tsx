@@ -53,9 +53,9 @@ export function CalendarHeatmap({
     <View style={styles.row}>
       <View aria-hidden style={styles.weekdayColumn}>
         {weekdayLabels.map((label, index) => (
-          <AxisText key={index} style={styles.weekday}>
-            {label}
-          </AxisText>
+          <View key={index} style={styles.weekday}>
+            <AxisText>{label}</AxisText>
+          </View>
         ))}
       </View>
       <ChartTouchArea itemCount={values.length} findItemIndex={findDayIndex} {...selection}>
@@ -87,6 +87,6 @@ export function CalendarHeatmap({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   weekdayColumn: { width: WEEKDAY_COLUMN_WIDTH },
-  weekday: { lineHeight: CELL_PITCH },
+  weekday: { height: CELL_PITCH, justifyContent: 'center' },
   plot: { marginBottom: 4 },
 });

@@ -13,6 +13,8 @@ import type { ValueAxis } from './valueAxis';
 
 /** Room above the top tick and below the bottom tick, for half a label or a marker. */
 const PLOT_INSET = AXIS_TEXT_HEIGHT / 2;
+/** Holds a tick label at any text size. */
+const TICK_BOX_HEIGHT = 20;
 
 /** The drawing area, in points from its top left corner. */
 export interface Plot {
@@ -63,13 +65,12 @@ export function ChartFrame({
       <View style={styles.row}>
         <View aria-hidden>
           {ticks.map(({ value, label }) => (
-            <AxisText
+            <View
               key={value}
-              isTabular
-              style={[styles.tickLabel, { top: scaleY(value) - PLOT_INSET }]}
+              style={[styles.tickLabel, { top: scaleY(value) - TICK_BOX_HEIGHT / 2 }]}
             >
-              {label}
-            </AxisText>
+              <AxisText isTabular>{label}</AxisText>
+            </View>
           ))}
         </View>
         <View
@@ -114,7 +115,7 @@ const styles = StyleSheet.create({
   unit: { marginBottom: 2 },
   row: { flexDirection: 'row', gap: 10 },
   // The labels stay in the flow at zero height, so that the widest one sets the column's width.
-  tickLabel: { marginBottom: -AXIS_TEXT_HEIGHT },
+  tickLabel: { height: TICK_BOX_HEIGHT, justifyContent: 'center', marginBottom: -TICK_BOX_HEIGHT },
   plotColumn: { flex: 1 },
   overlay: { alignItems: 'center', justifyContent: 'center', position: 'absolute', width: '100%' },
   emptyText: { paddingHorizontal: 10 },

@@ -23,12 +23,14 @@ export function StatisticsScreen(): ReactNode {
 
   const header = (
     <StackHeader title={t('common.statistics')}>
-      <IconButton
-        icon={isFiltered ? 'funnel' : 'funnel-outline'}
-        color={isFiltered ? 'accent' : 'textPrimary'}
-        label={t('history.filter')}
-        onPress={() => setIsFilterOpen(true)}
-      />
+      {allSummaries.length > 0 && (
+        <IconButton
+          icon={isFiltered ? 'funnel' : 'funnel-outline'}
+          color={isFiltered ? 'accent' : 'textPrimary'}
+          label={t('history.filter')}
+          onPress={() => setIsFilterOpen(true)}
+        />
+      )}
     </StackHeader>
   );
 
