@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-const LONG_PRESS_DURATION_MS = 900;
+export const LONG_PRESS_DURATION_MS = 900;
 
 export async function getCenter(element: Locator) {
   const box = await element.boundingBox();
@@ -12,9 +12,11 @@ export async function dragPointer(
   page: Page,
   from: { x: number; y: number },
   offset: { x: number; y: number },
+  holdDurationMs = 0,
 ) {
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
+  await page.waitForTimeout(holdDurationMs);
   await page.mouse.move(from.x + offset.x, from.y + offset.y, { steps: 20 });
   await page.mouse.up();
 }

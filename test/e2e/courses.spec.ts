@@ -2,7 +2,12 @@ import { expect, type Page } from '@playwright/test';
 
 import { DEMO_COURSES, FOLLOWED_DEMO_COURSE } from '../../dev/demo/demoCourses';
 import { test } from '../browser/fixtures';
-import { dragPointer, getCenter, longPressElement } from '../browser/previewMap';
+import {
+  dragPointer,
+  getCenter,
+  LONG_PRESS_DURATION_MS,
+  longPressElement,
+} from '../browser/previewMap';
 import { buildMeter } from '../builders';
 import { buildCourseTransfer } from '../courseBuilders';
 
@@ -47,6 +52,15 @@ test('dragging a marker moves its waypoint', async ({ page }) => {
 
   await expect(page.getByText('Not saved · 4 of 20 waypoints')).toBeVisible();
   expect((await getCenter(getButton(page, 'Waypoint 4'))).y).toBeGreaterThan(origin.y + 70);
+});
+
+test('a long press that becomes a drag does not offer deletion', async ({ page }) => {
+  const origin = await getCenter(getButton(page, 'Waypoint 4'));
+
+  await dragPointer(page, origin, { x: 0, y: 80 }, LONG_PRESS_DURATION_MS);
+
+  await expect(page.getByText('Not saved · 4 of 20 waypoints')).toBeVisible();
+  await expect(page.getByText('Delete waypoint 4?')).toBeHidden();
 });
 
 test('a long press deletes a waypoint once confirmed', async ({ page }) => {
