@@ -22,17 +22,12 @@ export function getExportState(
 ): ExportState {
   const status = workout.exports[platform];
   const detail = workout.exportDetails[platform];
-  switch (status) {
-    case undefined:
-      // The backup of a new workout queues its exports, so there is nothing to send before it.
-      return isBackedUp ? 'not_sent' : 'not_backed_up';
-    case 'pending':
-      return 'pending';
-    case 'done':
-      return detail?.workoutUpdatedAt === workout.updatedAt ? 'done' : 'outdated';
-    case 'failed':
-      return detail?.failureReason ?? 'unavailable';
-  }
+
+  // The backup of a new workout queues its exports, so there is nothing to send before it.
+  if (status === undefined) return isBackedUp ? 'not_sent' : 'not_backed_up';
+  if (status === 'pending') return 'pending';
+  if (status === 'failed') return detail?.failureReason ?? 'unavailable';
+  return detail?.workoutUpdatedAt === workout.updatedAt ? 'done' : 'outdated';
 }
 
 /** The platforms of `links` and `otherPlatforms`, without those that only a newer app knows. */

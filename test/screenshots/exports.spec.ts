@@ -116,7 +116,7 @@ test('a failed and an outdated export', async ({ account, captureScreen, page, t
   });
   await account.openApp(page);
   await clickButton(page, t('home.lastSwim'));
-  await page.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded();
+  await scrollToCenter(page.getByRole('button', { name: t('common.retry') }));
   await captureScreen('exports-workout-outdated-and-failed');
 
   await clickButton(page, t('exports.share.title'));
@@ -135,6 +135,10 @@ test('an earlier open water swim', async ({ account, captureScreen, page, t }) =
   await page.getByText(t('exports.states.pending.message')).waitFor();
   await captureScreen('exports-workout-not-sent-and-pending');
 
+  await clickButton(page, t('exports.share.title'));
+  await captureScreen('exports-share-open-water');
+
+  await clickButton(page, t('common.close'));
   await page.evaluate(() => phoneFaultStore.setState({ isOffline: true }));
   await clickButton(page, t('common.moreOptions'));
   await clickButton(page, t('workout.style.action'));
@@ -142,9 +146,6 @@ test('an earlier open water swim', async ({ account, captureScreen, page, t }) =
   await clickButton(page, t('common.save'));
   await page.getByText(t('exports.states.not_backed_up.message')).waitFor();
   await captureScreen('exports-workout-not-backed-up');
-
-  await clickButton(page, t('exports.share.title'));
-  await captureScreen('exports-share-open-water');
 });
 
 test('sharing a swim without a GPS fix', async ({ account, captureScreen, page, t }) => {
