@@ -31,6 +31,8 @@ async function openExportSettings(page: Page, t: TFunction) {
 test.beforeEach(({ account }) => account.pushSettings({ weightKg: 68 }));
 
 test('connecting and disconnecting', async ({ account, captureScreen, page, t }) => {
+  // Each return from the consent page loads the app again, in the pop-up.
+  test.slow();
   await account.pushRecords({ workouts: [POOL_WORKOUT] });
   await createAthlete().linkAccount(account.http, 'intervals_icu');
   await account.openApp(page);
