@@ -12,9 +12,6 @@ type Records = Omit<Parameters<typeof renderSignedInApp>[0], 'services'>;
 /** Long enough for a change to reach the server, or to arrive from it. */
 export const BACKUP_DURATION_MS = 2000;
 
-// A toast that is still scheduled would appear in the next test's app.
-afterEach(() => jest.clearAllTimers());
-
 /** Opens the Programs tab. By default the account has one program, and a meter in range. */
 export async function renderPrograms(records: Records = {}) {
   const meter = new FakeMeter({ serial: SERIAL });

@@ -12,7 +12,7 @@ interface SaveAndSendButtonsProps {
   kind: PlanKind;
   transfer: MeterTransfer;
   sendLabel: string;
-  canSave: boolean;
+  canSave?: boolean;
   canSend?: boolean;
   /** Resolves to true once the stored plan matches the draft. */
   saveDraft: () => Promise<boolean>;
@@ -24,7 +24,7 @@ export function SaveAndSendButtons({
   kind,
   transfer,
   sendLabel,
-  canSave,
+  canSave = true,
   canSend = true,
   saveDraft,
   sendPlan,

@@ -45,7 +45,7 @@ export function ProgramEditorScreen({
           onDeleted={() => setIsClosing(true)}
         />
       }
-      footer={<EditorFooter draft={draft} />}
+      footer={<EditorFooter draft={draft} onAddStep={addStep} />}
     >
       <StepList
         draft={draft}

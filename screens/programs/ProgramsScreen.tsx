@@ -42,7 +42,11 @@ export function ProgramsScreen(): ReactNode {
               label={t('programs.templates.title')}
               onPress={openTemplates}
             />
-            <Button {...createAction} style={styles.createButton} />
+            <Button
+              {...createAction}
+              label={t('programs.createShort')}
+              style={styles.createButton}
+            />
           </View>
         )
       }

@@ -45,7 +45,7 @@ test('a first program', async ({ captureScreen, openPrograms, page, t }) => {
   await pressButton(page, t('programs.editor.addStep'));
   await captureScreen('programs-step-new');
 
-  await pressButton(page, t('common.done'));
+  await pressButton(page, t('programs.form.add'));
   await pressButton(page, t('programs.send'));
   await page.getByText(t('meter.failures.no_meter.title')).waitFor();
   await captureScreen('programs-send-no-meter');

@@ -3,15 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ProgramDraft } from './useProgramDraft';
+import { Button } from '../../../components/Button';
 import { DotLabel } from '../../../components/DotLabel';
 import { TransferStatusLabel } from '../../meter/transfer/TransferStatusLabel';
 import { SaveAndSendButtons } from '../../plans/SaveAndSendButtons';
 import { useProgramTransfer } from '../useProgramTransfer';
 
-export function EditorFooter({ draft }: { draft: ProgramDraft }): ReactNode {
+interface EditorFooterProps {
+  draft: ProgramDraft;
+  onAddStep: () => void;
+}
+
+export function EditorFooter({ draft, onAddStep }: EditorFooterProps): ReactNode {
   const { t } = useTranslation();
   const { transfer, sendProgram } = useProgramTransfer(draft.id);
 
+  if (draft.entries.length === 0) {
+    return <Button icon="add" label={t('programs.editor.addStep')} onPress={onAddStep} />;
+  }
   return (
     <>
       {draft.hasUnsavedChanges || draft.isDeleted ? (
@@ -25,7 +34,6 @@ export function EditorFooter({ draft }: { draft: ProgramDraft }): ReactNode {
         kind="programs"
         transfer={transfer}
         sendLabel={t('programs.send')}
-        canSave={draft.entries.length > 0}
         saveDraft={draft.saveDraft}
         sendPlan={sendProgram}
       />

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { StepControl } from './stepForm';
 import { Chip, ChipGroup } from '../../../components/Chip';
+import { PickerField } from '../../../components/PickerField';
+import { RowGroup } from '../../../components/RowGroup';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Text } from '../../../components/Text';
 import { STYLES } from '../../../domain/entities';
 import { STEP_KINDS, STEP_TARGETS } from '../../../domain/programs/steps';
 
@@ -49,27 +49,16 @@ export function TargetField({ control }: { control: StepControl }): ReactNode {
 export function StyleField({ control }: { control: StepControl }): ReactNode {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'style' }).field;
+  const options = STYLES.map((style) => ({ value: style, label: t(`common.styles.${style}`) }));
 
   return (
-    <View style={styles.field}>
-      <Text aria-hidden variant="label" style={styles.label}>
-        {t('common.figures.style')}
-      </Text>
-      <ChipGroup label={t('common.figures.style')}>
-        {STYLES.map((style) => (
-          <Chip
-            key={style}
-            label={t(`common.stylesShort.${style}`)}
-            isSelected={style === value}
-            onPress={() => onChange(style)}
-          />
-        ))}
-      </ChipGroup>
-    </View>
+    <RowGroup>
+      <PickerField
+        label={t('common.figures.style')}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+    </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 8, paddingBottom: 4 },
-  label: { paddingHorizontal: 4 },
-});

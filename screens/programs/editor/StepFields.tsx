@@ -56,7 +56,6 @@ function SwimFields({ control, unit }: StepFieldsProps): ReactNode {
   const distance = inputSchemas.createNumberSchema(DISTANCE_LIMITS).safeParse(distanceText).data;
   const poolFit = usePoolFit(target === 'distance' ? distance : undefined, unit);
   const timeUnit = t('programs.form.timeUnit');
-  const paceUnit = t('programs.step.per100', { unit });
 
   return (
     <>
@@ -77,7 +76,7 @@ function SwimFields({ control, unit }: StepFieldsProps): ReactNode {
         )}
       </View>
       <View style={styles.row}>
-        <NumericField isOptional control={control} name="pace" unit={paceUnit} />
+        <NumericField isOptional control={control} name="pace" unit="/100" />
         <NumericField isOptional control={control} name="rest" unit={timeUnit} />
       </View>
       <StyleField control={control} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type Action, Button } from '../../../components/Button';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { SIZES } from '../../../context/theme';
@@ -17,11 +17,6 @@ interface StepListFooterProps {
 
 export function StepListFooter({ program, onAddStep }: StepListFooterProps): ReactNode {
   const { t } = useTranslation();
-  const addAction: Action = {
-    label: t('programs.editor.addStep'),
-    icon: 'add',
-    onPress: onAddStep,
-  };
   const isFull = program.steps.length >= MAX_STEP_COUNT;
 
   if (program.steps.length === 0) {
@@ -30,7 +25,6 @@ export function StepListFooter({ program, onAddStep }: StepListFooterProps): Rea
         icon="stopwatch"
         title={t('programs.editor.empty.title')}
         message={t('programs.editor.empty.message')}
-        action={addAction}
       />
     );
   }
@@ -46,8 +40,10 @@ export function StepListFooter({ program, onAddStep }: StepListFooterProps): Rea
         <Button
           isCompact
           variant="secondary"
-          {...addAction}
+          icon="add"
+          label={t('programs.editor.addStep')}
           isDisabled={isFull}
+          onPress={onAddStep}
           style={styles.button}
         />
         <ListenButton program={program} style={styles.button} />

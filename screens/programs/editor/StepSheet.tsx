@@ -65,7 +65,7 @@ export function StepSheet({ draft, entry, onClose }: StepSheetProps): ReactNode 
             />
           )}
           <Button
-            label={t('common.done')}
+            label={isNew ? t('programs.form.add') : t('common.done')}
             onPress={handleSubmit(applyStep)}
             style={styles.submitButton}
           />

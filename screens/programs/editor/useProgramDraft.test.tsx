@@ -140,7 +140,7 @@ describe('a change on another phone', () => {
     await fillField('Distance', '800');
     await editOnOtherPhone(serverAccount, { steps: REMOTE_STEPS });
 
-    await pressButton('Done');
+    await pressButton('Add to program');
 
     expect(getStepTitles()).toEqual(['50 m butterfly', '800 m freestyle']);
   });
