@@ -53,7 +53,7 @@ module.exports = defineConfig([
         'error',
         {
           alphabetize: { order: 'asc', caseInsensitive: true },
-          groups: ['builtin', 'external', ['parent', 'sibling']],
+          groups: ['builtin', 'external', 'parent', 'sibling'],
           'newlines-between': 'always',
         },
       ],

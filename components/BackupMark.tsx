@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from './Icon';
 import { useAccountData } from '../context/AccountContext';
 import type { RecordKind } from '../domain/records';
+
+import { Icon } from './Icon';
 
 /** Marks a record that is waiting for backup or that the server refused. Otherwise it is empty. */
 export function BackupMark({ kind, id }: { kind: RecordKind; id: string }): ReactNode {

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SIZES } from '../context/theme';
+import { useTheme } from '../context/ThemeContext';
+
 import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { SIZES } from '../context/theme';
-import { useTheme } from '../context/ThemeContext';
 
 interface BannerProps {
   icon: IconName;

@@ -6,12 +6,13 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { MOTION_DURATION_MS, SIZES } from '../context/theme';
+import { useTheme } from '../context/ThemeContext';
+
 import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { MOTION_DURATION_MS, SIZES } from '../context/theme';
-import { useTheme } from '../context/ThemeContext';
 
 const DISMISS_DRAG_DISTANCE = 80;
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { type ColorName, SIZES } from '../context/theme';
+import { useTheme } from '../context/ThemeContext';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { type ColorName, SIZES } from '../context/theme';
-import { useTheme } from '../context/ThemeContext';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
 

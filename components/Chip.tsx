@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SIZES } from '../context/theme';
+import { useTheme } from '../context/ThemeContext';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { SIZES } from '../context/theme';
-import { useTheme } from '../context/ThemeContext';
 
 const TOUCH_PADDING = (SIZES.touchTarget - SIZES.chipHeight) / 2;
 

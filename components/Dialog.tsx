@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { SIZES } from '../context/theme';
+import { useTheme } from '../context/ThemeContext';
+
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { SIZES } from '../context/theme';
-import { useTheme } from '../context/ThemeContext';
 
 interface DialogProps {
   title: string;

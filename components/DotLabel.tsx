@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
 import { type ColorName, SIZES, type TextVariant } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
+
+import { Text } from './Text';
 
 interface DotLabelProps {
   /** A status colour or a swim style. */

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SIZES } from '../context/theme';
+
 import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Ripples } from './Ripples';
 import { Text } from './Text';
-import { SIZES } from '../context/theme';
 
 interface EmptyStateProps {
   icon: IconName;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import { type ColorName, SIZES } from '../context/theme';
 import { useControlColor } from '../context/ThemeContext';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface IconButtonProps {
   icon: IconName;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { type ColorName, SIZES } from '../context/theme';
 import { useControlColor } from '../context/ThemeContext';
+
+import { Icon, type IconName } from './Icon';
 
 /** The rounded square at the start of a list row. */
 export function IconTile({ icon, color }: { icon: IconName; color?: ColorName }): ReactNode {

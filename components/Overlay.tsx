@@ -6,9 +6,10 @@ import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { ToastHost } from './ToastHost';
 import { MOTION_DURATION_MS, SIZES } from '../context/theme';
 import { OnSurfaceContext, useTheme } from '../context/ThemeContext';
+
+import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
   label: string;

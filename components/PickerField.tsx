@@ -3,14 +3,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { FONT_FAMILY, SIZES } from '../context/theme';
+import { useTheme } from '../context/ThemeContext';
+
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { FONT_FAMILY, SIZES } from '../context/theme';
-import { useTheme } from '../context/ThemeContext';
 
 interface Choice<Value> {
   label: string;

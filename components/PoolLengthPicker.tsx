@@ -4,15 +4,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useFormatters } from '../context/FormatterContext';
+import { DISTANCE_UNITS } from '../domain/entities';
+import type { Pool } from '../domain/laps/lapFigures';
+import { POOL_LENGTH_PRESETS } from '../domain/pool';
+
 import { Card } from './Card';
 import { Chip, ChipGroup } from './Chip';
 import { SectionHeader } from './SectionHeader';
 import { SegmentedControl } from './SegmentedControl';
 import { TextField } from './TextField';
-import { useFormatters } from '../context/FormatterContext';
-import { DISTANCE_UNITS } from '../domain/entities';
-import type { Pool } from '../domain/laps/lapFigures';
-import { POOL_LENGTH_PRESETS } from '../domain/pool';
 
 const UNIT_OPTIONS = DISTANCE_UNITS.map((unit) => ({ value: unit, label: unit }));
 /** The first digit of a valid length is below the minimum, so its error waits for a pause. */

@@ -1,7 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { Text } from './Text';
 import type { QuantityPart } from '../utils/QuantityFormatter';
+
+import { Text } from './Text';
 
 const UNIT_VARIANTS = { display: 'value', tabTitle: 'section', value: 'captionStrong' } as const;
 

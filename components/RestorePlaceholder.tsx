@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBackup } from '../context/AccountContext';
+
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
-import { useBackup } from '../context/AccountContext';
 
 /** Replaces a list's empty state until this phone has pulled the account's records once. */
 export function RestorePlaceholder(): ReactNode {

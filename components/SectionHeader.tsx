@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Text } from './Text';
 import { SIZES } from '../context/theme';
+
+import { Text } from './Text';
 
 interface SectionHeaderProps {
   title: string;

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { SIZES } from '../context/theme';
+import { useControlColor, useTheme } from '../context/ThemeContext';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { SIZES } from '../context/theme';
-import { useControlColor, useTheme } from '../context/ThemeContext';
 
 const TRACK_PADDING = (SIZES.touchTarget - SIZES.chipHeight) / 2;
 

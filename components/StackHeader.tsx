@@ -3,10 +3,11 @@ import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SIZES } from '../context/theme';
+
 import { IconButton } from './IconButton';
 import { CONTENT_COLUMN_STYLE } from './Screen';
 import { Text } from './Text';
-import { SIZES } from '../context/theme';
 
 /** The back button and title of a pushed screen. `children` are icon buttons at its end. */
 export function StackHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {

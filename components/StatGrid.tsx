@@ -2,9 +2,10 @@ import { range } from 'd3-array';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SIZES } from '../context/theme';
+
 import { Quantity, type QuantityProps } from './Quantity';
 import { Text } from './Text';
-import { SIZES } from '../context/theme';
 
 const COLUMN_COUNT = 3;
 

@@ -2,8 +2,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from './IconButton';
 import { SIZES } from '../context/theme';
+
+import { IconButton } from './IconButton';
 
 interface StepperProps {
   /** Names the quantity in the two buttons' labels. */

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SIZES } from '../context/theme';
+
 import { Icon, type IconName } from './Icon';
 import { Logo } from './Logo';
 import { Text } from './Text';
-import { SIZES } from '../context/theme';
 
 /** The heavy centred title of a tab. */
 export function TabHeader({ icon, title }: { icon: IconName | 'logo'; title: string }): ReactNode {

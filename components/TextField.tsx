@@ -7,10 +7,11 @@ import {
 } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps, View, type ViewProps } from 'react-native';
 
-import { FieldMessage } from './FieldMessage';
-import { Text } from './Text';
 import { FONT_FAMILY, SIZES } from '../context/theme';
 import { useControlColor, useTheme } from '../context/ThemeContext';
+
+import { FieldMessage } from './FieldMessage';
+import { Text } from './Text';
 
 export interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextInputProps,

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { DARK_THEME, SIZES } from '../context/theme';
+
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import type { ToastContent } from './useToast';
-import { DARK_THEME, SIZES } from '../context/theme';
 
 const TONE_ICONS = { success: 'checkmark-circle', error: 'alert-circle' } as const;
 

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { Touchable } from './Touchable';
 import { MOTION_DURATION_MS, SIZES } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
+
+import { Touchable } from './Touchable';
 
 const TRACK_WIDTH = 50;
 const TRACK_HEIGHT = 30;

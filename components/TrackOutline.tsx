@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { OutlineMap } from './map/OutlineMap';
 import { SIZES } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
 import type { Coordinate } from '../domain/entities';
 import { fitRegion } from '../domain/map/region';
+
+import { OutlineMap } from './map/OutlineMap';
 
 const FIT_OPTIONS = { scale: 1.25, minSpanM: 20 };
 const LINE_WIDTH = 2.5;

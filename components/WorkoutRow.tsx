@@ -3,6 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useSettings } from '../context/AccountContext';
+import { useFormatters } from '../context/FormatterContext';
+import { SIZES } from '../context/theme';
+import { getWorkoutUnit } from '../domain/units';
+import type { WorkoutSummary } from '../domain/workouts/summary';
+
 import { BackupMark } from './BackupMark';
 import { DotLabel } from './DotLabel';
 import { Icon } from './Icon';
@@ -10,11 +16,6 @@ import { IconTile } from './IconTile';
 import { MODE_ICONS } from './modeIcons';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useSettings } from '../context/AccountContext';
-import { useFormatters } from '../context/FormatterContext';
-import { SIZES } from '../context/theme';
-import { getWorkoutUnit } from '../domain/units';
-import type { WorkoutSummary } from '../domain/workouts/summary';
 
 interface WorkoutRowProps {
   summary: WorkoutSummary;

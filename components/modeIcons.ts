@@ -1,4 +1,5 @@
-import type { IconName } from './Icon';
 import type { Mode } from '../domain/entities';
+
+import type { IconName } from './Icon';
 
 export const MODE_ICONS: Record<Mode, IconName> = { pool: 'water', open_water: 'navigate' };

@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from './useToast';
 import { useServices } from '../context/ServicesContext';
 import { classifyError } from '../utils/classifyError';
+
+import { useToast } from './useToast';
 
 /** Returns a function that runs `action`, explains a failure in a toast, and resolves to its success. */
 export function useGuardedAction(): (action: () => Promise<unknown>) => Promise<boolean> {

@@ -2,8 +2,9 @@ import { useCallback } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import type { Action } from './Button';
 import { useServices } from '../context/ServicesContext';
+
+import type { Action } from './Button';
 
 const SHORT_VISIBILITY_MS = 3000;
 const LONG_VISIBILITY_MS = 6000;

@@ -1,12 +1,13 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import { useRequiredContext } from './useRequiredContext';
 import type { Settings } from '../domain/entities';
 import type { AccountData } from '../services/storage/AccountData';
 import type { Account } from '../stores/account';
 import type { BackupState } from '../stores/backupStore';
 import { selectSettings } from '../stores/settings';
+
+import { useRequiredContext } from './useRequiredContext';
 
 export const AccountContext = createContext<Account | null>(null);
 

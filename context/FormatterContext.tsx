@@ -1,13 +1,14 @@
 import { createContext, type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DateFormatter } from '../utils/DateFormatter';
+import { InputSchemas } from '../utils/InputSchemas';
+import { QuantityFormatter } from '../utils/QuantityFormatter';
+
 import { useSettings } from './AccountContext';
 import { useServices } from './ServicesContext';
 import { useToday } from './TodayContext';
 import { useRequiredContext } from './useRequiredContext';
-import { DateFormatter } from '../utils/DateFormatter';
-import { InputSchemas } from '../utils/InputSchemas';
-import { QuantityFormatter } from '../utils/QuantityFormatter';
 
 interface Formatters {
   quantities: QuantityFormatter;

@@ -9,14 +9,15 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
-import { useServices } from './ServicesContext';
-import { useSession } from './SessionContext';
-import { DARK_THEME, LIGHT_THEME } from './theme';
-import { ThemeContext } from './ThemeContext';
 import type { Settings } from '../domain/entities';
 import type { Unsubscribe } from '../services/Services';
 import { selectAccount } from '../stores/sessionStore';
 import { selectSettings } from '../stores/settings';
+
+import { useServices } from './ServicesContext';
+import { useSession } from './SessionContext';
+import { DARK_THEME, LIGHT_THEME } from './theme';
+import { ThemeContext } from './ThemeContext';
 
 /** Applies the user's language and appearance. After sign-out the language stays as it was. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {

@@ -1,8 +1,9 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import { useRequiredContext } from './useRequiredContext';
 import type { SessionState, SessionStore } from '../stores/sessionStore';
+
+import { useRequiredContext } from './useRequiredContext';
 
 export const SessionContext = createContext<SessionStore | null>(null);
 

@@ -1,9 +1,10 @@
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 
-import { useServices } from './ServicesContext';
-import { useRequiredContext } from './useRequiredContext';
 import type { EpochDay } from '../domain/calendar';
 import { getToday } from '../services/clock';
+
+import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
 
 const REFRESH_INTERVAL_MS = 60_000;
 

@@ -1,12 +1,13 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useAccount, useAccountData } from './AccountContext';
 import type { DeviceConfig, Meter } from '../domain/entities';
 import type { BluetoothStoreState } from '../stores/meter/bluetoothStore';
 import type { ConnectionState } from '../stores/meter/connectionStore';
 import { selectActiveMeter, selectConfig } from '../stores/meter/selectors';
 import type { SyncState } from '../stores/meter/syncStore';
+
+import { useAccount, useAccountData } from './AccountContext';
 
 export function useBluetooth<Slice>(selector: (state: BluetoothStoreState) => Slice): Slice {
   return useStore(useAccount().meter.bluetoothStore, selector);

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import type { Workout } from '../domain/entities';
+
 import { useAccount, useAccountData } from './AccountContext';
 import { useServices } from './ServicesContext';
-import type { Workout } from '../domain/entities';
 
 export type WorkoutResult =
   | { kind: 'loading' }

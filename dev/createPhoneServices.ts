@@ -1,9 +1,10 @@
 import Constants from 'expo-constants';
 import { registerDevMenuItems } from 'expo-dev-client';
 
-import { DEVELOPMENT_PORTS } from './ports';
 import { createNativeServices } from '../services/native/createNativeServices';
 import type { Services } from '../services/Services';
+
+import { DEVELOPMENT_PORTS } from './ports';
 import { createDemoMeterLink } from './simulator/createDemoMeterLink';
 import { createMenuItems } from './simulator/developmentMenu';
 import { persistMeters } from './simulator/persistMeters';

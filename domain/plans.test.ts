@@ -1,5 +1,6 @@
-import { createUniqueName, findUnusedName, listLivePlans } from './plans';
 import { buildProgram } from '../test/builders';
+
+import { createUniqueName, findUnusedName, listLivePlans } from './plans';
 
 describe('listLivePlans', () => {
   it('lists the last edited plan first, without tombstones', () => {

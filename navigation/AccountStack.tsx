@@ -1,8 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import type { AccountRoutes } from './routes';
-import { Tabs } from './Tabs';
 import { CourseEditorScreen } from '../screens/courses/CourseEditorScreen';
 import { WorkoutDetailScreen } from '../screens/history/workout/WorkoutDetailScreen';
 import { ConfigurationScreen } from '../screens/meter/configuration/ConfigurationScreen';
@@ -16,6 +14,9 @@ import { ChangePasswordScreen } from '../screens/settings/account/ChangePassword
 import { DeleteAccountScreen } from '../screens/settings/account/DeleteAccountScreen';
 import { PeriodSwimsScreen } from '../screens/statistics/PeriodSwimsScreen';
 import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
+
+import type { AccountRoutes } from './routes';
+import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<AccountRoutes>();
 

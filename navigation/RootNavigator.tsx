@@ -2,14 +2,15 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { AccountStack } from './AccountStack';
-import { AuthStack } from './AuthStack';
-import { LaunchScreen } from './LaunchScreen';
 import { AccountContext } from '../context/AccountContext';
 import { FormatterProvider } from '../context/FormatterContext';
 import { useSession } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
 import { TodayProvider } from '../context/TodayContext';
+
+import { AccountStack } from './AccountStack';
+import { AuthStack } from './AuthStack';
+import { LaunchScreen } from './LaunchScreen';
 
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();

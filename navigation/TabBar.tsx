@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { TabRoutes } from './routes';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { SIZES } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
+
+import type { TabRoutes } from './routes';
 
 type TabName = keyof TabRoutes;
 

@@ -1,13 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import type { TabRoutes } from './routes';
-import { TabBar } from './TabBar';
 import { CoursesScreen } from '../screens/courses/CoursesScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProgramsScreen } from '../screens/programs/ProgramsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -1,10 +1,11 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
-import type { Clock } from './clock';
-import type { MapViewProps } from './map';
 import type { Coordinate, Language, Settings } from '../domain/entities';
 import type { RegionalSettings } from '../domain/settings';
+
+import type { Clock } from './clock';
+import type { MapViewProps } from './map';
 import type { MeterLink } from './meter/MeterLink';
 import type { KeyValueStore } from './storage/KeyValueStore';
 

@@ -1,9 +1,10 @@
-import type { AccountDependencies } from './AccountDependencies';
-import { type BackupStore, createBackupStore } from './backupStore';
-import { createMeterStores, type MeterStores } from './meter/meterStores';
 import type { User } from '../services/api/authApi';
 import type { Session } from '../services/storage/sessionStorage';
 import { startLiveUpdates } from '../services/sync/liveUpdates';
+
+import type { AccountDependencies } from './AccountDependencies';
+import { type BackupStore, createBackupStore } from './backupStore';
+import { createMeterStores, type MeterStores } from './meter/meterStores';
 
 /** A signed-in user's stores. They are created at sign-in and dropped at sign-out. */
 export interface Account extends AccountDependencies {

@@ -1,9 +1,10 @@
-import { createBackupStore } from './backupStore';
 import { StorageWriteError } from '../services/storage/UserStorage';
 import { buildProgram } from '../test/builders';
 import { createTestDependencies } from '../test/createTestDependencies';
 import { setOnline } from '../test/createTestServices';
 import { listQueuedIds, saveProgram } from '../test/syncActions';
+
+import { createBackupStore } from './backupStore';
 
 beforeEach(() => {
   jest.useFakeTimers();

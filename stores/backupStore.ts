@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AccountDependencies } from './AccountDependencies';
 import { ApiError, type ApiErrorKind } from '../services/api/ApiError';
 import type { Unsubscribe } from '../services/Services';
 import type { AccountData } from '../services/storage/AccountData';
@@ -9,6 +8,8 @@ import { DatabaseClosedError } from '../services/storage/LocalDatabase';
 import { calculateBackoffMs } from '../services/sync/backoff';
 import { pullChanges } from '../services/sync/pullChanges';
 import { pushChanges } from '../services/sync/pushChanges';
+
+import type { AccountDependencies } from './AccountDependencies';
 
 export interface BackupState {
   isRunning: boolean;

@@ -1,8 +1,9 @@
-import { readRecentCoordinates, saveCourse, selectCourses } from './courses';
-import { deletePlan } from './plans';
 import { buildWaypoints } from '../test/courseBuilders';
 import { createTestDependencies } from '../test/createTestDependencies';
 import { buildFixes, buildWorkoutFromFixes } from '../test/workoutBuilders';
+
+import { readRecentCoordinates, saveCourse, selectCourses } from './courses';
+import { deletePlan } from './plans';
 
 const COURSE = {
   id: 'course-1',

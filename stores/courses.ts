@@ -1,12 +1,13 @@
 import { greatest } from 'd3-array';
 
-import { selectPublishedCourses, selectTransferStatus } from './meter/selectors';
 import { calculateCourseDistanceM } from '../domain/courses/distances';
 import { MAX_WAYPOINT_COUNT, MIN_WAYPOINT_COUNT } from '../domain/courses/limits';
 import type { Coordinate, Course } from '../domain/entities';
 import { listLivePlans } from '../domain/plans';
 import type { AccountData } from '../services/storage/AccountData';
 import type { LocalDatabase } from '../services/storage/LocalDatabase';
+
+import { selectPublishedCourses, selectTransferStatus } from './meter/selectors';
 
 export function selectCourses(data: AccountData): Course[] {
   return listLivePlans(data.courses);

@@ -1,11 +1,12 @@
-import { createBackupStore } from './backupStore';
-import { connectPlatform, disconnectPlatform, downloadFitFile, sendWorkout } from './exports';
 import { createWorkoutTombstone } from '../domain/workouts/tombstone';
 import { buildPoolWorkout } from '../test/builders';
 import { createTestDependencies } from '../test/createTestDependencies';
 import { buildLink } from '../test/exportBuilders';
 import { mockConsentPage } from '../test/mockConsentPage';
 import { editDistance } from '../test/syncActions';
+
+import { createBackupStore } from './backupStore';
+import { connectPlatform, disconnectPlatform, downloadFitFile, sendWorkout } from './exports';
 
 const WORKOUT = buildPoolWorkout();
 

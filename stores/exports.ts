@@ -1,8 +1,6 @@
 import { HttpStatusCode } from 'axios';
 
-import type { Account } from './account';
 import type { ExportPlatform } from '../domain/entities';
-import { selectNotBackedUpIds } from './meter/selectors';
 import { hasHttpStatus } from '../services/api/ApiError';
 import {
   deleteLink,
@@ -15,6 +13,9 @@ import {
 import type { AccountData } from '../services/storage/AccountData';
 import { RecordDeletedError } from '../services/storage/LocalDatabase';
 import { pushChanges } from '../services/sync/pushChanges';
+
+import type { Account } from './account';
+import { selectNotBackedUpIds } from './meter/selectors';
 
 type ExportDependencies = Pick<Account, 'services' | 'database' | 'http' | 'backupStore'>;
 

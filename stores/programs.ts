@@ -1,7 +1,5 @@
 import { greatest } from 'd3-array';
 
-import { selectActiveMeter, selectConfig } from './meter/selectors';
-import { selectSettings } from './settings';
 import type { DistanceUnit, Program } from '../domain/entities';
 import type { Pool } from '../domain/laps/lapFigures';
 import { listLiveTransfers } from '../domain/meter/transfers';
@@ -11,6 +9,9 @@ import type { ProgramContent } from '../domain/programs/steps';
 import { getDistanceUnit } from '../domain/units';
 import type { AccountData } from '../services/storage/AccountData';
 import type { LocalDatabase } from '../services/storage/LocalDatabase';
+
+import { selectActiveMeter, selectConfig } from './meter/selectors';
+import { selectSettings } from './settings';
 
 export function selectPrograms(data: AccountData): Program[] {
   return listLivePlans(data.programs);

@@ -1,4 +1,3 @@
-import { createSessionStore } from './sessionStore';
 import { buildPoolWorkout } from '../test/builders';
 import { createTestServices, setOnline, type TestServices } from '../test/createTestServices';
 import { RESET_CODE } from '../test/fakeApi/authRoutes';
@@ -6,6 +5,8 @@ import { CREDENTIALS } from '../test/FakeApiServer';
 import { MemoryKeyValueStore } from '../test/MemoryKeyValueStore';
 import { getSignedInAccount, startPhone } from '../test/startPhone';
 import { listSummaryDistances, saveProgram } from '../test/syncActions';
+
+import { createSessionStore } from './sessionStore';
 
 const SIGNED_OUT = { kind: 'signed_out', expiredEmail: null };
 const OTHER_CREDENTIALS = { email: 'other@example.com', password: 'open-water-750' };

@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type Account, startAccount } from './account';
 import type { Language } from '../domain/entities';
 import { createDefaultSettings } from '../domain/settings';
 import { ApiError } from '../services/api/ApiError';
@@ -28,6 +27,8 @@ import {
 } from '../services/storage/sessionStorage';
 import { UserStorage } from '../services/storage/UserStorage';
 import { storeRemoteRecords } from '../services/sync/pullChanges';
+
+import { type Account, startAccount } from './account';
 
 /** A new account has nothing to restore. */
 const NEW_ACCOUNT_PULL_STATE: PullState = { cursor: null, isRestored: true, exportLinks: [] };

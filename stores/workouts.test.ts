@@ -1,8 +1,9 @@
-import { deleteWorkout, editWorkoutVersion, WorkoutConflictError } from './workouts';
 import { changeWorkoutStyle } from '../domain/workouts/workoutEdits';
 import { RecordDeletedError } from '../services/storage/LocalDatabase';
 import { buildPoolWorkout } from '../test/builders';
 import { createTestDependencies } from '../test/createTestDependencies';
+
+import { deleteWorkout, editWorkoutVersion, WorkoutConflictError } from './workouts';
 
 const WORKOUT = buildPoolWorkout();
 

@@ -1,5 +1,6 @@
 import type { ExportPlatform, Settings } from '../domain/entities';
 import { createDefaultSettings, type RegionalSettings } from '../domain/settings';
+
 import { AccountRegistry } from './fakeApi/AccountRegistry';
 import { AUTH_ROUTES } from './fakeApi/authRoutes';
 import { EXPORT_ROUTES } from './fakeApi/exportRoutes';

@@ -1,10 +1,11 @@
-import { createTestServices, type TestServices } from './createTestServices';
-import { CREDENTIALS } from './FakeApiServer';
 import { createHttpClient } from '../services/api/httpClient';
 import type { Services } from '../services/Services';
 import { LocalDatabase } from '../services/storage/LocalDatabase';
 import { UserStorage } from '../services/storage/UserStorage';
 import { storeRemoteRecords } from '../services/sync/pullChanges';
+
+import { createTestServices, type TestServices } from './createTestServices';
+import { CREDENTIALS } from './FakeApiServer';
 
 /**
  * The `AccountDependencies` of the user with `CREDENTIALS`, without automatic backup.

@@ -1,9 +1,10 @@
-import { FakeApiServer, REGIONAL_SETTINGS } from './FakeApiServer';
-import { FakeMapView } from './FakeMapView';
-import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 import { FakeMeterLink } from '../dev/meter/FakeMeterLink';
 import type { Clock } from '../services/clock';
 import type { DeviceEvents, SecureStore, Services } from '../services/Services';
+
+import { FakeApiServer, REGIONAL_SETTINGS } from './FakeApiServer';
+import { FakeMapView } from './FakeMapView';
+import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 
 /** Friday. */
 const DEFAULT_NOW = '2026-09-11T12:00:00.000Z';

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { FakeMapView } from './FakeMapView';
 import type { Coordinate } from '../domain/entities';
 import type { MapViewProps } from '../services/map';
+
+import { FakeMapView } from './FakeMapView';
 
 export function getMapProps(): MapViewProps {
   return screen.UNSAFE_getByType(FakeMapView).props;

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { FakeMeter } from '../dev/meter/FakeMeter';
+import { FakeMeterLink } from '../dev/meter/FakeMeterLink';
+
 import { buildMeter, SERIAL } from './builders';
 import { createTestServices } from './createTestServices';
 import { buildThresholdProgram } from './programBuilders';
 import { advanceTime, fillField, openTab, pressButton, renderSignedInApp } from './renderApp';
-import { FakeMeter } from '../dev/meter/FakeMeter';
-import { FakeMeterLink } from '../dev/meter/FakeMeterLink';
 
 type Records = Omit<Parameters<typeof renderSignedInApp>[0], 'services'>;
 

@@ -1,5 +1,6 @@
-import { buildProgram, buildStep, SERIAL } from './builders';
 import type { Program, Transfer } from '../domain/entities';
+
+import { buildProgram, buildStep, SERIAL } from './builders';
 
 /** 1,600 m: a warm-up, 10 × 100 against a target pace, and a cooldown. */
 export function buildThresholdProgram(overrides: Partial<Program> = {}): Program {

@@ -3,10 +3,11 @@ import { act, fireEventAsync, renderAsync, screen, userEvent } from '@testing-li
 import { Platform } from 'react-native';
 
 import { App } from '../App';
-import { createTestServices, type TestServices } from './createTestServices';
-import { signInOnce } from './startPhone';
 import type { Settings } from '../domain/entities';
 import type { RecordKind, RecordTypes } from '../domain/records';
+
+import { createTestServices, type TestServices } from './createTestServices';
+import { signInOnce } from './startPhone';
 
 type ServerRecords = { [Kind in Exclude<RecordKind, 'settings'>]?: RecordTypes[Kind][] };
 

@@ -1,6 +1,7 @@
-import { CREDENTIALS } from './FakeApiServer';
 import type { Services } from '../services/Services';
 import { createSessionStore, selectAccount, type SessionStore } from '../stores/sessionStore';
+
+import { CREDENTIALS } from './FakeApiServer';
 
 export function getSignedInAccount(sessionStore: SessionStore) {
   const account = selectAccount(sessionStore.getState());

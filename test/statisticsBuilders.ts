@@ -1,9 +1,10 @@
-import { buildLaps, buildPoolWorkout, buildSet } from './builders';
-import { buildWorkoutFromFixes } from './workoutBuilders';
 import { convertUtcDateToDay } from '../domain/calendar';
 import type { Lap, Workout } from '../domain/entities';
 import type { PoolRecording } from '../domain/workouts/recording';
 import { summarizeWorkout } from '../domain/workouts/summary';
+
+import { buildLaps, buildPoolWorkout, buildSet } from './builders';
+import { buildWorkoutFromFixes } from './workoutBuilders';
 
 export const STATISTICS_SETTINGS = { firstWeekday: 1, units: 'metric', weightKg: null } as const;
 export const FREE_25_M = { style: 'free', venue: { poolLength: 25, poolUnit: 'm' } } as const;

@@ -1,9 +1,10 @@
-import { buildPoolWorkout, buildProgram, START_TS } from './builders';
 import { createWorkoutTombstone } from '../domain/workouts/tombstone';
 import type { LocalDatabase } from '../services/storage/LocalDatabase';
 import { pullChanges } from '../services/sync/pullChanges';
 import { pushChanges } from '../services/sync/pushChanges';
 import type { AccountDependencies } from '../stores/AccountDependencies';
+
+import { buildPoolWorkout, buildProgram, START_TS } from './builders';
 
 const SECONDS_PER_DAY = 86_400;
 

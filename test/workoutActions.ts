@@ -1,5 +1,6 @@
-import { openTab, pressButton, renderSignedInApp } from './renderApp';
 import type { Workout } from '../domain/entities';
+
+import { openTab, pressButton, renderSignedInApp } from './renderApp';
 
 /** Launches the app with `workout` as the account's only one, and opens it from History. */
 export async function renderWorkoutDetail(

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-import { buildPoolWorkout, buildRest, buildSet, SERIAL, START_TS } from './builders';
 import { type Lap, STYLES, type Workout } from '../domain/entities';
 import { POOL_LENGTH_PRESETS } from '../domain/pool';
 import { encodeTrack, type Fix } from '../domain/tracks/trackEncoding';
 import { importWorkout } from '../domain/workouts/importWorkout';
 import type { OpenWaterRecording } from '../domain/workouts/recording';
+
+import { buildPoolWorkout, buildRest, buildSet, SERIAL, START_TS } from './builders';
 
 export const METRES_PER_DEGREE = 111_194.93;
 

@@ -1,6 +1,7 @@
+import { convertUtcDateToDay } from '../domain/calendar';
+
 import { DateFormatter } from './DateFormatter';
 import { createI18n } from './i18n';
-import { convertUtcDateToDay } from '../domain/calendar';
 
 const parseDay = (isoDate) => convertUtcDateToDay(new Date(isoDate));
 

@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { MAX_POOL_LENGTH, MIN_POOL_LENGTH, THIRD_OF_100 } from '../domain/pool';
+
 import {
   type NumberRules,
   type ParseError,
@@ -9,7 +11,6 @@ import {
   parseTime,
 } from './parseInput';
 import type { QuantityFormatter } from './QuantityFormatter';
-import { MAX_POOL_LENGTH, MIN_POOL_LENGTH, THIRD_OF_100 } from '../domain/pool';
 
 const POOL_LENGTH_RULES = { min: MIN_POOL_LENGTH, max: MAX_POOL_LENGTH, fractionDigits: 2 };
 const THIRD_SUFFIX_PATTERN = /(\s*1⁄3|\s+1\/3)\s*$/;

@@ -2,11 +2,12 @@ import { sum } from 'd3-array';
 import type { ReactNode } from 'react';
 import Svg, { G, Rect } from 'react-native-svg';
 
+import type { ColorName } from '../../context/theme';
+import { useTheme } from '../../context/ThemeContext';
+
 import { getSlotPosition, listSlotLabels } from './axisLabels';
 import { BarGrowth } from './BarGrowth';
 import { ChartFrame, type ChartProps, type Plot } from './ChartFrame';
-import type { ColorName } from '../../context/theme';
-import { useTheme } from '../../context/ThemeContext';
 
 const BAR_WIDTH_FRACTION = 0.72;
 const MAX_BAR_WIDTH = 44;

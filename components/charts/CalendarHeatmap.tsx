@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
+import { useTheme } from '../../context/ThemeContext';
+import { DAYS_PER_WEEK } from '../../domain/calendar';
+
 import { getSlotPosition, listSlotLabels } from './axisLabels';
 import { AxisText } from './AxisText';
 import { type ChartSelection, ChartTouchArea } from './ChartTouchArea';
 import { HorizontalAxis } from './HorizontalAxis';
-import { useTheme } from '../../context/ThemeContext';
-import { DAYS_PER_WEEK } from '../../domain/calendar';
 
 const CELL_SIZE = 17;
 const CELL_PITCH = 20;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { Text } from '../Text';
+
 import type { AxisLabel } from './axisLabels';
 import { AXIS_TEXT_HEIGHT, AxisText } from './AxisText';
 import { type ChartSelection, ChartTouchArea } from './ChartTouchArea';

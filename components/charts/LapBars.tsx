@@ -2,9 +2,10 @@ import { groups } from 'd3-array';
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { useTheme } from '../../context/ThemeContext';
+
 import type { Plot } from './ChartFrame';
 import type { LapBar } from './lapBarLayout';
-import { useTheme } from '../../context/ThemeContext';
 
 const BAR_WIDTH_FRACTION = 0.76;
 /** Narrower bars touch, because gaps of less than a pixel would show as a moiré pattern. */

@@ -2,10 +2,11 @@ import { scaleLinear } from 'd3-scale';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { getValueRange, layOutLapBars } from './lapBarLayout';
-import { LapBars } from './LapBars';
 import type { PoolWorkout } from '../../domain/entities';
 import { analyzePoolWorkout } from '../../domain/laps/poolAnalysis';
+
+import { getValueRange, layOutLapBars } from './lapBarLayout';
+import { LapBars } from './LapBars';
 
 interface LapBarsThumbnailProps {
   workout: PoolWorkout;

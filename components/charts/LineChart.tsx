@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { getSlotPosition, listSlotLabels } from './axisLabels';
-import { ChartFrame, type ChartProps, type Plot } from './ChartFrame';
 import type { ColorName } from '../../context/theme';
 import { useTheme } from '../../context/ThemeContext';
+
+import { getSlotPosition, listSlotLabels } from './axisLabels';
+import { ChartFrame, type ChartProps, type Plot } from './ChartFrame';
 
 /** With more points than this, their markers would hide the line. */
 const MAX_MARKER_COUNT = 24;

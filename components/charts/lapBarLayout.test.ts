@@ -1,6 +1,7 @@
-import { getValueRange, layOutLapBars } from './lapBarLayout';
 import { analyzePoolWorkout } from '../../domain/laps/poolAnalysis';
 import { buildLap, buildLaps, buildPoolWorkout, buildSet } from '../../test/builders';
+
+import { getValueRange, layOutLapBars } from './lapBarLayout';
 
 function layOutSets(sets) {
   const workout = buildPoolWorkout({ segments: sets.map((laps) => buildSet(laps)) });

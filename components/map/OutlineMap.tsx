@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { MapMarker, MapViewProps } from '../../services/map';
+
 import { MapLines } from './MapLines';
 import { MarkerAnchor } from './MarkerAnchor';
 import { useProjection } from './useProjection';
-import type { MapMarker, MapViewProps } from '../../services/map';
 
 interface OutlineMapProps extends Pick<MapViewProps, 'region' | 'lines'> {
   markers: Pick<MapMarker, 'id' | 'coordinate' | 'view'>[];

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OutlineMap } from './OutlineMap';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import type { MapViewProps } from '../../services/map';
+
+import { OutlineMap } from './OutlineMap';
 
 /** Fills its parent with the platform's map, or with an outline where there is none. */
 export function ThemedMap(mapProps: Omit<MapViewProps, 'isDark'>): ReactNode {

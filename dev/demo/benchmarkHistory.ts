@@ -1,12 +1,13 @@
 import { range } from 'd3-array';
 
-import { createRandom } from './random';
-import { generateSeasonalSwim } from './seasonalSwim';
 import { getLocalDay } from '../../domain/calendar';
 import type { Workout } from '../../domain/entities';
 import { MS_PER_SECOND, SECONDS_PER_HOUR } from '../../domain/units';
 import { importWorkout } from '../../domain/workouts/importWorkout';
 import type { Recording } from '../../domain/workouts/recording';
+
+import { createRandom } from './random';
+import { generateSeasonalSwim } from './seasonalSwim';
 
 const SECONDS_PER_DAY = 24 * SECONDS_PER_HOUR;
 const MAX_SPAN_S = 3650 * SECONDS_PER_DAY;

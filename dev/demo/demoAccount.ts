@@ -1,9 +1,6 @@
 import axios, { HttpStatusCode, isAxiosError } from 'axios';
 import { range } from 'd3-array';
 
-import { DEMO_COURSES } from './demoCourses';
-import { generateDemoHistory } from './demoHistory';
-import { applyDemoPrograms, DEMO_PROGRAMS } from './demoPrograms';
 import type { Settings, Workout } from '../../domain/entities';
 import { createDefaultSettings } from '../../domain/settings';
 import { MS_PER_SECOND } from '../../domain/units';
@@ -13,6 +10,10 @@ import type { HttpClient } from '../../services/api/httpClient';
 import { postChangeSet } from '../../services/api/syncApi';
 import { systemClock } from '../../services/clock';
 import { FULL_METER_SERIAL } from '../simulator/createDemoMeterLink';
+
+import { DEMO_COURSES } from './demoCourses';
+import { generateDemoHistory } from './demoHistory';
+import { applyDemoPrograms, DEMO_PROGRAMS } from './demoPrograms';
 
 export const DEMO_CREDENTIALS = { email: 'demo@example.com', password: 'lanecall-demo' };
 

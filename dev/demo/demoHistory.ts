@@ -1,11 +1,12 @@
 import { range } from 'd3-array';
 
-import { createRandom, type Random } from './random';
-import { generateSeasonalSwim } from './seasonalSwim';
 import { convertDayToUtcDate, type EpochDay } from '../../domain/calendar';
 import { MS_PER_SECOND, SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../../domain/units';
 import type { Recording } from '../../domain/workouts/recording';
 import { type Clock, getToday } from '../../services/clock';
+
+import { createRandom, type Random } from './random';
+import { generateSeasonalSwim } from './seasonalSwim';
 
 const DAYS_PER_MONTH = 365.25 / 12;
 /** Larger than any epoch day, so that no two pairs of seed and day share a random sequence. */

@@ -1,5 +1,6 @@
-import { applyDemoPrograms } from './demoPrograms';
 import { buildPoolRecording } from '../../test/builders';
+
+import { applyDemoPrograms } from './demoPrograms';
 
 it('replaces the three pool swims before the last, and keeps their start times', () => {
   const recordings = [1000, 2000, 3000, 4000, 5000].map((startTs) =>

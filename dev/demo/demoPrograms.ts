@@ -1,7 +1,8 @@
-import { generateProgramSwim } from './programSwim';
 import type { Program, Step } from '../../domain/entities';
 import { createRestStep, createSwimStep } from '../../domain/programs/steps';
 import type { Recording } from '../../domain/workouts/recording';
+
+import { generateProgramSwim } from './programSwim';
 
 /** Before every edit in the app, so that seeding again overwrites nothing. */
 const UPDATED_AT = '2015-01-01T00:00:00.000Z';

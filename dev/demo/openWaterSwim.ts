@@ -1,13 +1,14 @@
 import { pairs, range } from 'd3-array';
 
-import { FOLLOWED_DEMO_COURSE, LAKE_START } from './demoCourses';
-import { createRandom, type Random } from './random';
-import { CURRENT_BASE_PACE_S100 } from './swimmer';
 import type { Coordinate } from '../../domain/entities';
 import { calculateDistanceM, EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../../domain/geo';
 import { wrapLongitude } from '../../domain/map/longitude';
 import { encodeTrack, type Fix } from '../../domain/tracks/trackEncoding';
 import type { OpenWaterRecording } from '../../domain/workouts/recording';
+
+import { FOLLOWED_DEMO_COURSE, LAKE_START } from './demoCourses';
+import { createRandom, type Random } from './random';
+import { CURRENT_BASE_PACE_S100 } from './swimmer';
 
 /** `id` is null for a route that is no course. */
 interface Route {

@@ -1,6 +1,7 @@
-import { generatePoolSwim } from './poolSwim';
 import { detectTurnErrors } from '../../domain/laps/turnErrors';
 import { START_TS } from '../../test/builders';
+
+import { generatePoolSwim } from './poolSwim';
 
 describe('generatePoolSwim', () => {
   it('records no turn error by default', () => {

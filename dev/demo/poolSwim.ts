@@ -1,14 +1,15 @@
 import { range, sum } from 'd3-array';
 
-import { createLength, groupIntoLaps, injectTurnError, type Length } from './meterLaps';
-import { createRandom, type Random } from './random';
-import { calculateSetPaceS100, calculateStrokesPerM, CURRENT_BASE_PACE_S100 } from './swimmer';
-import { type PlannedSet, TRAINING_PLANS } from './trainingPlans';
 import type { DeviceConfig, DistanceUnit, Segment } from '../../domain/entities';
 import { sumLaps } from '../../domain/laps/lapFigures';
 import type { TurnError } from '../../domain/laps/turnErrors';
 import { convertToMetres } from '../../domain/units';
 import type { PoolRecording } from '../../domain/workouts/recording';
+
+import { createLength, groupIntoLaps, injectTurnError, type Length } from './meterLaps';
+import { createRandom, type Random } from './random';
+import { calculateSetPaceS100, calculateStrokesPerM, CURRENT_BASE_PACE_S100 } from './swimmer';
+import { type PlannedSet, TRAINING_PLANS } from './trainingPlans';
 
 /** The distance of each length that the push off the wall covers for free. */
 const PUSH_OFF_DISTANCE_M = 1.7;

@@ -1,6 +1,7 @@
-import { generateProgramSwim } from './programSwim';
 import { createRestStep } from '../../domain/programs/steps';
 import { buildProgram, buildStep } from '../../test/builders';
+
+import { generateProgramSwim } from './programSwim';
 
 const OPTIONS = { seed: 1, startTs: 0, poolLength: 25, poolUnit: 'm' } as const;
 

@@ -1,5 +1,3 @@
-import { generatePoolSwim, type PoolSwimOptions } from './poolSwim';
-import type { PlannedSet } from './trainingPlans';
 import type { DistanceUnit, Step } from '../../domain/entities';
 import type { Pool } from '../../domain/laps/lapFigures';
 import { calculatePace } from '../../domain/pace';
@@ -7,6 +5,9 @@ import { DEFAULT_PACES, estimateRepeat } from '../../domain/programs/estimates';
 import { convertFromMetres, convertToMetres } from '../../domain/units';
 import type { PoolRecording } from '../../domain/workouts/recording';
 import type { ProgramPayload } from '../../services/meter/requests';
+
+import { generatePoolSwim, type PoolSwimOptions } from './poolSwim';
+import type { PlannedSet } from './trainingPlans';
 
 /** A swim with one set for each repeat of `program`, swum close to its target pace. */
 export function generateProgramSwim(

@@ -1,9 +1,10 @@
+import { convertDayToUtcDate, type EpochDay } from '../../domain/calendar';
+import type { Recording } from '../../domain/workouts/recording';
+
 import { generateOpenWaterSwim } from './openWaterSwim';
 import { generatePoolSwim, type PoolSwimOptions } from './poolSwim';
 import type { Random } from './random';
 import { calculateBasePaceS100 } from './swimmer';
-import { convertDayToUtcDate, type EpochDay } from '../../domain/calendar';
-import type { Recording } from '../../domain/workouts/recording';
 
 const SUNDAY = 0;
 const WEDNESDAY = 3;

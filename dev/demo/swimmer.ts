@@ -1,5 +1,6 @@
-import type { Effort, PlannedSet } from './trainingPlans';
 import type { Style } from '../../domain/entities';
+
+import type { Effort, PlannedSet } from './trainingPlans';
 
 /** Steady freestyle in a 25 m pool, in seconds per 100 m. */
 const INITIAL_BASE_PACE_S100 = 116;

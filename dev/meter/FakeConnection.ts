@@ -1,5 +1,3 @@
-import type { FakeMeter } from './FakeMeter';
-import type { FaultCounter, LinkFault } from './linkFaults';
 import { SILENCE_TIMEOUT_MS } from '../../services/meter/exchangeMessages';
 import { decodeFrame, FrameAssembler, MAX_FRAME_BYTES } from '../../services/meter/frameCodec';
 import { ListenerSet } from '../../services/meter/ListenerSet';
@@ -7,6 +5,9 @@ import { MeterError } from '../../services/meter/MeterError';
 import type { MeterConnection } from '../../services/meter/MeterLink';
 import type { Command } from '../../services/meter/requests';
 import { waitForDelay } from '../../services/meter/waitForDelay';
+
+import type { FakeMeter } from './FakeMeter';
+import type { FaultCounter, LinkFault } from './linkFaults';
 
 const LATE_FRAME_DELAY_MS = SILENCE_TIMEOUT_MS + 1000;
 

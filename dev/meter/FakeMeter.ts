@@ -1,14 +1,15 @@
 import { sum } from 'd3-array';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { encodeRecording } from './encodeRecording';
-import { getWorkoutFrames, type StoredWorkout, type WorkoutDefect } from './workoutReplies';
 import type { Meter } from '../../domain/entities';
 import type { ConfigValues } from '../../domain/meter/config';
 import { supportsOpenWater } from '../../domain/meter/device';
 import type { Recording } from '../../domain/workouts/recording';
 import { countUtf8Bytes, encodeFrames } from '../../services/meter/frameCodec';
 import type { Command, CoursePayload, ProgramPayload } from '../../services/meter/requests';
+
+import { encodeRecording } from './encodeRecording';
+import { getWorkoutFrames, type StoredWorkout, type WorkoutDefect } from './workoutReplies';
 
 const DEFAULT_FLASH_CAPACITY_BYTES = 256 * 1024;
 

@@ -1,8 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { FakeConnection } from './FakeConnection';
-import type { FakeMeter } from './FakeMeter';
-import { advanceFaults, type FaultCounter, type LinkFault } from './linkFaults';
 import { MS_PER_SECOND } from '../../domain/units';
 import { countUtf8Bytes } from '../../services/meter/frameCodec';
 import { MeterError, throwIfAborted } from '../../services/meter/MeterError';
@@ -15,6 +12,10 @@ import {
 } from '../../services/meter/MeterLink';
 import { waitForDelay } from '../../services/meter/waitForDelay';
 import type { Unsubscribe } from '../../services/Services';
+
+import { FakeConnection } from './FakeConnection';
+import type { FakeMeter } from './FakeMeter';
+import { advanceFaults, type FaultCounter, type LinkFault } from './linkFaults';
 
 /** Connection, MTU exchange and service discovery. */
 const CONNECT_DURATION_MS = 1000;

@@ -1,7 +1,8 @@
-import type { FakeMeter } from './FakeMeter';
-import type { FakeMeterLink } from './FakeMeterLink';
 import { CommandClient } from '../../services/meter/CommandClient';
 import { MeterConnector } from '../../services/meter/MeterConnector';
+
+import type { FakeMeter } from './FakeMeter';
+import type { FakeMeterLink } from './FakeMeterLink';
 
 /** The real command client on a fake meter, for use without the stores. */
 export function createFakeClient(

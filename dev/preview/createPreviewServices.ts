@@ -8,6 +8,7 @@ import { locationProvider } from '../../services/native/locationProvider';
 import { getRegionalSettings, uses24HourClock } from '../../services/native/region';
 import type { Services } from '../../services/Services';
 import { DEVELOPMENT_PORTS, getLoopbackUrl } from '../ports';
+
 import {
   browserEvents,
   browserKeyValueStore,

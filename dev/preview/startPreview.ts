@@ -1,5 +1,3 @@
-import { createPreviewServices } from './createPreviewServices';
-import { loadFonts } from './loadFonts';
 import { systemClock } from '../../services/clock';
 import type { Services } from '../../services/Services';
 import type { FakeMeterLink } from '../meter/FakeMeterLink';
@@ -11,6 +9,9 @@ import {
   createPhoneFaultStore,
   type PhoneFaultStore,
 } from '../simulator/phoneFaults';
+
+import { createPreviewServices } from './createPreviewServices';
+import { loadFonts } from './loadFonts';
 import './preview.css';
 
 /** Lets browser tests, and the console, control the simulator. */

@@ -5,6 +5,7 @@ import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 
 import { DEMO_CREDENTIALS, seedDemoAccount } from '../demo/demoAccount';
 import { DEVELOPMENT_PORTS as ports, getLoopbackUrl } from '../ports';
+
 import {
   EXPO_ENVIRONMENT,
   getBackendArguments,

@@ -1,6 +1,7 @@
+import { TestClock } from '../../test/createTestServices';
+
 import { createDemoMeterLink } from './createDemoMeterLink';
 import { createMenuItems } from './developmentMenu';
-import { TestClock } from '../../test/createTestServices';
 
 function createMenu() {
   const clock = new TestClock();

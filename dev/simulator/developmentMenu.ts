@@ -1,11 +1,12 @@
 import type { ExpoDevMenuItem } from 'expo-dev-client';
 
-import { swimLastCourse, swimLastProgram } from './guidedSwims';
-import { recordOpenWaterSwim, recordPoolSwim, resetSimulator } from './simulatorActions';
 import { supportsOpenWater } from '../../domain/meter/device';
 import type { Clock } from '../../services/clock';
 import type { FakeMeterState } from '../meter/FakeMeter';
 import type { FakeMeterLink } from '../meter/FakeMeterLink';
+
+import { swimLastCourse, swimLastProgram } from './guidedSwims';
+import { recordOpenWaterSwim, recordPoolSwim, resetSimulator } from './simulatorActions';
 
 const LOW_BATTERY_PCT = 12;
 

@@ -1,7 +1,8 @@
-import { swimLastCourse, swimLastProgram } from './guidedSwims';
 import { buildConfig, buildProgram, buildStep, SERIAL } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
 import { FakeMeter, type FakeMeterState } from '../meter/FakeMeter';
+
+import { swimLastCourse, swimLastProgram } from './guidedSwims';
 
 const { clock } = createTestServices();
 

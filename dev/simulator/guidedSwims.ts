@@ -1,5 +1,3 @@
-import { formatNavigationCues } from './navigationCues';
-import { convertToTimestamp } from './simulatorActions';
 import { type ConfigValues, createDefaultConfig } from '../../domain/meter/config';
 import { formatStepCue } from '../../screens/programs/formatStepCue';
 import type { Clock } from '../../services/clock';
@@ -9,6 +7,9 @@ import { moveRecordingToEnd } from '../demo/moveRecording';
 import { generateOpenWaterSwim } from '../demo/openWaterSwim';
 import { generateProgramSwim } from '../demo/programSwim';
 import type { FakeMeter } from '../meter/FakeMeter';
+
+import { formatNavigationCues } from './navigationCues';
+import { convertToTimestamp } from './simulatorActions';
 
 /** Records a swim of the program received last, if any, and returns the cues spoken during it. */
 export function swimLastProgram(meter: FakeMeter, clock: Clock): string[] {

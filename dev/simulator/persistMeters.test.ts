@@ -1,7 +1,8 @@
-import { persistMeters } from './persistMeters';
 import { buildPoolRecording, SERIAL } from '../../test/builders';
 import { MemoryKeyValueStore } from '../../test/MemoryKeyValueStore';
 import { FakeMeter } from '../meter/FakeMeter';
+
+import { persistMeters } from './persistMeters';
 
 async function startMeter(storage: MemoryKeyValueStore) {
   const meter = new FakeMeter({ serial: SERIAL });

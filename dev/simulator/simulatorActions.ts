@@ -1,4 +1,3 @@
-import { createDemoMeterLink } from './createDemoMeterLink';
 import type { TurnError } from '../../domain/laps/turnErrors';
 import { MS_PER_SECOND } from '../../domain/units';
 import type { Clock } from '../../services/clock';
@@ -8,6 +7,8 @@ import { generatePoolSwim } from '../demo/poolSwim';
 import type { FakeMeter } from '../meter/FakeMeter';
 import type { FakeMeterLink } from '../meter/FakeMeterLink';
 import type { WorkoutDefect } from '../meter/workoutReplies';
+
+import { createDemoMeterLink } from './createDemoMeterLink';
 
 interface SwimFaults {
   turnError?: TurnError['kind'];

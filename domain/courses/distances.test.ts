@@ -1,9 +1,10 @@
+import { buildAntimeridianWaypoints, buildWaypoints } from '../../test/courseBuilders';
+
 import {
   calculateCourseDistanceM,
   calculateDistanceDifference,
   calculateLegDistancesM,
 } from './distances';
-import { buildAntimeridianWaypoints, buildWaypoints } from '../../test/courseBuilders';
 
 describe('calculateLegDistancesM', () => {
   it('measures each leg in order', () => {

@@ -1,5 +1,6 @@
-import { applyWaypointEdit, canCloseLoop } from './waypointEdits';
 import { buildWaypoints } from '../../test/courseBuilders';
+
+import { applyWaypointEdit, canCloseLoop } from './waypointEdits';
 
 const [FIRST, SECOND, THIRD] = buildWaypoints(3);
 

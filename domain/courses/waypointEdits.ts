@@ -1,6 +1,7 @@
 import type { Coordinate } from '../entities';
 import { wrapLongitude } from '../map/longitude';
 import { roundHalfUp } from '../rounding';
+
 import { COORDINATE_FRACTION_DIGITS, MAX_WAYPOINT_COUNT, MIN_WAYPOINT_COUNT } from './limits';
 
 export type WaypointEdit =

@@ -1,5 +1,6 @@
-import { escapeCellText, formatCsv } from './csv';
 import { buildCsvLocale } from '../../test/csvHelpers';
+
+import { escapeCellText, formatCsv } from './csv';
 
 describe('formatCsv', () => {
   it.each([

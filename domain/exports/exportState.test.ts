@@ -1,6 +1,7 @@
-import { getExportState, listPlatforms } from './exportState';
 import { buildPoolWorkout } from '../../test/builders';
 import { addExport, buildLink } from '../../test/exportBuilders';
+
+import { getExportState, listPlatforms } from './exportState';
 
 const WORKOUT = buildPoolWorkout();
 

@@ -1,5 +1,6 @@
-import { getWorkoutFileMetadata } from './fileMetadata';
 import { buildPoolWorkout } from '../../test/builders';
+
+import { getWorkoutFileMetadata } from './fileMetadata';
 
 it('names a file after the local start time of its workout', () => {
   const workout = { ...buildPoolWorkout(), utcOffsetMin: -600 };

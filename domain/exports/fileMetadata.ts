@@ -1,5 +1,6 @@
 import { convertDayToUtcDate, type EpochDay, getStartTime, getWallClockDate } from '../calendar';
 import type { Workout } from '../entities';
+
 import { formatIsoParts } from './formatIsoParts';
 
 const MIME_TYPES = {

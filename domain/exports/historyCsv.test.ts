@@ -1,4 +1,3 @@
-import { buildHistoryCsv } from './historyCsv';
 import {
   buildCourse,
   buildLap,
@@ -16,6 +15,8 @@ import {
 } from '../../test/workoutBuilders';
 import type { Workout } from '../entities';
 import { summarizeWorkout } from '../workouts/summary';
+
+import { buildHistoryCsv } from './historyCsv';
 
 function exportRow(workout: Workout, overrides = {}) {
   const history = {

@@ -4,10 +4,11 @@ import { calculateSwolf } from '../laps/lapFigures';
 import { calculatePace } from '../pace';
 import { roundHalfUp } from '../rounding';
 import { convertFromMetres, getWorkoutUnit } from '../units';
-import { type CsvCell, type CsvLocale, escapeCellText, formatCsv } from './csv';
-import { formatIsoParts } from './formatIsoParts';
 import { calculateCalories } from '../workouts/calories';
 import type { WorkoutSummary } from '../workouts/summary';
+
+import { type CsvCell, type CsvLocale, escapeCellText, formatCsv } from './csv';
+import { formatIsoParts } from './formatIsoParts';
 
 const COLUMNS = [
   'date',

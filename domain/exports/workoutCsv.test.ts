@@ -1,4 +1,3 @@
-import { buildWorkoutCsv } from './workoutCsv';
 import { buildLap, buildPoolWorkout, buildRest, buildSet } from '../../test/builders';
 import { buildCsvLocale, parseCsvRows } from '../../test/csvHelpers';
 import {
@@ -6,6 +5,8 @@ import {
   buildWorkoutFromFixes,
   buildWorkoutFromLaps,
 } from '../../test/workoutBuilders';
+
+import { buildWorkoutCsv } from './workoutCsv';
 
 const LOCALE = buildCsvLocale();
 

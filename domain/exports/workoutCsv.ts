@@ -9,6 +9,7 @@ import { analyzePoolWorkout } from '../laps/poolAnalysis';
 import { roundHalfUp } from '../rounding';
 import { calculateSplits } from '../tracks/splits';
 import { convertFromMetres, getDistanceUnit } from '../units';
+
 import { type CsvLocale, formatCsv } from './csv';
 
 const SPLIT_DISTANCE = 100;

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { buildLap, buildLaps, buildPoolWorkout, buildRest, buildSet } from '../../test/builders';
+import { buildWorkoutFromLaps, poolWorkoutArbitrary } from '../../test/workoutBuilders';
+
 import {
   applySuggestedFix,
   canMergeLaps,
@@ -11,8 +14,6 @@ import {
 } from './lapEdits';
 import { listLaps, sumLaps } from './lapFigures';
 import { detectTurnErrors } from './turnErrors';
-import { buildLap, buildLaps, buildPoolWorkout, buildRest, buildSet } from '../../test/builders';
-import { buildWorkoutFromLaps, poolWorkoutArbitrary } from '../../test/workoutBuilders';
 
 const TWO_SETS = [buildSet(buildLaps(2)), buildRest(20), buildSet(buildLaps(2))];
 

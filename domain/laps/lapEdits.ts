@@ -2,9 +2,10 @@ import { range } from 'd3-array';
 
 import type { Lap, Segment, SetSegment, Style, Workout } from '../entities';
 import { MS_PER_SECOND } from '../units';
+import { editWorkout } from '../workouts/workoutEdits';
+
 import { sumLaps } from './lapFigures';
 import { listAffectedLapIndexes, type TurnError } from './turnErrors';
-import { editWorkout } from '../workouts/workoutEdits';
 
 export const MIN_PART_COUNT = 2;
 const MAX_PART_COUNT = 10;

@@ -1,5 +1,6 @@
-import { calculateLapPace, calculateSwolf } from './lapFigures';
 import { buildLap } from '../../test/builders';
+
+import { calculateLapPace, calculateSwolf } from './lapFigures';
 
 describe('calculateLapPace', () => {
   it.each([

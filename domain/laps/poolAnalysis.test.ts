@@ -1,5 +1,6 @@
-import { analyzePoolWorkout } from './poolAnalysis';
 import { buildLap, buildLaps, buildPoolWorkout, buildRest, buildSet } from '../../test/builders';
+
+import { analyzePoolWorkout } from './poolAnalysis';
 
 function analyzeSegments(segments) {
   return analyzePoolWorkout(buildPoolWorkout({ segments }));

@@ -1,5 +1,6 @@
 import type { Lap, PoolWorkout, SetSegment, Style } from '../entities';
 import { roundHalfUp } from '../rounding';
+
 import {
   calculateLapPace,
   calculatePoolDistanceM,

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
-import { applySuggestedFix, correctLengths, dismissTurnError } from './lapEdits';
-import { detectTurnErrors } from './turnErrors';
 import { buildLap, buildLaps, buildRest, buildSet } from '../../test/builders';
 import { buildWorkoutFromLaps, poolWorkoutArbitrary } from '../../test/workoutBuilders';
+
+import { applySuggestedFix, correctLengths, dismissTurnError } from './lapEdits';
+import { detectTurnErrors } from './turnErrors';
 
 /** A lap that the meter counted as `lengths`, with the time and strokes of `swumLengths`. */
 function buildCountedLap(lengths, swumLengths = lengths) {

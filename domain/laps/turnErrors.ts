@@ -1,6 +1,7 @@
 import { range, sort } from 'd3-array';
 
 import type { Lap, Segment } from '../entities';
+
 import type { LapTotals } from './lapFigures';
 import { calculateBaselines, type LengthBaseline } from './lengthBaselines';
 

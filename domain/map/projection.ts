@@ -1,4 +1,5 @@
 import type { Coordinate } from '../entities';
+
 import { wrapLongitude } from './longitude';
 import { calculateLongitudeScale, type Region } from './region';
 

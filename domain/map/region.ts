@@ -2,6 +2,7 @@ import { extent } from 'd3-array';
 
 import type { Coordinate } from '../entities';
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from '../geo';
+
 import { wrapLongitude } from './longitude';
 
 const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;

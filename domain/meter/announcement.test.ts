@@ -1,5 +1,6 @@
-import { createSampleFigures, getAnnounceInterval } from './announcement';
 import { buildConfig } from '../../test/builders';
+
+import { createSampleFigures, getAnnounceInterval } from './announcement';
 
 it.each([
   ['pool', 25, 'length', 100],

@@ -1,8 +1,9 @@
-import { calculateRecentPaces, DEFAULT_PACES, estimateProgram } from './estimates';
-import { createRestStep } from './steps';
 import { buildLaps, buildPoolWorkout, buildSet, buildStep } from '../../test/builders';
 import type { DistanceUnit, Lap, Step } from '../entities';
 import { summarizeWorkout } from '../workouts/summary';
+
+import { calculateRecentPaces, DEFAULT_PACES, estimateProgram } from './estimates';
+import { createRestStep } from './steps';
 
 function estimateSteps(steps: Step[], distanceUnit: DistanceUnit = 'm') {
   return estimateProgram({ steps, distanceUnit }, DEFAULT_PACES);

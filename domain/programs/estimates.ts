@@ -1,11 +1,12 @@
 import { sum } from 'd3-array';
 
-import type { ProgramContent } from './steps';
 import { type DistanceUnit, type Step, type Style, STYLES } from '../entities';
 import { calculatePace } from '../pace';
 import { roundHalfUp } from '../rounding';
 import { convertToMetres } from '../units';
 import type { WorkoutSummary } from '../workouts/summary';
+
+import type { ProgramContent } from './steps';
 
 /** Seconds per 100 m. */
 export type PacesByStyle = Record<Style, number>;

@@ -1,10 +1,11 @@
 import { sum } from 'd3-array';
 
+import { buildStep } from '../../test/builders';
+import type { Step } from '../entities';
+
 import { DEFAULT_PACES } from './estimates';
 import { layOutProfile } from './profile';
 import { createRestStep } from './steps';
-import { buildStep } from '../../test/builders';
-import type { Step } from '../entities';
 
 function layOutSteps(steps: Step[]) {
   const options = { paces: DEFAULT_PACES, width: 310, minBarWidth: 5 };

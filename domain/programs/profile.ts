@@ -1,9 +1,10 @@
 import { min, range, sum } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
+import type { Step } from '../entities';
+
 import { estimateRepeat, type PacesByStyle } from './estimates';
 import type { ProgramContent } from './steps';
-import type { Step } from '../entities';
 
 /** The intensities of steps that are not swum against a target pace. */
 const INTENSITY_BY_KIND = { warmup: 0.45, swim: 0.65, rest: 0.1, cooldown: 0.33 };

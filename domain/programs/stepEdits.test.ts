@@ -1,5 +1,6 @@
-import { applyStepEdit, createStepEntries } from './stepEdits';
 import { buildStep } from '../../test/builders';
+
+import { applyStepEdit, createStepEntries } from './stepEdits';
 
 const buildEntry = (key: string, value: number) => ({ key, step: buildStep({ value }) });
 

@@ -1,6 +1,7 @@
+import type { Step } from '../entities';
+
 import { MAX_STEP_COUNT } from './limits';
 import { serializeStep } from './steps';
-import type { Step } from '../entities';
 
 /** Steps have no IDs, so the editor gives each a key that follows it through edits and moves. */
 export interface StepEntry {

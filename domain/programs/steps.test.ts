@@ -1,5 +1,6 @@
-import { isSameContent, roundToWholeLengths } from './steps';
 import { buildProgram, buildStep } from '../../test/builders';
+
+import { isSameContent, roundToWholeLengths } from './steps';
 
 describe('roundToWholeLengths', () => {
   it.each([

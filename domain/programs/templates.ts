@@ -1,7 +1,8 @@
-import { createRestStep, createSwimStep } from './steps';
 import type { DistanceUnit, Step } from '../entities';
 import { roundHalfUp } from '../rounding';
 import { convertToMetres } from '../units';
+
+import { createRestStep, createSwimStep } from './steps';
 
 /** Paces are per 100 m. Beginners get none: their aim is to finish each repeat with good form. */
 const TEMPLATE_STEPS = {

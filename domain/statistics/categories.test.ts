@@ -1,6 +1,7 @@
-import { findDefaultCategory, listStyles, listVenues } from './categories';
 import { buildLaps } from '../../test/builders';
 import { buildOpenWaterSummary, buildPoolSummary, FREE_25_M } from '../../test/statisticsBuilders';
+
+import { findDefaultCategory, listStyles, listVenues } from './categories';
 
 describe('listVenues', () => {
   it('lists each metre pool, then each yard pool, then open water', () => {

@@ -1,9 +1,10 @@
 import { greatest, sort } from 'd3-array';
 
 import { type Style, STYLES } from '../entities';
-import { sumMetricByStyle } from './metrics';
 import type { Pool } from '../laps/lapFigures';
 import type { WorkoutSummary } from '../workouts/summary';
+
+import { sumMetricByStyle } from './metrics';
 
 const RECENT_SWIM_COUNT = 20;
 

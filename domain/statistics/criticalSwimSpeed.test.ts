@@ -1,6 +1,7 @@
-import { calculateCriticalSwimSpeed } from './criticalSwimSpeed';
 import { buildLap } from '../../test/builders';
 import { buildPoolSummary, FREE_25_M, parseDay } from '../../test/statisticsBuilders';
+
+import { calculateCriticalSwimSpeed } from './criticalSwimSpeed';
 
 const TODAY = parseDay('2026-09-11');
 

@@ -1,8 +1,9 @@
 import type { EpochDay } from '../calendar';
 import { roundHalfUp } from '../rounding';
+import type { WorkoutSummary } from '../workouts/summary';
+
 import type { Category } from './categories';
 import { findPersonalBests, type PersonalBest } from './personalBests';
-import type { WorkoutSummary } from '../workouts/summary';
 
 export const RECENT_DAY_COUNT = 90;
 

@@ -1,6 +1,7 @@
 import type { Mode } from '../entities';
-import { type DayRange, isDayInRange } from './dayRanges';
 import type { WorkoutSummary } from '../workouts/summary';
+
+import { type DayRange, isDayInRange } from './dayRanges';
 
 export type ModeFilter = Mode | 'all';
 

@@ -1,9 +1,6 @@
 import { sum } from 'd3-array';
 import fc from 'fast-check';
 
-import { METRICS } from './metrics';
-import { getHistoryRange, getPeriod, PERIOD_KINDS } from './periods';
-import { calculatePeriodStatistics } from './periodStatistics';
 import {
   buildDatedOpenWaterWorkout,
   parseDay,
@@ -13,6 +10,10 @@ import { poolWorkoutArbitrary } from '../../test/workoutBuilders';
 import { STYLES } from '../entities';
 import { calculateCalories } from '../workouts/calories';
 import { summarizeWorkout } from '../workouts/summary';
+
+import { METRICS } from './metrics';
+import { getHistoryRange, getPeriod, PERIOD_KINDS } from './periods';
+import { calculatePeriodStatistics } from './periodStatistics';
 
 const RUN_OPTIONS = { seed: 1, numRuns: 100 };
 const MS_PER_MINUTE = 60_000;

@@ -1,5 +1,3 @@
-import { getPeriod } from './periods';
-import { calculatePeriodStatistics } from './periodStatistics';
 import { buildLap, buildLaps, buildPoolWorkout } from '../../test/builders';
 import {
   buildOpenWaterSummary,
@@ -9,6 +7,9 @@ import {
   STATISTICS_SETTINGS,
 } from '../../test/statisticsBuilders';
 import { summarizeWorkout } from '../workouts/summary';
+
+import { getPeriod } from './periods';
+import { calculatePeriodStatistics } from './periodStatistics';
 
 function calculateStatistics(
   summaries,

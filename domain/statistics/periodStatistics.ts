@@ -3,6 +3,8 @@ import { sum } from 'd3-array';
 import type { EpochDay } from '../calendar';
 import type { Settings } from '../entities';
 import { getDistanceUnit } from '../units';
+import type { WorkoutSummary } from '../workouts/summary';
+
 import { type DayRange, groupByRange, splitRange } from './dayRanges';
 import { filterByRange } from './filters';
 import {
@@ -15,7 +17,6 @@ import {
 } from './metrics';
 import { BUCKET_UNITS, getComparisonRange, type Period } from './periods';
 import { calculateAveragePace, calculateTotals, type Totals } from './totals';
-import type { WorkoutSummary } from '../workouts/summary';
 
 /** One bar: a day, week, month or year of a period. Values are in the chosen metric. */
 interface Bucket extends DayRange {

@@ -1,5 +1,6 @@
-import { getComparisonRange, getHistoryRange, getPeriod } from './periods';
 import { buildPoolSummary, parseDay, parseRange } from '../../test/statisticsBuilders';
+
+import { getComparisonRange, getHistoryRange, getPeriod } from './periods';
 
 const SUNDAY = 0;
 const MONDAY = 1;

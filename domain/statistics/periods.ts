@@ -6,8 +6,9 @@ import {
   DAYS_PER_WEEK,
   type EpochDay,
 } from '../calendar';
-import { type CalendarUnit, type DayRange, getCalendarRange, isDayInRange } from './dayRanges';
 import type { WorkoutSummary } from '../workouts/summary';
+
+import { type CalendarUnit, type DayRange, getCalendarRange, isDayInRange } from './dayRanges';
 
 export const PERIOD_KINDS = ['week', 'month', 'year', 'all'] as const;
 export type PeriodKind = (typeof PERIOD_KINDS)[number];

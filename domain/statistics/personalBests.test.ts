@@ -1,6 +1,7 @@
-import { findLongestSwims, findPersonalBests, findPersonalBestWorkoutIds } from './personalBests';
 import { buildLaps } from '../../test/builders';
 import { buildOpenWaterSummary, buildPoolSummary, FREE_25_M } from '../../test/statisticsBuilders';
+
+import { findLongestSwims, findPersonalBests, findPersonalBestWorkoutIds } from './personalBests';
 
 describe('findPersonalBests', () => {
   it('takes each distance from the swim that was fastest over it', () => {

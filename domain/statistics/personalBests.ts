@@ -1,9 +1,10 @@
 import { flatGroup } from 'd3-array';
 
 import { type Mode, type Style, STYLES } from '../entities';
-import { type Category, filterByVenue } from './categories';
 import type { BestEffort } from '../workouts/bestEfforts';
 import type { WorkoutSummary } from '../workouts/summary';
+
+import { type Category, filterByVenue } from './categories';
 
 export interface PersonalBest {
   effort: BestEffort;

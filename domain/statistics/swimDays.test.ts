@@ -1,5 +1,6 @@
-import { calculateWeeklyStreaks, listCalendarDays } from './swimDays';
 import { buildPoolSummary, parseDay } from '../../test/statisticsBuilders';
+
+import { calculateWeeklyStreaks, listCalendarDays } from './swimDays';
 
 const SUNDAY = 0;
 const MONDAY = 1;

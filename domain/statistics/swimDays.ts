@@ -1,9 +1,10 @@
 import { sort } from 'd3-array';
 
 import { DAYS_PER_WEEK, type EpochDay, getWeekStartDay } from '../calendar';
+import type { WorkoutSummary } from '../workouts/summary';
+
 import { splitRange } from './dayRanges';
 import { calculateRangeTotals, type RangeTotals } from './totals';
-import type { WorkoutSummary } from '../workouts/summary';
 
 interface WeeklyStreaks {
   currentWeekCount: number;

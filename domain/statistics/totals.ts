@@ -1,7 +1,8 @@
 import type { DistanceUnit } from '../entities';
 import { calculatePace } from '../pace';
-import { type DayRange, groupByRange } from './dayRanges';
 import type { WorkoutSummary } from '../workouts/summary';
+
+import { type DayRange, groupByRange } from './dayRanges';
 
 export interface Totals {
   swimCount: number;

@@ -1,4 +1,3 @@
-import { calculateTrend } from './trends';
 import { buildLaps } from '../../test/builders';
 import {
   buildOpenWaterSummary,
@@ -7,6 +6,8 @@ import {
   parseRange,
   STATISTICS_SETTINGS,
 } from '../../test/statisticsBuilders';
+
+import { calculateTrend } from './trends';
 
 const OPTIONS = {
   category: FREE_25_M,

@@ -3,6 +3,8 @@ import type { DistanceUnit, Settings, Style, UnitSystem } from '../entities';
 import { calculateLapPace, calculateSwolf, type LapTotals, sumLaps } from '../laps/lapFigures';
 import { roundHalfUp } from '../rounding';
 import { getDistanceUnit } from '../units';
+import type { StyleLapTotals, WorkoutSummary } from '../workouts/summary';
+
 import { type Category, filterByVenue, type Venue } from './categories';
 import {
   type CalendarUnit,
@@ -14,7 +16,6 @@ import {
 } from './dayRanges';
 import { MONTHS_PER_YEAR, type PeriodKind } from './periods';
 import { calculateAveragePace } from './totals';
-import type { StyleLapTotals, WorkoutSummary } from '../workouts/summary';
 
 /** A history up to this long has too few weeks for a line, and is shown by day. */
 const MAX_DAY_COUNT = 21;

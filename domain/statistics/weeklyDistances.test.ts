@@ -1,5 +1,6 @@
-import { calculateWeeklyDistances } from './weeklyDistances';
 import { buildPoolSummary, parseDay } from '../../test/statisticsBuilders';
+
+import { calculateWeeklyDistances } from './weeklyDistances';
 
 describe('calculateWeeklyDistances', () => {
   it('lists the last weeks oldest first, with 0 for a week without a swim', () => {

@@ -1,7 +1,8 @@
 import type { EpochDay } from '../calendar';
+import type { WorkoutSummary } from '../workouts/summary';
+
 import { listRecentRanges } from './dayRanges';
 import { calculateRangeTotals, type RangeTotals } from './totals';
-import type { WorkoutSummary } from '../workouts/summary';
 
 interface WeeklyDistanceOptions {
   today: EpochDay;

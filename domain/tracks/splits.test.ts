@@ -1,8 +1,9 @@
 import { cumsum, sum } from 'd3-array';
 import fc from 'fast-check';
 
-import { calculateSplits, SPLIT_DISTANCES } from './splits';
 import { buildFixes, buildWorkoutFromFixes, METRES_PER_DEGREE } from '../../test/workoutBuilders';
+
+import { calculateSplits, SPLIT_DISTANCES } from './splits';
 
 /** A workout due north through `[offsetS, distanceM]` points. */
 function buildWorkout(points, overrides) {

@@ -1,6 +1,7 @@
-import { buildTrack } from './trackFilter';
 import { START_TS } from '../../test/builders';
 import { buildFixes, METRES_PER_DEGREE } from '../../test/workoutBuilders';
+
+import { buildTrack } from './trackFilter';
 
 function measureTrack(fixes) {
   return buildTrack(fixes, START_TS).at(-1).distanceM;

@@ -4,6 +4,7 @@ import type { TrackPoint } from '../entities';
 import { calculateDistanceM } from '../geo';
 import { roundHalfUp } from '../rounding';
 import { MS_PER_SECOND } from '../units';
+
 import type { Fix } from './trackEncoding';
 
 /** A sprint (2 m/s) with a river's current behind it. Anything faster is a GPS error. */

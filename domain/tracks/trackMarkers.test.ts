@@ -1,8 +1,9 @@
-import { calculateSplits } from './splits';
-import { listTrackMarkers } from './trackMarkers';
 import { buildLakeWorkout } from '../../test/courseBuilders';
 import { buildFixes, buildWorkoutFromFixes } from '../../test/workoutBuilders';
 import type { Workout } from '../entities';
+
+import { calculateSplits } from './splits';
+import { listTrackMarkers } from './trackMarkers';
 
 function listMarkerNames(workout: Workout, splitDistance: number) {
   const markers = listTrackMarkers(calculateSplits(workout, splitDistance, 'm'));

@@ -2,6 +2,7 @@ import { max, tickStep } from 'd3-array';
 
 import type { Coordinate } from '../entities';
 import { calculateDistanceM } from '../geo';
+
 import type { Split } from './splits';
 
 const TARGET_SPLIT_MARKER_COUNT = 6;

@@ -1,5 +1,6 @@
 import { buildLap, buildLaps, buildPoolWorkout, buildRest, buildSet } from '../../test/builders';
 import { THIRD_OF_100 } from '../pool';
+
 import { findBestEfforts } from './bestEfforts';
 
 function buildSingleSetWorkout(laps, overrides = {}) {

@@ -1,4 +1,3 @@
-import { importWorkout } from './importWorkout';
 import {
   buildLap,
   buildLaps,
@@ -14,6 +13,8 @@ import {
   buildWorkoutFromFixes,
   buildWorkoutFromLaps,
 } from '../../test/workoutBuilders';
+
+import { importWorkout } from './importWorkout';
 
 describe('any recording', () => {
   it.each([-480, 0, 600])('gets the same ID on a phone at UTC offset %d min', (utcOffsetMin) => {

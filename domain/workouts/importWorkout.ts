@@ -4,6 +4,7 @@ import { roundHalfUp } from '../rounding';
 import { decodeTrack } from '../tracks/trackEncoding';
 import { buildTrack } from '../tracks/trackFilter';
 import { MS_PER_SECOND } from '../units';
+
 import {
   getWorkoutId,
   type OpenWaterRecording,

@@ -1,5 +1,6 @@
 import { buildLap, buildLaps, buildPoolWorkout, buildSet } from '../../test/builders';
 import { convertUtcDateToDay } from '../calendar';
+
 import { summarizeWorkout } from './summary';
 
 describe('summarizeWorkout', () => {

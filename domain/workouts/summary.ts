@@ -3,7 +3,6 @@ import { groups } from 'd3-array';
 import { apportionInteger } from '../apportion';
 import { type EpochDay, getLocalDay, getStartTime } from '../calendar';
 import { isPoolWorkout, type Lap, type Style, type Workout } from '../entities';
-import { type BestEffort, findBestEfforts } from './bestEfforts';
 import {
   calculatePoolDistanceM,
   hasSwolf,
@@ -11,6 +10,8 @@ import {
   listLaps,
   sumLaps,
 } from '../laps/lapFigures';
+
+import { type BestEffort, findBestEfforts } from './bestEfforts';
 
 /** The part of a workout that was swum in one style. The parts sum to the workout's totals. */
 interface StyleTotals {

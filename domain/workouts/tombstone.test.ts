@@ -1,7 +1,8 @@
-import { createWorkoutTombstone } from './tombstone';
-import { changeWorkoutStyle } from './workoutEdits';
 import { buildPoolWorkout } from '../../test/builders';
 import { buildFixes, buildWorkoutFromFixes } from '../../test/workoutBuilders';
+
+import { createWorkoutTombstone } from './tombstone';
+import { changeWorkoutStyle } from './workoutEdits';
 
 it('keeps neither the edited nor the original laps', () => {
   const workout = changeWorkoutStyle(buildPoolWorkout(), 'back');

@@ -3,6 +3,7 @@ import { sum } from 'd3-array';
 import { isPoolWorkout, type PoolWorkout, type Workout } from '../entities';
 import { calculatePoolDistanceM, listLaps, sumLaps } from '../laps/lapFigures';
 import { roundHalfUp } from '../rounding';
+
 import { calculateCalories } from './calories';
 
 type Totals = Pick<Workout, 'durationS' | 'elapsedDurationS' | 'distanceM'>;

@@ -1,4 +1,3 @@
-import { changePool, changeWorkoutStyle, restoreOriginal, revertWorkout } from './workoutEdits';
 import { buildLaps, buildPoolWorkout, buildSet } from '../../test/builders';
 import {
   buildFixes,
@@ -6,6 +5,8 @@ import {
   buildWorkoutFromLaps,
 } from '../../test/workoutBuilders';
 import { correctLengths, mergeLaps } from '../laps/lapEdits';
+
+import { changePool, changeWorkoutStyle, restoreOriginal, revertWorkout } from './workoutEdits';
 
 const LONG_COURSE = { poolLength: 50, poolUnit: 'm' };
 

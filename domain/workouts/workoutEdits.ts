@@ -3,6 +3,7 @@ import type { Pool } from '../laps/lapFigures';
 import { calculatePace } from '../pace';
 import { MAX_POOL_LENGTH, MIN_POOL_LENGTH } from '../pool';
 import { convertToMetres } from '../units';
+
 import { recalculateTotals } from './totals';
 
 /** The fields that the user can change. The totals follow from them. */

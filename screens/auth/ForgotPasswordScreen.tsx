@@ -3,16 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { createEmailSchema } from './credentialSchemas';
-import { EmailField } from './EmailField';
-import { FormIntro } from './FormIntro';
-import { SubmitButton } from './SubmitButton';
-import { useRequestForm } from './useRequestForm';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useSession } from '../../context/SessionContext';
 import type { ScreenProps } from '../../navigation/routes';
+
+import { createEmailSchema } from './credentialSchemas';
+import { EmailField } from './EmailField';
+import { FormIntro } from './FormIntro';
+import { SubmitButton } from './SubmitButton';
+import { useRequestForm } from './useRequestForm';
 
 export function ForgotPasswordScreen({
   navigation,

@@ -2,9 +2,10 @@ import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MIN_PASSWORD_LENGTH } from './credentialSchemas';
 import { IconButton } from '../../components/IconButton';
 import { TextField, type TextFieldProps } from '../../components/TextField';
+
+import { MIN_PASSWORD_LENGTH } from './credentialSchemas';
 
 export function PasswordField<Values extends FieldValues>(
   props: TextFieldProps<Values, Values>,

@@ -3,11 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { createNewPasswordSchema, createResetCodeSchema } from './credentialSchemas';
-import { FormIntro } from './FormIntro';
-import { NewPasswordField } from './PasswordField';
-import { SubmitButton } from './SubmitButton';
-import { useRequestForm } from './useRequestForm';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -16,6 +11,12 @@ import { useGuardedAction } from '../../components/useGuardedAction';
 import { useToast } from '../../components/useToast';
 import { useSession } from '../../context/SessionContext';
 import type { ScreenProps } from '../../navigation/routes';
+
+import { createNewPasswordSchema, createResetCodeSchema } from './credentialSchemas';
+import { FormIntro } from './FormIntro';
+import { NewPasswordField } from './PasswordField';
+import { SubmitButton } from './SubmitButton';
+import { useRequestForm } from './useRequestForm';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactNode {
   const { t } = useTranslation();

@@ -4,11 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { createEmailSchema, createPasswordSchema } from './credentialSchemas';
-import { EmailField } from './EmailField';
-import { PasswordField } from './PasswordField';
-import { SubmitButton } from './SubmitButton';
-import { useRequestForm } from './useRequestForm';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
@@ -17,6 +12,12 @@ import { Text } from '../../components/Text';
 import { useSession } from '../../context/SessionContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectExpiredEmail } from '../../stores/sessionStore';
+
+import { createEmailSchema, createPasswordSchema } from './credentialSchemas';
+import { EmailField } from './EmailField';
+import { PasswordField } from './PasswordField';
+import { SubmitButton } from './SubmitButton';
+import { useRequestForm } from './useRequestForm';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();

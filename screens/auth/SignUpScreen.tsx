@@ -4,6 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useSession } from '../../context/SessionContext';
+import type { Language } from '../../domain/entities';
+import type { ScreenProps } from '../../navigation/routes';
+
 import { createEmailSchema, createNewPasswordSchema } from './credentialSchemas';
 import { EmailField } from './EmailField';
 import { FormIntro } from './FormIntro';
@@ -11,12 +18,6 @@ import { NewPasswordField } from './PasswordField';
 import { SubmitButton } from './SubmitButton';
 import { usePrivacyPage } from './usePrivacyPage';
 import { useRequestForm } from './useRequestForm';
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
-import { useSession } from '../../context/SessionContext';
-import type { Language } from '../../domain/entities';
-import type { ScreenProps } from '../../navigation/routes';
 
 export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): ReactNode {
   const { t, i18n } = useTranslation();

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { RequestState } from './useRequestForm';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { SIZES } from '../../context/theme';
+
+import type { RequestState } from './useRequestForm';
 
 interface SubmitButtonProps {
   label: string;

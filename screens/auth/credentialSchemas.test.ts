@@ -1,9 +1,10 @@
+import { createI18n } from '../../utils/i18n';
+
 import {
   createEmailSchema,
   createNewPasswordSchema,
   createResetCodeSchema,
 } from './credentialSchemas';
-import { createI18n } from '../../utils/i18n';
 
 const { t } = createI18n('en');
 

@@ -1,6 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BottomSheet } from '../../components/BottomSheet';
+import { Screen } from '../../components/Screen';
+import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import { useServices } from '../../context/ServicesContext';
+import type { ScreenProps } from '../../navigation/routes';
+
 import { CourseOverview } from './editor/CourseOverview';
 import { EditorButtons } from './editor/EditorButtons';
 import { EditorHeader } from './editor/EditorHeader';
@@ -14,11 +20,6 @@ import { WaypointList } from './editor/WaypointList';
 import { WaypointListButtons } from './editor/WaypointListButtons';
 import { MeterFullSheet } from './MeterFullSheet';
 import { useCoursePublishing } from './useCoursePublishing';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Screen } from '../../components/Screen';
-import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
-import { useServices } from '../../context/ServicesContext';
-import type { ScreenProps } from '../../navigation/routes';
 
 export function CourseEditorScreen({ navigation, route }: ScreenProps<'CourseEditor'>): ReactNode {
   const { t } = useTranslation();

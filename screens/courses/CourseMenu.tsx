@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CoursePublishing } from './useCoursePublishing';
 import type { MenuAction } from '../../components/ActionSheet';
 import { PlanMenu } from '../plans/PlanMenu';
+
+import type { CoursePublishing } from './useCoursePublishing';
 
 interface CourseMenuProps {
   name: string;

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CourseMenu } from './CourseMenu';
-import { CourseSummary } from './CourseSummary';
-import { MeterFullSheet } from './MeterFullSheet';
-import { useCoursePublishing } from './useCoursePublishing';
-import { useHasPoolOnlyMeter } from './useHasPoolOnlyMeter';
 import type { MenuAction } from '../../components/ActionSheet';
 import type { Course } from '../../domain/entities';
 import { TransferFailureSheet } from '../meter/transfer/TransferFailureSheet';
 import { PlanRow } from '../plans/PlanRow';
 import { PlanStatus } from '../plans/PlanStatus';
+
+import { CourseMenu } from './CourseMenu';
+import { CourseSummary } from './CourseSummary';
+import { MeterFullSheet } from './MeterFullSheet';
+import { useCoursePublishing } from './useCoursePublishing';
+import { useHasPoolOnlyMeter } from './useHasPoolOnlyMeter';
 
 export function CourseRow({ course }: { course: Course }): ReactNode {
   const { t } = useTranslation();

@@ -4,9 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { ActiveCourseCard } from './ActiveCourseCard';
-import { CourseRow } from './CourseRow';
-import { useHasPoolOnlyMeter } from './useHasPoolOnlyMeter';
 import { Banner } from '../../components/Banner';
 import { type Action, Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,6 +12,10 @@ import { TabHeader } from '../../components/TabHeader';
 import { useAccountData } from '../../context/AccountContext';
 import { selectActiveCourse, selectCourses } from '../../stores/courses';
 import { PlanList } from '../plans/PlanList';
+
+import { ActiveCourseCard } from './ActiveCourseCard';
+import { CourseRow } from './CourseRow';
+import { useHasPoolOnlyMeter } from './useHasPoolOnlyMeter';
 
 export function CoursesScreen(): ReactNode {
   const { t } = useTranslation();

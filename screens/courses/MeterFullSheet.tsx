@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { CourseSummary } from './CourseSummary';
-import type { CoursePublishing } from './useCoursePublishing';
 import { BottomSheet } from '../../components/BottomSheet';
 import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/RowGroup';
@@ -13,6 +11,9 @@ import { useAccountData } from '../../context/AccountContext';
 import { SIZES } from '../../context/theme';
 import { selectPublishedCourses } from '../../stores/meter/selectors';
 import { FailureSheet } from '../meter/failure/FailureSheet';
+
+import { CourseSummary } from './CourseSummary';
+import type { CoursePublishing } from './useCoursePublishing';
 
 /** After a FULL reply, lists the published courses. Deleting one from the meter retries. */
 export function MeterFullSheet({ publishing }: { publishing: CoursePublishing }): ReactNode {

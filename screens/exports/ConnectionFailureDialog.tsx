@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Dialog } from '../../components/Dialog';
+
 import { PLATFORMS } from './platforms';
 import type { PlatformConnection } from './usePlatformConnection';
-import { Dialog } from '../../components/Dialog';
 
 export function ConnectionFailureDialog({
   connection,

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PLATFORMS } from './platforms';
-import { useBusyAction } from './useBusyAction';
 import { Dialog } from '../../components/Dialog';
 import { useToast } from '../../components/useToast';
 import { useAccount } from '../../context/AccountContext';
 import type { ExportPlatform } from '../../domain/entities';
 import { disconnectPlatform } from '../../stores/exports';
+
+import { PLATFORMS } from './platforms';
+import { useBusyAction } from './useBusyAction';
 
 interface DisconnectDialogProps {
   platform: ExportPlatform;

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConnectionFailureDialog } from './ConnectionFailureDialog';
-import { PLATFORMS } from './platforms';
-import { usePlatformConnection } from './usePlatformConnection';
 import { Banner } from '../../components/Banner';
 import { useAccountData } from '../../context/AccountContext';
 import type { ExportPlatform } from '../../domain/entities';
 import { listPlatforms } from '../../domain/exports/exportState';
+
+import { ConnectionFailureDialog } from './ConnectionFailureDialog';
+import { PLATFORMS } from './platforms';
+import { usePlatformConnection } from './usePlatformConnection';
 
 export function ExpiredLinkBanners(): ReactNode {
   const links = useAccountData(({ pullState }) => pullState.exportLinks);

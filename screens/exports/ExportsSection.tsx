@@ -2,15 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { HistoryExportRow } from './HistoryExportRow';
-import { PlatformRow } from './PlatformRow';
-import { StatusRow } from './StatusRow';
-import { useConfiguredPlatforms } from './useConfiguredPlatforms';
 import { Skeleton } from '../../components/Skeleton';
 import { useAccountData } from '../../context/AccountContext';
 import { SIZES } from '../../context/theme';
 import { getLinkState, listPlatforms } from '../../domain/exports/exportState';
 import { SettingsSection } from '../settings/SettingsSection';
+
+import { HistoryExportRow } from './HistoryExportRow';
+import { PlatformRow } from './PlatformRow';
+import { StatusRow } from './StatusRow';
+import { useConfiguredPlatforms } from './useConfiguredPlatforms';
 
 const SKELETON_HEIGHTS = [38, 38];
 

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createCsvLocale } from './createCsvLocale';
-import { Spinner } from './Spinner';
-import { useBusyAction } from './useBusyAction';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useAccount, useAccountData, useSettings } from '../../context/AccountContext';
@@ -12,6 +9,10 @@ import { useServices } from '../../context/ServicesContext';
 import { useToday } from '../../context/TodayContext';
 import { getHistoryFileMetadata } from '../../domain/exports/fileMetadata';
 import { buildHistoryCsv } from '../../domain/exports/historyCsv';
+
+import { createCsvLocale } from './createCsvLocale';
+import { Spinner } from './Spinner';
+import { useBusyAction } from './useBusyAction';
 
 export function HistoryExportRow(): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LINK_ICONS, PLATFORMS } from './platforms';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Logo } from '../../components/Logo';
@@ -10,6 +9,8 @@ import { Text } from '../../components/Text';
 import { DARK_THEME, SIZES } from '../../context/theme';
 import type { ExportPlatform } from '../../domain/entities';
 import type { LinkState } from '../../domain/exports/exportState';
+
+import { LINK_ICONS, PLATFORMS } from './platforms';
 
 const MARK_SIZE = 36;
 

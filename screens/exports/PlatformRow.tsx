@@ -1,16 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import type { ExportPlatform } from '../../domain/entities';
+import type { LinkState } from '../../domain/exports/exportState';
+
 import { ConnectionFailureDialog } from './ConnectionFailureDialog';
 import { DisconnectDialog } from './DisconnectDialog';
 import { LINK_ICONS, PLATFORMS } from './platforms';
 import { PlatformSheet } from './PlatformSheet';
 import { Spinner } from './Spinner';
 import { usePlatformConnection } from './usePlatformConnection';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import type { ExportPlatform } from '../../domain/entities';
-import type { LinkState } from '../../domain/exports/exportState';
 
 interface PlatformRowProps {
   platform: ExportPlatform;

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LinkCard } from './LinkCard';
-import { PLATFORMS } from './platforms';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import type { ExportPlatform } from '../../domain/entities';
 import type { LinkState } from '../../domain/exports/exportState';
+
+import { LinkCard } from './LinkCard';
+import { PLATFORMS } from './platforms';
 
 interface PlatformSheetProps {
   platform: ExportPlatform;

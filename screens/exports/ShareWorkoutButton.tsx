@@ -2,15 +2,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Spinner } from './Spinner';
-import { useBusyAction } from './useBusyAction';
-import { useWorkoutSharing } from './useWorkoutSharing';
 import { ActionSheet, type MenuAction } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
 import { useFormatters } from '../../context/FormatterContext';
 import { SIZES } from '../../context/theme';
 import { getStartTime } from '../../domain/calendar';
 import type { Workout } from '../../domain/entities';
+
+import { Spinner } from './Spinner';
+import { useBusyAction } from './useBusyAction';
+import { useWorkoutSharing } from './useWorkoutSharing';
 
 /** The header's share button, with its sheet of file formats. */
 export function ShareWorkoutButton({ workout }: { workout: Workout }): ReactNode {

@@ -1,11 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StatusIcon } from './platforms';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SIZES } from '../../context/theme';
+
+import type { StatusIcon } from './platforms';
 
 export type StatusAction = ComponentProps<typeof Button>;
 

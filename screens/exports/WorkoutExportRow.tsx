@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount, useAccountData } from '../../context/AccountContext';
+import type { ExportPlatform, Workout } from '../../domain/entities';
+import { type ExportState, getExportState } from '../../domain/exports/exportState';
+import { selectIsBackedUp, sendWorkout } from '../../stores/exports';
+
 import { ConnectionFailureDialog } from './ConnectionFailureDialog';
 import { PLATFORMS, type StatusIcon } from './platforms';
 import { type StatusAction, StatusRow } from './StatusRow';
 import { useBackupRejectedToast } from './useBackupRejectedToast';
 import { useBusyAction } from './useBusyAction';
 import { usePlatformConnection } from './usePlatformConnection';
-import { useAccount, useAccountData } from '../../context/AccountContext';
-import type { ExportPlatform, Workout } from '../../domain/entities';
-import { type ExportState, getExportState } from '../../domain/exports/exportState';
-import { selectIsBackedUp, sendWorkout } from '../../stores/exports';
 
 const STATE_ICONS: Record<ExportState, StatusIcon> = {
   not_backed_up: { name: 'cloud-upload-outline', color: 'textSecondary' },

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { WorkoutExportRow } from './WorkoutExportRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useAccountData } from '../../context/AccountContext';
 import type { Workout } from '../../domain/entities';
 import { listPlatforms } from '../../domain/exports/exportState';
+
+import { WorkoutExportRow } from './WorkoutExportRow';
 
 /** A row for each platform that is linked or already has the workout. */
 export function WorkoutExportsCard({ workout }: { workout: Workout }): ReactNode {

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { createCsvLocale } from './createCsvLocale';
-import { useBackupRejectedToast } from './useBackupRejectedToast';
 import { useAccount, useAccountData, useSettings } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import type { Workout } from '../../domain/entities';
@@ -10,6 +8,9 @@ import { buildGpx } from '../../domain/exports/gpx';
 import { buildWorkoutCsv } from '../../domain/exports/workoutCsv';
 import type { SharedFile } from '../../services/Services';
 import { downloadFitFile } from '../../stores/exports';
+
+import { createCsvLocale } from './createCsvLocale';
+import { useBackupRejectedToast } from './useBackupRejectedToast';
 
 /** For each format, a function that creates the file and opens the system's share sheet. */
 export function useWorkoutSharing(workout: Workout): Record<FileFormat, () => Promise<void>> {

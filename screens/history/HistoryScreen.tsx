@@ -3,9 +3,6 @@ import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { EmptyHistory } from './EmptyHistory';
-import { groupByWeek } from './groupByWeek';
-import { WeekHeader } from './WeekHeader';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { RowGroupItem } from '../../components/RowGroup';
@@ -16,6 +13,10 @@ import { WorkoutRow } from '../../components/WorkoutRow';
 import { useAccountData, useSettings } from '../../context/AccountContext';
 import { filterByMode, MODE_FILTERS, type ModeFilter } from '../../domain/statistics/filters';
 import { findPersonalBestWorkoutIds } from '../../domain/statistics/personalBests';
+
+import { EmptyHistory } from './EmptyHistory';
+import { groupByWeek } from './groupByWeek';
+import { WeekHeader } from './WeekHeader';
 
 /** The rows that stay mounted, in screen heights. */
 const WINDOW_SIZE = 7;

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { HistoryWeek } from './groupByWeek';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatters } from '../../context/FormatterContext';
 import { useToday } from '../../context/TodayContext';
 import { DAYS_PER_WEEK } from '../../domain/calendar';
+
+import type { HistoryWeek } from './groupByWeek';
 
 export function WeekHeader({ week: { startDay, totals } }: { week: HistoryWeek }): ReactNode {
   const { t } = useTranslation();

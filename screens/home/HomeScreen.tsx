@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { useBackupRefreshControl } from '../../components/useBackupRefreshControl';
+import { useAccountData, useSettings } from '../../context/AccountContext';
+import { useActiveMeter } from '../../context/useMeterStores';
+import { ExpiredLinkBanners } from '../exports/ExpiredLinkBanners';
+
 import { GettingStartedCard } from './GettingStartedCard';
 import { LastSwimCard } from './LastSwimCard';
 import { MeterCard } from './MeterCard';
@@ -8,12 +15,6 @@ import { PairingPrompt } from './PairingPrompt';
 import { RestoreCard } from './RestoreCard';
 import { useBackupFailureToast } from './useBackupFailureToast';
 import { WeekCard } from './WeekCard';
-import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
-import { useBackupRefreshControl } from '../../components/useBackupRefreshControl';
-import { useAccountData, useSettings } from '../../context/AccountContext';
-import { useActiveMeter } from '../../context/useMeterStores';
-import { ExpiredLinkBanners } from '../exports/ExpiredLinkBanners';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LastSwimLaps, LastSwimTrack } from './LastSwimPicture';
 import { Card } from '../../components/Card';
 import { Quantity } from '../../components/Quantity';
 import { StatGrid } from '../../components/StatGrid';
@@ -17,6 +16,8 @@ import { calculatePace } from '../../domain/pace';
 import { getWorkoutUnit } from '../../domain/units';
 import { calculateCalories } from '../../domain/workouts/calories';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
+
+import { LastSwimLaps, LastSwimTrack } from './LastSwimPicture';
 
 export function LastSwimCard({ summary }: { summary: WorkoutSummary }): ReactNode {
   const { t } = useTranslation();

@@ -3,8 +3,6 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { WeeklyDistanceChart } from './WeeklyDistanceChart';
-import { WeeklyGoalProgress } from './WeeklyGoalProgress';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -17,6 +15,9 @@ import { SIZES } from '../../context/theme';
 import { useToday } from '../../context/TodayContext';
 import { getWeekStartDay } from '../../domain/calendar';
 import { calculateTotals } from '../../domain/statistics/totals';
+
+import { WeeklyDistanceChart } from './WeeklyDistanceChart';
+import { WeeklyGoalProgress } from './WeeklyGoalProgress';
 
 export function WeekCard(): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBluetoothNotice } from './failure/useBluetoothNotice';
 import { DotLabel } from '../../components/DotLabel';
 import { useFormatters } from '../../context/FormatterContext';
 import type { ColorName, TextVariant } from '../../context/theme';
 import { useConnection, useSync } from '../../context/useMeterStores';
 import type { ConnectionStatus } from '../../domain/meter/connectionStatus';
+
+import { useBluetoothNotice } from './failure/useBluetoothNotice';
 
 const STATUS_COLORS: Record<ConnectionStatus, ColorName> = {
   disconnected: 'inactive',

@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProfileChart } from './ProfileChart';
-import { useProgramTexts } from './useProgramTexts';
 import { Card } from '../../components/Card';
 import { DotLabel } from '../../components/DotLabel';
 import { Quantity } from '../../components/Quantity';
@@ -14,6 +12,9 @@ import { useAccountData } from '../../context/AccountContext';
 import { SIZES } from '../../context/theme';
 import type { Program } from '../../domain/entities';
 import { selectTransferStatus } from '../../stores/meter/selectors';
+
+import { ProfileChart } from './ProfileChart';
+import { useProgramTexts } from './useProgramTexts';
 
 export function ActiveProgramCard({ program }: { program: Program }): ReactNode {
   const { t } = useTranslation();

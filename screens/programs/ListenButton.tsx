@@ -2,12 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { CueRow } from './CueRow';
-import { useCuePlayer } from './useCuePlayer';
 import { BottomSheet } from '../../components/BottomSheet';
 import { type Action, Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import type { ProgramContent } from '../../domain/programs/steps';
+
+import { CueRow } from './CueRow';
+import { useCuePlayer } from './useCuePlayer';
 
 interface ListenButtonProps {
   program: ProgramContent;

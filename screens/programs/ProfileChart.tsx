@@ -2,12 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { getStepColor } from './stepColor';
-import { useRecentPaces } from './useRecentPaces';
 import { BarGrowth } from '../../components/charts/BarGrowth';
 import { useTheme } from '../../context/ThemeContext';
 import { layOutProfile } from '../../domain/programs/profile';
 import type { ProgramContent } from '../../domain/programs/steps';
+
+import { getStepColor } from './stepColor';
+import { useRecentPaces } from './useRecentPaces';
 
 const DIMENSIONS = {
   card: { height: 48, minBarWidth: 6, gap: 2, radius: 3 },

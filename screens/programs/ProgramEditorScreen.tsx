@@ -1,5 +1,13 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { Screen } from '../../components/Screen';
+import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import { useServices } from '../../context/ServicesContext';
+import type { StepEntry } from '../../domain/programs/stepEdits';
+import { createDefaultStep } from '../../domain/programs/steps';
+import type { ScreenProps } from '../../navigation/routes';
+import { PlanNameSheet } from '../plans/PlanNameSheet';
+
 import { EditorFooter } from './editor/EditorFooter';
 import { EditorHeader } from './editor/EditorHeader';
 import { EditorNotice } from './editor/EditorNotice';
@@ -8,13 +16,6 @@ import { StepListFooter } from './editor/StepListFooter';
 import { StepSheet } from './editor/StepSheet';
 import { useProgramDraft } from './editor/useProgramDraft';
 import { ProgramOverview } from './ProgramOverview';
-import { Screen } from '../../components/Screen';
-import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
-import { useServices } from '../../context/ServicesContext';
-import type { StepEntry } from '../../domain/programs/stepEdits';
-import { createDefaultStep } from '../../domain/programs/steps';
-import type { ScreenProps } from '../../navigation/routes';
-import { PlanNameSheet } from '../plans/PlanNameSheet';
 
 export function ProgramEditorScreen({
   navigation,

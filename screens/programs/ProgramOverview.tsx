@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProfileChart } from './ProfileChart';
-import { useProgramTexts } from './useProgramTexts';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ProgramContent } from '../../domain/programs/steps';
+
+import { ProfileChart } from './ProfileChart';
+import { useProgramTexts } from './useProgramTexts';
 
 interface ProgramOverviewProps {
   program: ProgramContent;

@@ -2,9 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProgramMenu } from './ProgramMenu';
-import { ProgramSummary } from './ProgramSummary';
-import { useProgramTransfer } from './useProgramTransfer';
 import type { MenuAction } from '../../components/ActionSheet';
 import { useGuardedAction } from '../../components/useGuardedAction';
 import { useToast } from '../../components/useToast';
@@ -16,6 +13,10 @@ import { copyProgram } from '../../stores/programs';
 import { TransferFailureSheet } from '../meter/transfer/TransferFailureSheet';
 import { PlanRow } from '../plans/PlanRow';
 import { PlanStatus } from '../plans/PlanStatus';
+
+import { ProgramMenu } from './ProgramMenu';
+import { ProgramSummary } from './ProgramSummary';
+import { useProgramTransfer } from './useProgramTransfer';
 
 export function ProgramRow({ program }: { program: Program }): ReactNode {
   const { id, name } = program;

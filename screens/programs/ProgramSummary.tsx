@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { ProfileChart } from './ProfileChart';
-import { useProgramTexts } from './useProgramTexts';
 import type { ProgramContent } from '../../domain/programs/steps';
 import { PlanSummary } from '../plans/PlanSummary';
+
+import { ProfileChart } from './ProfileChart';
+import { useProgramTexts } from './useProgramTexts';
 
 /** A program's profile, name and size. `children` are a further line of text. */
 export function ProgramSummary({

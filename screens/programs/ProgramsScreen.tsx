@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { ActiveProgramCard } from './ActiveProgramCard';
-import { ProgramRow } from './ProgramRow';
 import { type Action, Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -13,6 +11,9 @@ import { TabHeader } from '../../components/TabHeader';
 import { useAccountData } from '../../context/AccountContext';
 import { selectActiveProgram, selectPrograms } from '../../stores/programs';
 import { PlanList } from '../plans/PlanList';
+
+import { ActiveProgramCard } from './ActiveProgramCard';
+import { ProgramRow } from './ProgramRow';
 
 export function ProgramsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getStepColor } from './stepColor';
-import { usePoolFit } from './usePoolFit';
 import { DotLabel } from '../../components/DotLabel';
 import { FieldMessage } from '../../components/FieldMessage';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../context/FormatterContext';
 import type { DistanceUnit, Step } from '../../domain/entities';
+
+import { getStepColor } from './stepColor';
+import { usePoolFit } from './usePoolFit';
 
 export function StepSummary({ step, unit }: { step: Step; unit: DistanceUnit }): ReactNode {
   const { t } = useTranslation();

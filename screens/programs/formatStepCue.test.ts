@@ -1,9 +1,10 @@
-import { formatStepCue } from './formatStepCue';
 import type { Language } from '../../domain/entities';
 import { createRestStep } from '../../domain/programs/steps';
 import { buildStep } from '../../test/builders';
 import { createI18n } from '../../utils/i18n';
 import { QuantityFormatter } from '../../utils/QuantityFormatter';
+
+import { formatStepCue } from './formatStepCue';
 
 function createVoice(language: Language) {
   const { t } = createI18n(language);

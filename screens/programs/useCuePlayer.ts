@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { formatStepCue } from './formatStepCue';
 import type { ProgramContent } from '../../domain/programs/steps';
 import { useMeterVoice } from '../meter/voice/useMeterVoice';
+
+import { formatStepCue } from './formatStepCue';
 
 interface CuePlayer {
   /** One for each step, in the meter's voice language. */

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRecentPaces } from './useRecentPaces';
 import { useFormatters } from '../../context/FormatterContext';
 import { estimateProgram } from '../../domain/programs/estimates';
 import type { ProgramContent } from '../../domain/programs/steps';
 import { SECONDS_PER_MINUTE } from '../../domain/units';
 import type { QuantityPart } from '../../utils/QuantityFormatter';
+
+import { useRecentPaces } from './useRecentPaces';
 
 const NO_BREAK_SPACE = '\u00A0';
 

@@ -2,8 +2,6 @@ import { range } from 'd3-array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsSection } from './SettingsSection';
-import { useUpdateSettings } from './useUpdateSettings';
 import { LANGUAGE_OPTIONS } from '../../components/languageOptions';
 import { PickerField } from '../../components/PickerField';
 import { useSettings } from '../../context/AccountContext';
@@ -11,6 +9,9 @@ import { useFormatters } from '../../context/FormatterContext';
 import { useToday } from '../../context/TodayContext';
 import { DAYS_PER_WEEK, getWeekStartDay } from '../../domain/calendar';
 import { getWeightUnit } from '../../domain/units';
+
+import { SettingsSection } from './SettingsSection';
+import { useUpdateSettings } from './useUpdateSettings';
 
 const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 const APPEARANCES = ['system', 'light', 'dark'] as const;

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsSection } from './SettingsSection';
 import { ListRow } from '../../components/ListRow';
 import { useActiveMeter } from '../../context/useMeterStores';
+
+import { SettingsSection } from './SettingsSection';
 
 export function MeterSection(): ReactNode {
   const { t } = useTranslation();

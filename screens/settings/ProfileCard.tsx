@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SettingSheet } from './SettingSheet';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -12,6 +11,8 @@ import { useFormatters } from '../../context/FormatterContext';
 import { SIZES } from '../../context/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/settings';
+
+import { SettingSheet } from './SettingSheet';
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation();

@@ -4,11 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useUpdateSettings } from './useUpdateSettings';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import type { RecordDraft } from '../../domain/records';
+
+import { useUpdateSettings } from './useUpdateSettings';
 
 interface SettingSheetProps {
   title: string;

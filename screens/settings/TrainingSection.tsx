@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsSection } from './SettingsSection';
-import { useUpdateSettings } from './useUpdateSettings';
-import { WeeklyGoalSheet } from './WeeklyGoalSheet';
-import { WeightSheet } from './WeightSheet';
 import { ListRow } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
 import { useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
+
+import { SettingsSection } from './SettingsSection';
+import { useUpdateSettings } from './useUpdateSettings';
+import { WeeklyGoalSheet } from './WeeklyGoalSheet';
+import { WeightSheet } from './WeightSheet';
 
 export function TrainingSection(): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingSheet } from './SettingSheet';
 import { useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
 import { WEEKLY_GOAL_LIMITS } from '../../domain/settings';
 import { convertFromMetres, convertToMetres } from '../../domain/units';
 import { allowBlank } from '../../utils/InputSchemas';
+
+import { SettingSheet } from './SettingSheet';
 
 export function WeeklyGoalSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();

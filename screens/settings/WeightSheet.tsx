@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingSheet } from './SettingSheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
 import { WEIGHT_LIMITS } from '../../domain/settings';
 import { convertFromKilograms, convertToKilograms } from '../../domain/units';
 import { allowBlank } from '../../utils/InputSchemas';
+
+import { SettingSheet } from './SettingSheet';
 
 const UNIT_OPTIONS = [
   { value: 'kg', label: 'kg' },

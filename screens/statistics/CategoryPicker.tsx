@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InlineButton } from './InlineButton';
-import { useCategoryFormat } from './useCategoryFormat';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
@@ -17,6 +15,9 @@ import {
   type Venue,
 } from '../../domain/statistics/categories';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
+
+import { InlineButton } from './InlineButton';
+import { useCategoryFormat } from './useCategoryFormat';
 
 interface CategoryPickerProps {
   summaries: WorkoutSummary[];

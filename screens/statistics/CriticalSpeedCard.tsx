@@ -2,8 +2,6 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BestTimeList } from './BestTimeList';
-import { useCategoryFormat } from './useCategoryFormat';
 import { Card } from '../../components/Card';
 import { Quantity } from '../../components/Quantity';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -16,6 +14,9 @@ import {
   RECENT_DAY_COUNT,
 } from '../../domain/statistics/criticalSwimSpeed';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
+
+import { BestTimeList } from './BestTimeList';
+import { useCategoryFormat } from './useCategoryFormat';
 
 interface CriticalSpeedCardProps {
   summaries: WorkoutSummary[];

@@ -2,9 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RangeCaption } from './RangeCaption';
-import { formatBucketLabel, formatRangeTitle } from './rangeLabels';
-import { METRIC_LABEL_KEYS, useMetricFormat } from './useMetricFormat';
 import { Card } from '../../components/Card';
 import { BarChart } from '../../components/charts/BarChart';
 import { Quantity } from '../../components/Quantity';
@@ -15,6 +12,10 @@ import type { CalendarUnit } from '../../domain/statistics/dayRanges';
 import type { ModeFilter } from '../../domain/statistics/filters';
 import { type Metric, METRICS } from '../../domain/statistics/metrics';
 import type { PeriodStatistics } from '../../domain/statistics/periodStatistics';
+
+import { RangeCaption } from './RangeCaption';
+import { formatBucketLabel, formatRangeTitle } from './rangeLabels';
+import { METRIC_LABEL_KEYS, useMetricFormat } from './useMetricFormat';
 
 const CHART_HEIGHT = 170;
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMetricFormat } from './useMetricFormat';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../context/FormatterContext';
 import { useToday } from '../../context/TodayContext';
@@ -11,6 +10,8 @@ import { isDayInRange } from '../../domain/statistics/dayRanges';
 import type { Metric } from '../../domain/statistics/metrics';
 import type { Period } from '../../domain/statistics/periods';
 import type { PeriodStatistics } from '../../domain/statistics/periodStatistics';
+
+import { useMetricFormat } from './useMetricFormat';
 
 interface PeriodCaptionProps {
   period: Period;

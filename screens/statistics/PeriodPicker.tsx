@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatRangeTitle } from './rangeLabels';
 import { IconButton } from '../../components/IconButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -10,6 +9,8 @@ import { useFormatters } from '../../context/FormatterContext';
 import type { EpochDay } from '../../domain/calendar';
 import type { DayRange } from '../../domain/statistics/dayRanges';
 import { type Period, PERIOD_KINDS, type PeriodKind } from '../../domain/statistics/periods';
+
+import { formatRangeTitle } from './rangeLabels';
 
 interface PeriodPickerProps {
   period: Period;

@@ -2,8 +2,6 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { formatRangeTitle } from './rangeLabels';
-import { TotalsCard } from './TotalsCard';
 import { EmptyState } from '../../components/EmptyState';
 import { Quantity } from '../../components/Quantity';
 import { RowGroupItem } from '../../components/RowGroup';
@@ -20,6 +18,9 @@ import { calculateAveragePace, calculateTotals } from '../../domain/statistics/t
 import { getDistanceUnit } from '../../domain/units';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
 import type { ScreenProps } from '../../navigation/routes';
+
+import { formatRangeTitle } from './rangeLabels';
+import { TotalsCard } from './TotalsCard';
 
 /** The swims behind a bar or a calendar day. */
 export function PeriodSwimsScreen({

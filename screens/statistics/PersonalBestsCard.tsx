@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BestTimeList } from './BestTimeList';
 import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
@@ -10,6 +9,8 @@ import { DAYS_PER_WEEK } from '../../domain/calendar';
 import type { Category } from '../../domain/statistics/categories';
 import { findPersonalBests } from '../../domain/statistics/personalBests';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
+
+import { BestTimeList } from './BestTimeList';
 
 interface PersonalBestsCardProps {
   summaries: WorkoutSummary[];

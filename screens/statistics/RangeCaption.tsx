@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { InlineButton } from './InlineButton';
-import { formatRangeTitle } from './rangeLabels';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../context/FormatterContext';
 import type { DayRange } from '../../domain/statistics/dayRanges';
 import type { ModeFilter } from '../../domain/statistics/filters';
+
+import { InlineButton } from './InlineButton';
+import { formatRangeTitle } from './rangeLabels';
 
 interface RangeCaptionProps {
   range: DayRange & { swimCount: number };

@@ -1,17 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { CategoryPicker } from './CategoryPicker';
-import { CriticalSpeedCard } from './CriticalSpeedCard';
-import { LongestSwimCard } from './LongestSwimCard';
-import { MetricCard } from './MetricCard';
-import { PeriodCaption } from './PeriodCaption';
-import { PeriodPicker } from './PeriodPicker';
-import { PersonalBestsCard } from './PersonalBestsCard';
-import { StylesCard } from './StylesCard';
-import { SwimDaysCard } from './SwimDaysCard';
-import { TotalsCard } from './TotalsCard';
-import { TrendCard } from './TrendCard';
-import { useCategory } from './useCategory';
 import { useSettings } from '../../context/AccountContext';
 import { useToday } from '../../context/TodayContext';
 import type { ModeFilter } from '../../domain/statistics/filters';
@@ -24,6 +12,19 @@ import {
 } from '../../domain/statistics/periods';
 import { calculatePeriodStatistics } from '../../domain/statistics/periodStatistics';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
+
+import { CategoryPicker } from './CategoryPicker';
+import { CriticalSpeedCard } from './CriticalSpeedCard';
+import { LongestSwimCard } from './LongestSwimCard';
+import { MetricCard } from './MetricCard';
+import { PeriodCaption } from './PeriodCaption';
+import { PeriodPicker } from './PeriodPicker';
+import { PersonalBestsCard } from './PersonalBestsCard';
+import { StylesCard } from './StylesCard';
+import { SwimDaysCard } from './SwimDaysCard';
+import { TotalsCard } from './TotalsCard';
+import { TrendCard } from './TrendCard';
+import { useCategory } from './useCategory';
 
 interface StatisticsCardsProps {
   /** Already filtered by `mode`. */

@@ -1,8 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ModeFilterSheet } from './ModeFilterSheet';
-import { StatisticsCards } from './StatisticsCards';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -11,6 +9,9 @@ import { useBackupRefreshControl } from '../../components/useBackupRefreshContro
 import { useAccountData } from '../../context/AccountContext';
 import { filterByMode, type ModeFilter } from '../../domain/statistics/filters';
 import { EmptyHistory } from '../history/EmptyHistory';
+
+import { ModeFilterSheet } from './ModeFilterSheet';
+import { StatisticsCards } from './StatisticsCards';
 
 export function StatisticsScreen(): ReactNode {
   const { t } = useTranslation();

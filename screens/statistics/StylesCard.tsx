@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useMetricFormat } from './useMetricFormat';
 import { Card } from '../../components/Card';
 import { DotLabel } from '../../components/DotLabel';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -14,6 +13,8 @@ import { useTheme } from '../../context/ThemeContext';
 import type { Metric } from '../../domain/statistics/metrics';
 import type { PeriodStatistics } from '../../domain/statistics/periodStatistics';
 import { getTotalDistanceUnit } from '../../domain/units';
+
+import { useMetricFormat } from './useMetricFormat';
 
 interface StylesCardProps {
   statistics: PeriodStatistics;

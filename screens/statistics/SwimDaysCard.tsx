@@ -2,7 +2,6 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RangeCaption } from './RangeCaption';
 import { Card } from '../../components/Card';
 import { calculateWeekCount, CalendarHeatmap } from '../../components/charts/CalendarHeatmap';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -16,6 +15,8 @@ import type { ModeFilter } from '../../domain/statistics/filters';
 import { calculateWeeklyStreaks, listCalendarDays } from '../../domain/statistics/swimDays';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
 import type { DateFormatter } from '../../utils/DateFormatter';
+
+import { RangeCaption } from './RangeCaption';
 
 interface SwimDaysCardProps {
   summaries: WorkoutSummary[];

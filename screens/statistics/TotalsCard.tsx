@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { METRIC_LABEL_KEYS, useMetricFormat } from './useMetricFormat';
 import { Card } from '../../components/Card';
 import { StatGrid } from '../../components/StatGrid';
 import { useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
 import type { Totals } from '../../domain/statistics/totals';
 import { getDistanceUnit } from '../../domain/units';
+
+import { METRIC_LABEL_KEYS, useMetricFormat } from './useMetricFormat';
 
 interface TotalsCardProps {
   totals: Totals;

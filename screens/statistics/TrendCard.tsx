@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TrendChart } from './TrendChart';
 import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -12,6 +11,8 @@ import type { DayRange } from '../../domain/statistics/dayRanges';
 import type { PeriodKind } from '../../domain/statistics/periods';
 import { calculateTrend, TREND_MEASURES, type TrendMeasure } from '../../domain/statistics/trends';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
+
+import { TrendChart } from './TrendChart';
 
 interface TrendCardProps extends DayRange {
   summaries: WorkoutSummary[];

@@ -2,14 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatRangeTitle, formatTrendLabel } from './rangeLabels';
-import { useTrendFormat } from './useTrendFormat';
 import { LineChart } from '../../components/charts/LineChart';
 import { Quantity } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../context/FormatterContext';
 import type { Category } from '../../domain/statistics/categories';
 import type { Trend, TrendMeasure, TrendPoint } from '../../domain/statistics/trends';
+
+import { formatRangeTitle, formatTrendLabel } from './rangeLabels';
+import { useTrendFormat } from './useTrendFormat';
 
 const CHART_HEIGHT = 124;
 

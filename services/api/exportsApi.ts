@@ -1,6 +1,7 @@
+import type { ExportPlatform } from '../../domain/entities';
+
 import type { HttpClient } from './httpClient';
 import type { components } from './schema';
-import type { ExportPlatform } from '../../domain/entities';
 
 type Schemas = components['schemas'];
 

@@ -1,6 +1,7 @@
 import axios, { AxiosError, type AxiosInstance, HttpStatusCode, isAxiosError } from 'axios';
 
 import type { ServerConnection } from '../Services';
+
 import { ApiError } from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 10_000;

@@ -1,4 +1,3 @@
-import { createGetRequest, createProgramRequest, INFO_REQUEST } from './requests';
 import { createFakeClient } from '../../dev/meter/createFakeClient';
 import { FakeMeterLink } from '../../dev/meter/FakeMeterLink';
 import { buildProgram, SERIAL } from '../../test/builders';
@@ -10,6 +9,8 @@ import {
   RECORDINGS,
   runWithTimers,
 } from '../../test/meter/meterHarness';
+
+import { createGetRequest, createProgramRequest, INFO_REQUEST } from './requests';
 
 const GET_REQUEST = createGetRequest(1000, { serial: SERIAL, utcOffsetMin: 0, weightKg: null });
 const PROGRAM_REQUEST = createProgramRequest(buildProgram());

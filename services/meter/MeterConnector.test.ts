@@ -1,6 +1,7 @@
-import { MeterConnector } from './MeterConnector';
 import { FakeMeter } from '../../dev/meter/FakeMeter';
 import { FakeMeterLink } from '../../dev/meter/FakeMeterLink';
+
+import { MeterConnector } from './MeterConnector';
 
 const { signal } = new AbortController();
 

@@ -1,4 +1,10 @@
 import {
+  type ConnectionEvent,
+  type ConnectionStatus,
+  getNextStatus,
+} from '../../domain/meter/connectionStatus';
+
+import {
   findMeter,
   type IdentifiedConnection,
   openConnection,
@@ -6,11 +12,6 @@ import {
 } from './findMeter';
 import { isMeterError, MeterError, throwIfAborted } from './MeterError';
 import type { MeterLink } from './MeterLink';
-import {
-  type ConnectionEvent,
-  type ConnectionStatus,
-  getNextStatus,
-} from '../../domain/meter/connectionStatus';
 
 export interface MeterAddress {
   serial: string;

@@ -1,11 +1,12 @@
-import type { CommandClient } from './CommandClient';
-import { isMeterError } from './MeterError';
-import { createGetRequest, INFO_REQUEST, type ListedWorkout, type MeterRequest } from './requests';
 import type { Workout } from '../../domain/entities';
 import { SETTINGS_ID } from '../../domain/records';
 import { MS_PER_SECOND } from '../../domain/units';
 import type { Clock } from '../clock';
 import type { LocalDatabase } from '../storage/LocalDatabase';
+
+import type { CommandClient } from './CommandClient';
+import { isMeterError } from './MeterError';
+import { createGetRequest, INFO_REQUEST, type ListedWorkout, type MeterRequest } from './requests';
 
 export interface DownloadRow extends ListedWorkout {
   status: 'waiting' | 'downloading' | 'saved' | 'unreadable';

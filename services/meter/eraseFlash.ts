@@ -1,8 +1,9 @@
 import type { Clock } from '../clock';
+import type { LocalDatabase } from '../storage/LocalDatabase';
+
 import { type CommandClient, isRetryableError, MAX_ATTEMPT_COUNT } from './CommandClient';
 import { downloadWorkouts, filterNewWorkouts } from './downloadWorkouts';
 import { CLEAR_REQUEST, createListRequest } from './requests';
-import type { LocalDatabase } from '../storage/LocalDatabase';
 
 interface EraseOptions {
   database: LocalDatabase;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { hasValidTotals, recordingSchema, timestampSchema } from './recordingSchema';
 import { COORDINATE_FRACTION_DIGITS } from '../../domain/courses/limits';
 import type { Course, DeviceConfig, Meter, Mode, Program, Workout } from '../../domain/entities';
 import type { ConfigValues } from '../../domain/meter/config';
@@ -8,6 +7,8 @@ import { roundHalfUp } from '../../domain/rounding';
 import { MS_PER_SECOND } from '../../domain/units';
 import { type ImportContext, importWorkout } from '../../domain/workouts/importWorkout';
 import { getWorkoutId } from '../../domain/workouts/recording';
+
+import { hasValidTotals, recordingSchema, timestampSchema } from './recordingSchema';
 
 export type ProgramPayload = Pick<Program, 'id' | 'name' | 'distanceUnit' | 'steps'>;
 

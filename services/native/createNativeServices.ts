@@ -4,6 +4,7 @@ import { Appearance } from 'react-native';
 
 import { systemClock } from '../clock';
 import type { Services } from '../Services';
+
 import { createBleMeterLink } from './ble/createBleMeterLink';
 import { createBrowser } from './browser';
 import { createCrashReporter } from './crashReporter';

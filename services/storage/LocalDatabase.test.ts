@@ -1,5 +1,3 @@
-import { DatabaseClosedError, LocalDatabase, RecordDeletedError } from './LocalDatabase';
-import { StorageWriteError, UserStorage } from './UserStorage';
 import { buildPoolWorkout, buildProgram } from '../../test/builders';
 import { createTestDependencies } from '../../test/createTestDependencies';
 import {
@@ -11,6 +9,9 @@ import {
   pushAndPull,
   saveProgram,
 } from '../../test/syncActions';
+
+import { DatabaseClosedError, LocalDatabase, RecordDeletedError } from './LocalDatabase';
+import { StorageWriteError, UserStorage } from './UserStorage';
 
 const WORKOUT = buildPoolWorkout();
 

@@ -10,6 +10,7 @@ import {
 } from '../../domain/records';
 import { getNextUpdatedAt, isTombstone } from '../../domain/versions';
 import type { Clock } from '../clock';
+
 import type { AccountData, Pairing } from './AccountData';
 import { RecordStorage } from './RecordStorage';
 import { StorageWriteError, type UserStorage } from './UserStorage';

@@ -1,10 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AccountData, CachedKind, QueueEntry, RecordReference } from './AccountData';
-import { checkFormatVersion, getQueueKey, getRecordKey } from './layout';
-import { readAccountData } from './readAccountData';
-import { SummaryIndex } from './SummaryIndex';
-import type { UserStorage } from './UserStorage';
 import type { Workout } from '../../domain/entities';
 import {
   getRecordId,
@@ -12,6 +7,12 @@ import {
   type RecordTypes,
   type SyncedRecord,
 } from '../../domain/records';
+
+import type { AccountData, CachedKind, QueueEntry, RecordReference } from './AccountData';
+import { checkFormatVersion, getQueueKey, getRecordKey } from './layout';
+import { readAccountData } from './readAccountData';
+import { SummaryIndex } from './SummaryIndex';
+import type { UserStorage } from './UserStorage';
 
 /**
  * Reads and writes an account's records. `cache` shows a record only once it is stored.

@@ -1,9 +1,10 @@
 import { descending } from 'd3-array';
 
-import { getShardKey, SHARD_KEY_PREFIX } from './layout';
-import type { UserStorage } from './UserStorage';
 import type { Workout } from '../../domain/entities';
 import { summarizeWorkout, type WorkoutSummary } from '../../domain/workouts/summary';
+
+import { getShardKey, SHARD_KEY_PREFIX } from './layout';
+import type { UserStorage } from './UserStorage';
 
 interface Shard {
   /** Newest first. */

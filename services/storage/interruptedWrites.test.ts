@@ -1,4 +1,3 @@
-import { StorageWriteError } from './UserStorage';
 import { createWorkoutTombstone } from '../../domain/workouts/tombstone';
 import { buildProgram } from '../../test/builders';
 import { createTestDependencies, type TestDependencies } from '../../test/createTestDependencies';
@@ -13,6 +12,8 @@ import {
 } from '../../test/syncActions';
 import { pullChanges } from '../sync/pullChanges';
 import { pushChanges } from '../sync/pushChanges';
+
+import { StorageWriteError } from './UserStorage';
 
 const [WORKOUT, AUGUST_WORKOUT, JULY_WORKOUT] = buildWorkouts(3, 30);
 

@@ -1,5 +1,6 @@
-import type { UserStorage } from './UserStorage';
 import type { RecordKind } from '../../domain/records';
+
+import type { UserStorage } from './UserStorage';
 
 /** Raise this, and migrate in `checkFormatVersion`, whenever a stored value changes shape. */
 const FORMAT_VERSION = 1;

@@ -1,7 +1,8 @@
+import { getRecordId, type RecordTypes } from '../../domain/records';
+
 import type { AccountData, CachedKind, Pairing, PullState, RecordReference } from './AccountData';
 import { getRecordKey, QUEUE_KEY_PREFIX } from './layout';
 import type { UserStorage } from './UserStorage';
-import { getRecordId, type RecordTypes } from '../../domain/records';
 
 const INITIAL_PULL_STATE: PullState = { cursor: null, isRestored: false, exportLinks: [] };
 const INITIAL_PAIRING: Pairing = { activeSerial: null, deviceIdsBySerial: {} };

@@ -1,6 +1,7 @@
-import { startLiveUpdates } from './liveUpdates';
 import { buildProgram } from '../../test/builders';
 import { createTestServices, setOnline } from '../../test/createTestServices';
+
+import { startLiveUpdates } from './liveUpdates';
 
 beforeEach(() => {
   jest.useFakeTimers();

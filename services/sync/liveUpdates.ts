@@ -1,4 +1,5 @@
 import type { Services, Socket, Unsubscribe } from '../Services';
+
 import { calculateBackoffMs } from './backoff';
 
 const INVALID_TOKEN_CLOSE_CODE = 1008;

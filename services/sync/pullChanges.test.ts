@@ -1,4 +1,3 @@
-import { pullChanges } from './pullChanges';
 import { createWorkoutTombstone } from '../../domain/workouts/tombstone';
 import { buildPoolWorkout } from '../../test/builders';
 import { createTestDependencies } from '../../test/createTestDependencies';
@@ -10,6 +9,8 @@ import {
   listSummaryDistances,
 } from '../../test/syncActions';
 import { ApiError } from '../api/ApiError';
+
+import { pullChanges } from './pullChanges';
 
 const WORKOUT = buildPoolWorkout();
 const BEFORE_EDIT = '2026-09-11T11:00:00.000Z';

@@ -1,9 +1,10 @@
-import { pushChanges } from './pushChanges';
 import { SETTINGS_ID } from '../../domain/records';
 import { buildLaps, buildPoolWorkout, buildSet, START_TS } from '../../test/builders';
 import { createTestDependencies } from '../../test/createTestDependencies';
 import { editDistance, insertWorkouts, listQueuedIds } from '../../test/syncActions';
 import { ApiError } from '../api/ApiError';
+
+import { pushChanges } from './pushChanges';
 
 describe('pushChanges', () => {
   it('sends the queued records and empties the queue', async () => {

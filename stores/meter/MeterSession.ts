@@ -9,6 +9,7 @@ import { MeterError } from '../../services/meter/MeterError';
 import { createListRequest, INFO_REQUEST, type ListedWorkout } from '../../services/meter/requests';
 import type { LocalDatabase } from '../../services/storage/LocalDatabase';
 import type { AccountDependencies } from '../AccountDependencies';
+
 import { selectActiveMeter } from './selectors';
 import { sendPendingDeletions } from './transferRecords';
 

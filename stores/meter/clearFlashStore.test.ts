@@ -1,4 +1,3 @@
-import { selectActiveMeter, selectTransferStatus } from './selectors';
 import { buildCourse, buildPoolRecording } from '../../test/builders';
 import {
   createMeter,
@@ -10,6 +9,8 @@ import {
   startPairedPhone,
 } from '../../test/meter/meterHarness';
 import { saveProgram } from '../../test/syncActions';
+
+import { selectActiveMeter, selectTransferStatus } from './selectors';
 
 const LATER_RECORDING = buildPoolRecording({ startTs: 4000 });
 

@@ -7,6 +7,7 @@ import { downloadWorkouts, filterNewWorkouts } from '../../services/meter/downlo
 import { eraseFlash } from '../../services/meter/eraseFlash';
 import type { ListedWorkout } from '../../services/meter/requests';
 import type { AccountDependencies } from '../AccountDependencies';
+
 import type { ConnectionStore } from './connectionStore';
 import { classifyFailure, type MeterFailure } from './meterFailure';
 import type { MeterSession } from './MeterSession';

@@ -1,4 +1,3 @@
-import { selectActiveMeter } from './selectors';
 import { FakeMeterLink } from '../../dev/meter/FakeMeterLink';
 import {
   createMeter,
@@ -13,6 +12,8 @@ import {
   startSecondPhone,
 } from '../../test/meter/meterHarness';
 import { listQueuedIds, pushAndPull } from '../../test/syncActions';
+
+import { selectActiveMeter } from './selectors';
 
 beforeEach(() => jest.useFakeTimers());
 

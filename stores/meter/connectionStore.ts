@@ -4,6 +4,7 @@ import { allowsConnection } from '../../services/meter/MeterLink';
 import type { Unsubscribe } from '../../services/Services';
 import type { AccountData } from '../../services/storage/AccountData';
 import type { AccountDependencies } from '../AccountDependencies';
+
 import type { BluetoothStore, BluetoothStoreState } from './bluetoothStore';
 import { classifyFailure, type MeterFailure } from './meterFailure';
 import type { MeterSession, SessionState } from './MeterSession';

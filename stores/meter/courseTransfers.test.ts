@@ -1,6 +1,5 @@
 import { range } from 'd3-array';
 
-import { selectPendingDeletionIds, selectPublishedCourses } from './selectors';
 import { FakeMeter } from '../../dev/meter/FakeMeter';
 import { buildCourse, SERIAL } from '../../test/builders';
 import {
@@ -10,6 +9,8 @@ import {
   setForeground,
   startPairedPhone,
 } from '../../test/meter/meterHarness';
+
+import { selectPendingDeletionIds, selectPublishedCourses } from './selectors';
 
 async function publishCourse({ database, transferStore }, course = buildCourse()) {
   await database.saveRecord('courses', course.id, () => course);

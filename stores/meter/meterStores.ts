@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../services/Services';
 import type { AccountDependencies } from '../AccountDependencies';
+
 import { type BluetoothStore, createBluetoothStore } from './bluetoothStore';
 import { type ClearFlashStore, createClearFlashStore } from './clearFlashStore';
 import { type ConnectionStore, createConnectionStore } from './connectionStore';

@@ -1,4 +1,3 @@
-import { selectActiveMeter } from './selectors';
 import {
   createMeter,
   createPhoneServices,
@@ -8,6 +7,8 @@ import {
   startMeterPhone,
   startPairedPhone,
 } from '../../test/meter/meterHarness';
+
+import { selectActiveMeter } from './selectors';
 
 beforeEach(() => jest.useFakeTimers());
 

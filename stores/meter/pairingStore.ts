@@ -5,6 +5,7 @@ import { CommandClient } from '../../services/meter/CommandClient';
 import type { Advertisement } from '../../services/meter/MeterLink';
 import { INFO_REQUEST } from '../../services/meter/requests';
 import type { AccountDependencies } from '../AccountDependencies';
+
 import { classifyFailure, type MeterFailure } from './meterFailure';
 import type { MeterSession } from './MeterSession';
 

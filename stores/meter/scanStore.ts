@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { BluetoothStore } from './bluetoothStore';
-import { classifyFailure } from './meterFailure';
-import type { PairingStore } from './pairingStore';
 import { getSignalStrength, type SignalStrength } from '../../domain/meter/device';
 import type { Advertisement } from '../../services/meter/MeterLink';
 import { waitForDelay } from '../../services/meter/waitForDelay';
 import type { Services, Unsubscribe } from '../../services/Services';
+
+import type { BluetoothStore } from './bluetoothStore';
+import { classifyFailure } from './meterFailure';
+import type { PairingStore } from './pairingStore';
 
 const SCAN_TIMEOUT_MS = 10_000;
 const SCAN_RETRY_DELAY_MS = 10_000;

@@ -10,6 +10,7 @@ import {
 } from '../../test/meter/meterHarness';
 import { deleteWorkout, pushAndPull } from '../../test/syncActions';
 import { updateSettings } from '../settings';
+
 import { selectActiveMeter, selectNotBackedUpIds } from './selectors';
 
 beforeEach(() => jest.useFakeTimers());

@@ -8,6 +8,7 @@ import {
   filterNewWorkouts,
 } from '../../services/meter/downloadWorkouts';
 import type { AccountDependencies } from '../AccountDependencies';
+
 import { classifyFailure, type MeterFailure } from './meterFailure';
 import type { MeterSession } from './MeterSession';
 

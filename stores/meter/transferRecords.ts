@@ -1,4 +1,3 @@
-import { selectPendingDeletionIds } from './selectors';
 import type { Transfer } from '../../domain/entities';
 import { listLiveTransfers } from '../../domain/meter/transfers';
 import { getTransferId } from '../../domain/records';
@@ -6,6 +5,8 @@ import type { CommandClient } from '../../services/meter/CommandClient';
 import { isMeterError } from '../../services/meter/MeterError';
 import { createDeleteRequest } from '../../services/meter/requests';
 import type { LocalDatabase } from '../../services/storage/LocalDatabase';
+
+import { selectPendingDeletionIds } from './selectors';
 
 export async function deleteCourseFromMeter(
   client: CommandClient,

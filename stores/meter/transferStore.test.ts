@@ -10,6 +10,7 @@ import {
 } from '../../test/meter/meterHarness';
 import { pushAndPull, saveProgram } from '../../test/syncActions';
 import { updateSettings } from '../settings';
+
 import { selectConfig, selectTransferStatus } from './selectors';
 
 const NOW = '2026-09-11T12:00:00.000Z';

@@ -13,6 +13,7 @@ import {
 } from '../../services/meter/requests';
 import type { LocalDatabase } from '../../services/storage/LocalDatabase';
 import type { AccountDependencies } from '../AccountDependencies';
+
 import { classifyFailure, type MeterFailure } from './meterFailure';
 import type { MeterSession } from './MeterSession';
 import { selectActiveMeter, selectConfig } from './selectors';

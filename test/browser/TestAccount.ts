@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { API_URL } from './environment';
 import { createScriptClient, uploadWorkouts } from '../../dev/demo/demoAccount';
 import type { Settings } from '../../domain/entities';
 import { postSignup, type SessionResponse } from '../../services/api/authApi';
 import type { HttpClient } from '../../services/api/httpClient';
 import { type ChangeSet, fetchChangePage, postChangeSet } from '../../services/api/syncApi';
 import { createI18n } from '../../utils/i18n';
+
+import { API_URL } from './environment';
 
 export function createCredentials() {
   return { email: `swimmer-${randomUUID().slice(0, 8)}@example.com`, password: 'tumble-turn-25' };

@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
-import { PORTS } from './environment';
-import type { TestAccount } from './TestAccount';
 import { getLoopbackUrl } from '../../dev/ports';
 import type { Workout } from '../../domain/entities';
 import { PlatformAthlete } from '../PlatformAthlete';
+
+import { PORTS } from './environment';
+import type { TestAccount } from './TestAccount';
 
 export function createAthlete() {
   return new PlatformAthlete(getLoopbackUrl(PORTS.platforms));

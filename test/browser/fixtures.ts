@@ -1,8 +1,9 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import type { Settings } from '../../domain/entities';
+
 import { PORTS } from './environment';
 import { TestAccount } from './TestAccount';
-import type { Settings } from '../../domain/entities';
 
 export const test = baseTest.extend<{
   settings: Partial<Settings>;

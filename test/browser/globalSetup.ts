@@ -10,6 +10,7 @@ import {
   waitForPort,
 } from '../../dev/scripts/backend';
 import { startBackend } from '../startBackend';
+
 import { API_URL, PORTS } from './environment';
 
 const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');

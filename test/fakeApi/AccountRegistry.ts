@@ -1,7 +1,8 @@
-import { FakeAccount } from './FakeAccount';
 import type { Settings } from '../../domain/entities';
 import { SETTINGS_ID } from '../../domain/records';
 import type { Credentials, SessionResponse } from '../../services/api/authApi';
+
+import { FakeAccount } from './FakeAccount';
 
 const CREATED_AT = '2026-01-05T09:00:00.000Z';
 

@@ -2,6 +2,7 @@ import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 
 
 import type { ServerConnection } from '../../services/Services';
 import type { FakeApiServer } from '../FakeApiServer';
+
 import { FakeSocket } from './FakeSocket';
 import type { FakeRequest } from './Route';
 

@@ -1,5 +1,6 @@
-import type { AccountRegistry } from './AccountRegistry';
 import type { Socket } from '../../services/Services';
+
+import type { AccountRegistry } from './AccountRegistry';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 const INVALID_TOKEN_CLOSE_CODE = 1008;

@@ -2,6 +2,7 @@ import { HttpStatusCode } from 'axios';
 
 import type { paths } from '../../services/api/schema';
 import type { FakeApiServer } from '../FakeApiServer';
+
 import type { FakeAccount } from './FakeAccount';
 
 export interface FakeRequest<Body = unknown> {

@@ -1,7 +1,8 @@
 import { HttpStatusCode } from 'axios';
 
-import { type AccountContext, requireAccount, type Route, type RouteContext } from './Route';
 import type { components } from '../../services/api/schema';
+
+import { type AccountContext, requireAccount, type Route, type RouteContext } from './Route';
 
 type Schemas = components['schemas'];
 

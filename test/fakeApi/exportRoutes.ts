@@ -1,10 +1,11 @@
 import { HttpStatusCode } from 'axios';
 
-import type { FakeAccount } from './FakeAccount';
-import { type AccountContext, type FakeResponse, requireAccount, type Route } from './Route';
 import type { ExportLink, ExportPlatform, Workout } from '../../domain/entities';
 import type { LinkRequest } from '../../services/api/exportsApi';
 import { addExport, buildLink } from '../exportBuilders';
+
+import type { FakeAccount } from './FakeAccount';
+import { type AccountContext, type FakeResponse, requireAccount, type Route } from './Route';
 
 /** The fake has no platform behind it: an authorization code names the result of its exchange. */
 const STATUSES_BY_CODE = {

@@ -1,8 +1,5 @@
 import { HttpStatusCode } from 'axios';
 
-import { queueNewWorkout } from './exportRoutes';
-import { type FakeAccount, selectRecords } from './FakeAccount';
-import { type AccountContext, type FakeResponse, requireAccount, type Route } from './Route';
 import type { Workout } from '../../domain/entities';
 import {
   getRecordId,
@@ -12,6 +9,10 @@ import {
 } from '../../domain/records';
 import type { RecordVersion } from '../../domain/versions';
 import type { ChangePage, ChangeSet } from '../../services/api/syncApi';
+
+import { queueNewWorkout } from './exportRoutes';
+import { type FakeAccount, selectRecords } from './FakeAccount';
+import { type AccountContext, type FakeResponse, requireAccount, type Route } from './Route';
 
 function pullChanges({ server, account, query }: AccountContext): FakeResponse<ChangePage> {
   const since = Number(query.since ?? 0);

@@ -1,4 +1,3 @@
-import { CONTRACT_SERVERS, createClient, PASSWORD, signUpUser } from './contractServers';
 import {
   postChangePassword,
   postDeleteAccount,
@@ -9,6 +8,8 @@ import {
   postSignup,
 } from '../../services/api/authApi';
 import { fetchChangePage } from '../../services/api/syncApi';
+
+import { CONTRACT_SERVERS, createClient, PASSWORD, signUpUser } from './contractServers';
 
 const NEW_PASSWORD = 'open-water-750';
 

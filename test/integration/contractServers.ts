@@ -8,6 +8,7 @@ import { createHttpClient } from '../../services/api/httpClient';
 import type { ServerConnection, Socket } from '../../services/Services';
 import { FakeApiServer, REGIONAL_SETTINGS } from '../FakeApiServer';
 import { readResetCode } from '../readResetCode';
+
 import { API_URL } from './testServer';
 
 export const PASSWORD = 'tumble-turn-25';

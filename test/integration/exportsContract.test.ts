@@ -1,5 +1,3 @@
-import { CONTRACT_SERVERS, createClient, signUpUser } from './contractServers';
-import { INTEGRATION_BACKEND } from './testServer';
 import { getLoopbackUrl } from '../../dev/ports';
 import { createWorkoutTombstone } from '../../domain/workouts/tombstone';
 import {
@@ -14,6 +12,9 @@ import { fetchChangePage, postChangeSet } from '../../services/api/syncApi';
 import { buildPoolWorkout } from '../builders';
 import { answerFakeConsent } from '../fakeApi/exportRoutes';
 import { parseQuery, PlatformAthlete, RETURN_URL } from '../PlatformAthlete';
+
+import { CONTRACT_SERVERS, createClient, signUpUser } from './contractServers';
+import { INTEGRATION_BACKEND } from './testServer';
 
 const [FAKE_SERVER, REAL_SERVER] = CONTRACT_SERVERS;
 const PLATFORMS_URL = getLoopbackUrl(INTEGRATION_BACKEND.ports.platforms);

@@ -9,6 +9,7 @@ import { changePool } from '../../domain/workouts/workoutEdits';
 import { postChangeSet } from '../../services/api/syncApi';
 import { buildLap, buildLaps, buildPoolWorkout, buildRest, buildSet } from '../builders';
 import { buildWorkoutFromFixes, buildWorkoutFromLaps } from '../workoutBuilders';
+
 import { CONTRACT_SERVERS, signUpUser } from './contractServers';
 
 const [, REAL_SERVER] = CONTRACT_SERVERS;

@@ -1,4 +1,5 @@
 import { startBackend } from '../startBackend';
+
 import { INTEGRATION_BACKEND } from './testServer';
 
 export default async function setUpBackend() {

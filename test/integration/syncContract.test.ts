@@ -16,6 +16,7 @@ import {
   START_TS,
 } from '../builders';
 import { createTestServices } from '../createTestServices';
+
 import { CONTRACT_SERVERS, createClient, INVALID_RECORD_ID, signUpUser } from './contractServers';
 
 const EARLIER = '2026-09-11T12:00:00.000Z';

@@ -3,6 +3,7 @@ import { BleManager } from 'react-native-ble-plx';
 
 import { createBleMeterLink } from '../../services/native/ble/createBleMeterLink';
 import { MemoryKeyValueStore } from '../MemoryKeyValueStore';
+
 import { MockBleModule } from './MockBleModule';
 
 let mockBleModule: MockBleModule;

@@ -1,9 +1,10 @@
 import { act } from '@testing-library/react-native';
 
-import { createMeter, createPhoneServices } from './meterHarness';
 import type { FakeMeter } from '../../dev/meter/FakeMeter';
 import { buildMeter } from '../builders';
 import { advanceTime, renderSignedInApp } from '../renderApp';
+
+import { createMeter, createPhoneServices } from './meterHarness';
 
 type PairedAppOptions = Omit<NonNullable<Parameters<typeof renderSignedInApp>[0]>, 'meters'> & {
   meter?: FakeMeter;

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 
 import { FRAME_FAULT_KINDS } from '../../dev/meter/linkFaults';
 import { pushAndPull } from '../syncActions';
+
 import {
   EXPECTED_WORKOUTS,
   readStoredWorkouts,

@@ -1,9 +1,10 @@
 import type { Route } from '@playwright/test';
 
-import { test } from './fixtures';
 import { API_URL } from '../browser/environment';
 import { buildCourse, buildMeter, buildProgram } from '../builders';
 import { buildWorkouts } from '../syncActions';
+
+import { test } from './fixtures';
 
 test('backup states', async ({ account, context, page, t, captureScreen }) => {
   await account.openApp(page);

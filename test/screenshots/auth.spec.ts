@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { test as screenshotTest } from './fixtures';
 import { postChangePassword } from '../../services/api/authApi';
 import { API_URL } from '../browser/environment';
+
+import { test as screenshotTest } from './fixtures';
 
 /** Before sign-in, the app uses the phone's language. */
 const test = screenshotTest.extend({

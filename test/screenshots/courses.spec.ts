@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { test } from './fixtures';
 import { DEMO_COURSES } from '../../dev/demo/demoCourses';
 import { longPressElement, removeMap } from '../browser/previewMap';
 import { buildMeter } from '../builders';
 import { buildCourseTransfer } from '../courseBuilders';
+
+import { test } from './fixtures';
 
 const [BAY_LOOP, , ZIGZAG] = DEMO_COURSES;
 const EARLIER = '2014-01-01T00:00:00.000Z';

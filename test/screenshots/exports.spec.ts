@@ -1,7 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { test } from './fixtures';
 import { generatePoolSwim } from '../../dev/demo/poolSwim';
 import {
   authorizeAthlete,
@@ -12,6 +11,8 @@ import {
 import { buildMeter, buildPoolWorkout, START_TS } from '../builders';
 import { buildLakeWorkout } from '../courseBuilders';
 import { buildWorkoutFromFixes } from '../workoutBuilders';
+
+import { test } from './fixtures';
 
 const POOL_WORKOUT = buildPoolWorkout(generatePoolSwim({ seed: 6, startTs: START_TS }));
 

@@ -4,10 +4,11 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { scaleText } from './scaleText';
 import { PROJECT_DIRECTORY } from '../../dev/scripts/backend';
 import { createI18n } from '../../utils/i18n';
 import { test as browserTest } from '../browser/fixtures';
+
+import { scaleText } from './scaleText';
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 20 };
 

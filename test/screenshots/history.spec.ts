@@ -1,5 +1,6 @@
 import { generateDemoWorkouts } from '../../dev/demo/demoAccount';
 import { buildPoolWorkout } from '../builders';
+
 import { test } from './fixtures';
 
 test('History with swims', async ({ account, captureScreen, page, t }) => {

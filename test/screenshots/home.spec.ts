@@ -1,5 +1,6 @@
 import { generateDemoWorkouts } from '../../dev/demo/demoAccount';
 import { buildMeter } from '../builders';
+
 import { test } from './fixtures';
 
 test('Home on first run', async ({ account, captureScreen, page, t }) => {

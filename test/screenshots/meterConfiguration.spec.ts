@@ -1,6 +1,7 @@
-import { test } from './fixtures';
 import { setMeterState } from '../browser/simulator';
 import { buildMeter } from '../builders';
+
+import { test } from './fixtures';
 
 test('configuration', async ({ page, account, t, captureScreen }) => {
   await account.pushRecords({ meters: [buildMeter()] });

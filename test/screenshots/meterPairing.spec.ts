@@ -1,5 +1,6 @@
-import { test } from './fixtures';
 import { setLinkState, setMeterState } from '../browser/simulator';
+
+import { test } from './fixtures';
 
 const UNAVAILABLE_STATES = [
   'powered_off',

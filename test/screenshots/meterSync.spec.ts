@@ -1,6 +1,7 @@
-import { test } from './fixtures';
 import { corruptOpenWaterSwim, setLinkState, setMeterState } from '../browser/simulator';
 import { buildMeter } from '../builders';
+
+import { test } from './fixtures';
 
 test.beforeEach(async ({ page, account, t }) => {
   await account.pushRecords({ meters: [buildMeter()] });

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { test } from './fixtures';
 import { FOLLOWED_DEMO_COURSE, LAKE_START } from '../../dev/demo/demoCourses';
 import { removeMap } from '../browser/previewMap';
 import { buildLakeWorkout } from '../courseBuilders';
 import { buildWorkoutFromFixes } from '../workoutBuilders';
+
+import { test } from './fixtures';
 
 const LAKE_LENGTH = [
   LAKE_START,

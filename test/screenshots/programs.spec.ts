@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { test as screenshotTest } from './fixtures';
 import { DEMO_PROGRAMS } from '../../dev/demo/demoPrograms';
 import type { ChangeSet } from '../../services/api/syncApi';
 import { setLinkState, setMeterState } from '../browser/simulator';
 import { dragStep } from '../browser/stepList';
 import { buildMeter, buildProgram, buildStep } from '../builders';
 import { buildProgramTransfer } from '../programBuilders';
+
+import { test as screenshotTest } from './fixtures';
 
 const [THRESHOLD, , SPRINTS] = DEMO_PROGRAMS;
 const EARLIER = '2014-01-01T00:00:00.000Z';

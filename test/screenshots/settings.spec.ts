@@ -1,4 +1,5 @@
 import { buildMeter } from '../builders';
+
 import { test } from './fixtures';
 
 test.beforeEach(async ({ account, page, t }) => {

@@ -1,6 +1,7 @@
-import { test } from './fixtures';
 import { generateDemoWorkouts } from '../../dev/demo/demoAccount';
 import { buildMeter } from '../builders';
+
+import { test } from './fixtures';
 
 async function openStatistics(page, t) {
   await page.getByRole('button', { name: t('common.statistics') }).click();

@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
 
-import { test as screenshotTest } from './fixtures';
 import { generatePoolSwim } from '../../dev/demo/poolSwim';
 import type { Workout } from '../../domain/entities';
 import { createWorkoutTombstone } from '../../domain/workouts/tombstone';
@@ -14,6 +13,8 @@ import {
   START_TS,
 } from '../builders';
 import { buildWorkoutFromLaps } from '../workoutBuilders';
+
+import { test as screenshotTest } from './fixtures';
 
 const WORKOUT = buildPoolWorkout(
   generatePoolSwim({ seed: 6, startTs: START_TS, turnError: 'missed_turn' }),

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { JETTY, LAKE, LAND, ROADS, type Shape, WOODS } from './lakeShapes';
 import type { Point, Projection } from '../../../domain/map/projection';
+
+import { JETTY, LAKE, LAND, ROADS, type Shape, WOODS } from './lakeShapes';
 
 const LIGHT_COLORS = {
   water: '#B9DDF8',

@@ -2,13 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { LakeDrawing } from './LakeDrawing';
-import { PreviewMarker } from './PreviewMarker';
 import { MapLines } from '../../../components/map/MapLines';
 import { useProjection } from '../../../components/map/useProjection';
 import { createProjection, type Point, type Size } from '../../../domain/map/projection';
 import type { Region } from '../../../domain/map/region';
 import type { MapViewProps } from '../../../services/map';
+
+import { LakeDrawing } from './LakeDrawing';
+import { PreviewMarker } from './PreviewMarker';
 
 const LAKE_REGION: Region = { center: { lat: 45.898, lon: 6.15 }, latSpan: 0.011, lonSpan: 0.016 };
 const MIN_LAT_SPAN = 0.0005;

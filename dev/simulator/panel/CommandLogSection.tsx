@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { PanelSection } from './controls';
 import type { FakeMeter } from '../../meter/FakeMeter';
+
+import { PanelSection } from './controls';
 
 const VISIBLE_COMMAND_COUNT = 4;
 

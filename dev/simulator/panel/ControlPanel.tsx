@@ -1,5 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
+import type { Clock } from '../../../services/clock';
+import type { FakeMeterLink } from '../../meter/FakeMeterLink';
+import type { PhoneFaultStore } from '../phoneFaults';
+import { resetSimulator } from '../simulatorActions';
+
 import { CommandLogSection } from './CommandLogSection';
 import { GuidedSwimSection } from './GuidedSwimSection';
 import { LinkSection } from './LinkSection';
@@ -7,10 +12,6 @@ import { MeterStateSection } from './MeterStateSection';
 import { MeterTabs } from './MeterTabs';
 import { PhoneSection } from './PhoneSection';
 import { RecordSection } from './RecordSection';
-import type { Clock } from '../../../services/clock';
-import type { FakeMeterLink } from '../../meter/FakeMeterLink';
-import type { PhoneFaultStore } from '../phoneFaults';
-import { resetSimulator } from '../simulatorActions';
 
 export interface ControlPanelProps {
   link: FakeMeterLink;

@@ -3,10 +3,11 @@ import './guidedSwimSection.css';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { ControlRow, PanelSection } from './controls';
 import type { Clock } from '../../../services/clock';
 import type { FakeMeter } from '../../meter/FakeMeter';
 import { swimLastCourse, swimLastProgram } from '../guidedSwims';
+
+import { ControlRow, PanelSection } from './controls';
 
 export function GuidedSwimSection({ meter, clock }: { meter: FakeMeter; clock: Clock }): ReactNode {
   const program = useStore(meter.store, (state) => state.programs.at(-1));

@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { ChoiceRow, ControlRow, PanelSection, RangeRow } from './controls';
 import type { FakeMeterLink } from '../../meter/FakeMeterLink';
 import { FRAME_FAULT_KINDS, type FrameFaultKind, type LinkFault } from '../../meter/linkFaults';
+
+import { ChoiceRow, ControlRow, PanelSection, RangeRow } from './controls';
 
 const DEFAULT_FRAME_COUNT = 20;
 const MAX_FRAME_COUNT = 100;

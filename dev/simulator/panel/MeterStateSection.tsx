@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { ChoiceRow, PanelSection, RangeRow } from './controls';
 import { getSignalStrength } from '../../../domain/meter/device';
 import type { FakeMeter } from '../../meter/FakeMeter';
+
+import { ChoiceRow, PanelSection, RangeRow } from './controls';
 
 const RSSI_DBM = { strong: -55, fair: -72, weak: -88 };
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { ChoiceRow, ControlRow, PanelSection, ToggleButton } from './controls';
 import type { BluetoothState } from '../../../services/meter/MeterLink';
 import type { FakeMeterLink } from '../../meter/FakeMeterLink';
 import type { PhoneFaultStore } from '../phoneFaults';
+
+import { ChoiceRow, ControlRow, PanelSection, ToggleButton } from './controls';
 
 const BLUETOOTH_OPTIONS: { value: BluetoothState; label: string }[] = [
   { value: 'ready', label: 'On' },

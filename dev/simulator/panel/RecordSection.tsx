@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { ControlRow, PanelSection } from './controls';
 import { supportsOpenWater } from '../../../domain/meter/device';
 import type { Clock } from '../../../services/clock';
 import type { FakeMeter } from '../../meter/FakeMeter';
 import { recordOpenWaterSwim, recordPoolSwim } from '../simulatorActions';
+
+import { ControlRow, PanelSection } from './controls';
 
 const TURN_ERRORS = [
   { turnError: 'missed_turn', label: 'Missed turn' },

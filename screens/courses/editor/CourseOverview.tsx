@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CourseDraft } from './useCourseDraft';
 import { Icon } from '../../../components/Icon';
 import { Quantity } from '../../../components/Quantity';
 import { Text } from '../../../components/Text';
@@ -14,6 +13,8 @@ import { calculateCourseDistanceM } from '../../../domain/courses/distances';
 import { MAX_WAYPOINT_COUNT } from '../../../domain/courses/limits';
 import type { TransferStatus } from '../../../domain/meter/transfers';
 import { getDistanceUnit } from '../../../domain/units';
+
+import type { CourseDraft } from './useCourseDraft';
 
 interface CourseOverviewProps {
   draft: CourseDraft;

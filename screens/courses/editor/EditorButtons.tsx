@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CourseDraft } from './useCourseDraft';
 import { MIN_WAYPOINT_COUNT } from '../../../domain/courses/limits';
 import { SaveAndSendButtons } from '../../plans/SaveAndSendButtons';
 import type { CoursePublishing } from '../useCoursePublishing';
 import { useHasPoolOnlyMeter } from '../useHasPoolOnlyMeter';
+
+import type { CourseDraft } from './useCourseDraft';
 
 interface EditorButtonsProps {
   draft: CourseDraft;

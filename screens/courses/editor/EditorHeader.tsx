@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CourseDraft } from './useCourseDraft';
 import type { MenuAction } from '../../../components/ActionSheet';
 import { StackHeader } from '../../../components/StackHeader';
 import { MIN_WAYPOINT_COUNT } from '../../../domain/courses/limits';
 import { canCloseLoop } from '../../../domain/courses/waypointEdits';
 import { CourseMenu } from '../CourseMenu';
 import type { CoursePublishing } from '../useCoursePublishing';
+
+import type { CourseDraft } from './useCourseDraft';
 
 interface EditorHeaderProps {
   draft: CourseDraft;

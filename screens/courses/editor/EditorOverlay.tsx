@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CourseDraft } from './useCourseDraft';
-import { WaypointSheet } from './WaypointSheet';
 import { Dialog } from '../../../components/Dialog';
 import { applyWaypointEdit, type WaypointEdit } from '../../../domain/courses/waypointEdits';
 import type { Coordinate } from '../../../domain/entities';
 import { PlanNameSheet } from '../../plans/PlanNameSheet';
+
+import type { CourseDraft } from './useCourseDraft';
+import { WaypointSheet } from './WaypointSheet';
 
 export type OverlayRequest =
   | { kind: 'rename' }

@@ -2,12 +2,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useCourseLayers } from './useCourseLayers';
 import { ThemedMap } from '../../../components/map/ThemedMap';
 import { LIST_CONTENT_STYLE } from '../../../components/Screen';
 import { SIZES } from '../../../context/theme';
 import type { Coordinate } from '../../../domain/entities';
 import { fitRegion } from '../../../domain/map/region';
+
+import { useCourseLayers } from './useCourseLayers';
 
 const FIT_OPTIONS = { scale: 1.45, minSpanM: 50 };
 

@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MapButton } from './MapButton';
 import { useGuardedAction } from '../../../components/useGuardedAction';
 import { useToast } from '../../../components/useToast';
 import { useServices } from '../../../context/ServicesContext';
 import type { Coordinate } from '../../../domain/entities';
+
+import { MapButton } from './MapButton';
 
 const SETTINGS_PAGES = { permission_denied: 'app', unavailable: 'location' } as const;
 

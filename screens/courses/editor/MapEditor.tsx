@@ -2,13 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { OverlayRequest } from './EditorOverlay';
-import { LocateButton } from './LocateButton';
-import { MapButton } from './MapButton';
-import type { CourseDraft } from './useCourseDraft';
-import { useCourseLayers } from './useCourseLayers';
-import type { EditorRegion } from './useEditorRegion';
-import { usePositionMarkers } from './usePositionMarkers';
 import { ThemedMap } from '../../../components/map/ThemedMap';
 import { useToast } from '../../../components/useToast';
 import { useServices } from '../../../context/ServicesContext';
@@ -16,6 +9,14 @@ import { SIZES } from '../../../context/theme';
 import { MAX_WAYPOINT_COUNT } from '../../../domain/courses/limits';
 import { canAddWaypoint } from '../../../domain/courses/waypointEdits';
 import type { Coordinate } from '../../../domain/entities';
+
+import type { OverlayRequest } from './EditorOverlay';
+import { LocateButton } from './LocateButton';
+import { MapButton } from './MapButton';
+import type { CourseDraft } from './useCourseDraft';
+import { useCourseLayers } from './useCourseLayers';
+import type { EditorRegion } from './useEditorRegion';
+import { usePositionMarkers } from './usePositionMarkers';
 
 interface MapEditorProps {
   draft: CourseDraft;

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CourseDraft } from './useCourseDraft';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { MarkerBadge } from '../../../components/map/MarkerBadge';
@@ -11,6 +10,8 @@ import { useSettings } from '../../../context/AccountContext';
 import { useFormatters } from '../../../context/FormatterContext';
 import { calculateLegDistancesM } from '../../../domain/courses/distances';
 import { getDistanceUnit } from '../../../domain/units';
+
+import type { CourseDraft } from './useCourseDraft';
 
 /** About 1 m. */
 const DISPLAYED_FRACTION_DIGITS = 5;

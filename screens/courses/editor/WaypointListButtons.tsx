@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CourseDraft } from './useCourseDraft';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { canAddWaypoint } from '../../../domain/courses/waypointEdits';
+
+import type { CourseDraft } from './useCourseDraft';
 
 interface WaypointListButtonsProps {
   draft: CourseDraft;

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getCourseColor } from './trackLines';
 import { Card } from '../../../components/Card';
 import { StatGrid } from '../../../components/StatGrid';
 import { Text } from '../../../components/Text';
@@ -11,6 +10,8 @@ import { SIZES } from '../../../context/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { calculateDistanceDifference } from '../../../domain/courses/distances';
 import type { Course, DistanceUnit, Workout } from '../../../domain/entities';
+
+import { getCourseColor } from './trackLines';
 
 interface CourseComparisonProps {
   workout: Workout;

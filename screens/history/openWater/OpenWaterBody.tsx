@@ -1,11 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { CourseComparison } from './CourseComparison';
-import { NoTrackCard } from './NoTrackCard';
-import { SplitRow } from './SplitRow';
-import { SplitsHeader } from './SplitsHeader';
-import { TrackMap } from './TrackMap';
 import { CONTENT_COLUMN_STYLE, LIST_CONTENT_STYLE } from '../../../components/Screen';
 import { useAccountData, useSettings } from '../../../context/AccountContext';
 import { SIZES } from '../../../context/theme';
@@ -15,6 +10,12 @@ import { calculateSplits } from '../../../domain/tracks/splits';
 import { getDistanceUnit } from '../../../domain/units';
 import { WorkoutNotices } from '../workout/WorkoutNotices';
 import { WorkoutOverview } from '../workout/WorkoutOverview';
+
+import { CourseComparison } from './CourseComparison';
+import { NoTrackCard } from './NoTrackCard';
+import { SplitRow } from './SplitRow';
+import { SplitsHeader } from './SplitsHeader';
+import { TrackMap } from './TrackMap';
 
 /** The map stays above the scrolling splits, so that a tapped split's stretch is always in view. */
 export function OpenWaterBody({ workout }: { workout: Workout }): ReactNode {

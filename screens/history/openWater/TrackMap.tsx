@@ -2,14 +2,15 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { createTrackLines } from './trackLines';
-import { useTrackMarkers } from './useTrackMarkers';
 import { ThemedMap } from '../../../components/map/ThemedMap';
 import { SIZES } from '../../../context/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import type { Coordinate, Course } from '../../../domain/entities';
 import { fitRegion } from '../../../domain/map/region';
 import type { Split } from '../../../domain/tracks/splits';
+
+import { createTrackLines } from './trackLines';
+import { useTrackMarkers } from './useTrackMarkers';
 
 const FIT_OPTIONS = { scale: 1.4, minSpanM: 250 };
 /** With more splits, one stretch is too short to see on the whole track, so the map zooms to it. */

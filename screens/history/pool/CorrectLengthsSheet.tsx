@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { correctLengths, MAX_LAP_LENGTHS } from '../../../domain/laps/lapEdits';
+
 import { CountStepper } from './CountStepper';
 import { LapEditSheet, type LapSheetProps } from './LapEditSheet';
-import { correctLengths, MAX_LAP_LENGTHS } from '../../../domain/laps/lapEdits';
 
 export function CorrectLengthsSheet({ lap, ...sheetProps }: LapSheetProps): ReactNode {
   const { t } = useTranslation();

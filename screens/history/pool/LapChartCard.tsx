@@ -3,8 +3,6 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SelectedLap } from './SelectedLap';
-import { useLapMetrics } from './useLapMetrics';
 import { Card } from '../../../components/Card';
 import { BarGrowth } from '../../../components/charts/BarGrowth';
 import { ChartFrame } from '../../../components/charts/ChartFrame';
@@ -20,6 +18,9 @@ import { SIZES } from '../../../context/theme';
 import { type DistanceUnit, STYLES } from '../../../domain/entities';
 import type { AnalyzedLap, PoolAnalysis } from '../../../domain/laps/poolAnalysis';
 import { MISSING_VALUE } from '../../../utils/QuantityFormatter';
+
+import { SelectedLap } from './SelectedLap';
+import { useLapMetrics } from './useLapMetrics';
 
 const CHART_HEIGHT = 120;
 const METRICS: LapMetric[] = ['paceS100', 'swolf', 'strokesPerLength'];

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LapTableHeader, LapTableRow } from './LapTable';
-import { useLapTexts } from './useLapTexts';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../context/theme';
@@ -12,6 +10,9 @@ import { listLaps } from '../../../domain/laps/lapFigures';
 import { type AnalyzedLap, analyzeLaps } from '../../../domain/laps/poolAnalysis';
 import { EditSheet, type EditSheetProps } from '../workout/EditSheet';
 import { TotalsPreview } from '../workout/TotalsPreview';
+
+import { LapTableHeader, LapTableRow } from './LapTable';
+import { useLapTexts } from './useLapTexts';
 
 /** The props of every sheet that edits one lap. */
 export interface LapSheetProps {

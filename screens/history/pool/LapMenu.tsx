@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionSheet, type MenuAction } from '../../../components/ActionSheet';
+import { canMergeLaps, MIN_PART_COUNT } from '../../../domain/laps/lapEdits';
+
 import type { LapSheetProps } from './LapEditSheet';
 import type { SheetRequest } from './SheetRequest';
 import { useLapTexts } from './useLapTexts';
-import { ActionSheet, type MenuAction } from '../../../components/ActionSheet';
-import { canMergeLaps, MIN_PART_COUNT } from '../../../domain/laps/lapEdits';
 
 interface LapMenuProps extends LapSheetProps {
   onOpen: (request: SheetRequest) => void;

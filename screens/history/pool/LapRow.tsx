@@ -3,8 +3,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LapTableRow } from './LapTable';
-import { useLapTexts } from './useLapTexts';
 import { Icon } from '../../../components/Icon';
 import { RowGroupItem } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
@@ -13,6 +11,9 @@ import { SIZES } from '../../../context/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import type { DistanceUnit } from '../../../domain/entities';
 import type { AnalyzedLap } from '../../../domain/laps/poolAnalysis';
+
+import { LapTableRow } from './LapTable';
+import { useLapTexts } from './useLapTexts';
 
 interface LapRowProps {
   lap: AnalyzedLap;

@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LapEditSheet, type LapSheetProps } from './LapEditSheet';
 import { changeLapStyle } from '../../../domain/laps/lapEdits';
 import { StyleChips } from '../workout/StyleChips';
+
+import { LapEditSheet, type LapSheetProps } from './LapEditSheet';
 
 export function LapStyleSheet({ lap, ...sheetProps }: LapSheetProps): ReactNode {
   const { t } = useTranslation();

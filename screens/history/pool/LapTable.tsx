@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsStacked } from './LapTableLayout';
-import { useLapTexts } from './useLapTexts';
 import { DotLabel } from '../../../components/DotLabel';
 import { Text, type TextProps } from '../../../components/Text';
 import { type ColorName, SIZES } from '../../../context/theme';
 import type { DistanceUnit } from '../../../domain/entities';
 import type { AnalyzedLap } from '../../../domain/laps/poolAnalysis';
+
+import { useIsStacked } from './LapTableLayout';
+import { useLapTexts } from './useLapTexts';
 
 /** Screen readers skip the column titles, because each row's label names its figures. */
 export function LapTableHeader(): ReactNode {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LapEditSheet, type LapSheetProps } from './LapEditSheet';
 import { mergeLaps } from '../../../domain/laps/lapEdits';
+
+import { LapEditSheet, type LapSheetProps } from './LapEditSheet';
 
 export function MergeLapsSheet({ lap: { lapIndex }, ...sheetProps }: LapSheetProps): ReactNode {
   const { t } = useTranslation();

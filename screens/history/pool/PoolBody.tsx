@@ -1,6 +1,13 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Chip } from '../../../components/Chip';
+import { useFormatters } from '../../../context/FormatterContext';
+import type { PoolWorkout } from '../../../domain/entities';
+import { type AnalyzedLap, analyzePoolWorkout } from '../../../domain/laps/poolAnalysis';
+import { WorkoutNotices } from '../workout/WorkoutNotices';
+import { WorkoutOverview } from '../workout/WorkoutOverview';
+
 import { LapChartCard } from './LapChartCard';
 import { LapTableLayout } from './LapTableLayout';
 import { PersonalBestsCard } from './PersonalBestsCard';
@@ -9,12 +16,6 @@ import { RepairSheet } from './RepairSheet';
 import { SetList } from './SetList';
 import type { SheetRequest } from './SheetRequest';
 import { TurnErrorBanner } from './TurnErrorBanner';
-import { Chip } from '../../../components/Chip';
-import { useFormatters } from '../../../context/FormatterContext';
-import type { PoolWorkout } from '../../../domain/entities';
-import { type AnalyzedLap, analyzePoolWorkout } from '../../../domain/laps/poolAnalysis';
-import { WorkoutNotices } from '../workout/WorkoutNotices';
-import { WorkoutOverview } from '../workout/WorkoutOverview';
 
 export function PoolBody({ workout }: { workout: PoolWorkout }): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLapTexts } from './useLapTexts';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
@@ -11,6 +10,8 @@ import { SIZES } from '../../../context/theme';
 import { useControlColor } from '../../../context/ThemeContext';
 import type { DistanceUnit } from '../../../domain/entities';
 import type { AnalyzedLap } from '../../../domain/laps/poolAnalysis';
+
+import { useLapTexts } from './useLapTexts';
 
 interface SelectedLapProps {
   lap: AnalyzedLap;

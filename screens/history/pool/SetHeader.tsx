@@ -2,8 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LapTableHeader } from './LapTable';
-import { TargetComparison } from './TargetComparison';
 import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
 import { RowGroupItem } from '../../../components/RowGroup';
@@ -14,6 +12,9 @@ import { SIZES } from '../../../context/theme';
 import type { DistanceUnit } from '../../../domain/entities';
 import type { AnalyzedSet } from '../../../domain/laps/poolAnalysis';
 import { roundHalfUp } from '../../../domain/rounding';
+
+import { LapTableHeader } from './LapTable';
+import { TargetComparison } from './TargetComparison';
 
 interface SetHeaderProps {
   set: AnalyzedSet;

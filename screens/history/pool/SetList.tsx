@@ -2,8 +2,6 @@ import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { LapRow } from './LapRow';
-import { SetHeader } from './SetHeader';
 import { Chip } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { LIST_CONTENT_STYLE } from '../../../components/Screen';
@@ -14,6 +12,9 @@ import { SIZES } from '../../../context/theme';
 import type { DistanceUnit } from '../../../domain/entities';
 import type { AnalyzedLap, PoolAnalysis } from '../../../domain/laps/poolAnalysis';
 import { roundHalfUp } from '../../../domain/rounding';
+
+import { LapRow } from './LapRow';
+import { SetHeader } from './SetHeader';
 
 /** The rows that stay mounted, in screen heights. */
 const WINDOW_SIZE = 7;

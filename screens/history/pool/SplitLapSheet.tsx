@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountStepper } from './CountStepper';
-import { LapEditSheet, type LapSheetProps } from './LapEditSheet';
 import { FieldMessage } from '../../../components/FieldMessage';
 import {
   getMaxPartCount,
@@ -10,6 +8,9 @@ import {
   MIN_PART_COUNT,
   splitLap,
 } from '../../../domain/laps/lapEdits';
+
+import { CountStepper } from './CountStepper';
+import { LapEditSheet, type LapSheetProps } from './LapEditSheet';
 
 export function SplitLapSheet({
   lap: { lapIndex, lengths },

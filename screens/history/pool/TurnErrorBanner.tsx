@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeTurnError } from './describeTurnError';
 import { Banner } from '../../../components/Banner';
 import type { PoolAnalysis } from '../../../domain/laps/poolAnalysis';
 import type { TurnError } from '../../../domain/laps/turnErrors';
+
+import { describeTurnError } from './describeTurnError';
 
 interface TurnErrorBannerProps {
   analysis: PoolAnalysis;

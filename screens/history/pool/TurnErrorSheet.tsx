@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeTurnError } from './describeTurnError';
-import { LapEditSheet } from './LapEditSheet';
 import type { PoolWorkout } from '../../../domain/entities';
 import { applySuggestedFix, dismissTurnError } from '../../../domain/laps/lapEdits';
 import { listLaps } from '../../../domain/laps/lapFigures';
 import type { TurnError } from '../../../domain/laps/turnErrors';
+
+import { describeTurnError } from './describeTurnError';
+import { LapEditSheet } from './LapEditSheet';
 
 interface TurnErrorSheetProps {
   workout: PoolWorkout;

@@ -1,10 +1,11 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
-import { useSaveEdit } from './useSaveEdit';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import type { Workout } from '../../../domain/entities';
 import type { WorkoutEdit } from '../../../domain/workouts/workoutEdits';
+
+import { useSaveEdit } from './useSaveEdit';
 
 interface EditAction {
   label: string;

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Mode } from '../../../domain/entities';
+import { restoreOriginal } from '../../../domain/workouts/workoutEdits';
+
 import { EditSheet, type WorkoutSheetProps } from './EditSheet';
 import { TotalsPreview } from './TotalsPreview';
 import type { FigureName } from './useWorkoutFigures';
-import type { Mode } from '../../../domain/entities';
-import { restoreOriginal } from '../../../domain/workouts/workoutEdits';
 
 const EDITABLE_FIGURES: Record<Mode, FigureName[]> = {
   pool: ['distance', 'paceWithUnit', 'lapCount', 'style', 'calories'],

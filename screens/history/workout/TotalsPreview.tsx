@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type FigureName, useWorkoutFigures } from './useWorkoutFigures';
 import { Icon } from '../../../components/Icon';
 import { RowGroup } from '../../../components/RowGroup';
 import type { Stat } from '../../../components/StatGrid';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../context/FormatterContext';
 import type { Workout } from '../../../domain/entities';
+
+import { type FigureName, useWorkoutFigures } from './useWorkoutFigures';
 
 interface TotalsPreviewProps {
   before: Workout;

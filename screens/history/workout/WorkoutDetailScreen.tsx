@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WorkoutMenu } from './WorkoutMenu';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
@@ -12,6 +11,8 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { ShareWorkoutButton } from '../../exports/ShareWorkoutButton';
 import { OpenWaterBody } from '../openWater/OpenWaterBody';
 import { PoolBody } from '../pool/PoolBody';
+
+import { WorkoutMenu } from './WorkoutMenu';
 
 const SKELETON_HEIGHTS = [72, 96, 240, 200];
 

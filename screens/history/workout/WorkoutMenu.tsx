@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteWorkoutDialog } from './DeleteWorkoutDialog';
-import { RestoreOriginalSheet } from './RestoreOriginalSheet';
-import { WorkoutStyleSheet } from './WorkoutStyleSheet';
 import { ActionSheet, type MenuAction } from '../../../components/ActionSheet';
 import { IconButton } from '../../../components/IconButton';
 import { useFormatters } from '../../../context/FormatterContext';
 import { getStartTime } from '../../../domain/calendar';
 import type { Workout } from '../../../domain/entities';
+
+import { DeleteWorkoutDialog } from './DeleteWorkoutDialog';
+import { RestoreOriginalSheet } from './RestoreOriginalSheet';
+import { WorkoutStyleSheet } from './WorkoutStyleSheet';
 
 type OverlayName = 'menu' | 'style' | 'restore' | 'delete';
 

@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type FigureName, useWorkoutFigures } from './useWorkoutFigures';
 import { BackupMark } from '../../../components/BackupMark';
 import { Quantity } from '../../../components/Quantity';
 import { StatGrid } from '../../../components/StatGrid';
@@ -10,6 +9,8 @@ import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../context/FormatterContext';
 import { getLocalDay, getStartTime } from '../../../domain/calendar';
 import type { Mode, Workout } from '../../../domain/entities';
+
+import { type FigureName, useWorkoutFigures } from './useWorkoutFigures';
 
 const GRID_FIGURES: Record<Mode, FigureName[]> = {
   pool: ['swimTime', 'elapsedTime', 'pace', 'swolf', 'strokesPerLength', 'calories'],

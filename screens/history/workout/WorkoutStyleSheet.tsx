@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { changeWorkoutStyle, type WorkoutEdit } from '../../../domain/workouts/workoutEdits';
+
 import { EditSheet, type WorkoutSheetProps } from './EditSheet';
 import { StyleChips } from './StyleChips';
 import { TotalsPreview } from './TotalsPreview';
-import { changeWorkoutStyle, type WorkoutEdit } from '../../../domain/workouts/workoutEdits';
 
 export function WorkoutStyleSheet({ workout, onClose }: WorkoutSheetProps): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PreviewBox } from './PreviewBox';
 import { createSampleFigures } from '../../../domain/meter/announcement';
 import { type ConfigValues, MIN_VOICE_VOLUME } from '../../../domain/meter/config';
 import { formatAnnouncement } from '../voice/formatAnnouncement';
 import { useMeterVoice } from '../voice/useMeterVoice';
+
+import { PreviewBox } from './PreviewBox';
 
 /** An example of the announcement that `config` produces. A tap speaks it. */
 export function AnnouncementPreview({ config }: { config: ConfigValues }): ReactNode {

@@ -1,11 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ModeControl } from './ModeControl';
-import { OpenWaterCard } from './OpenWaterCard';
-import { TempoCard } from './TempoCard';
-import { useConfigEditor } from './useConfigEditor';
-import { VoiceCard } from './VoiceCard';
 import { PoolLengthPicker } from '../../../components/PoolLengthPicker';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
@@ -15,6 +10,12 @@ import { NoMeterScreen } from '../failure/NoMeterScreen';
 import { SendToMeterButton } from '../transfer/SendToMeterButton';
 import { TransferStatusLabel } from '../transfer/TransferStatusLabel';
 import { useMeterTransfer } from '../transfer/useMeterTransfer';
+
+import { ModeControl } from './ModeControl';
+import { OpenWaterCard } from './OpenWaterCard';
+import { TempoCard } from './TempoCard';
+import { useConfigEditor } from './useConfigEditor';
+import { VoiceCard } from './VoiceCard';
 
 export function ConfigurationScreen(): ReactNode {
   const { t } = useTranslation();

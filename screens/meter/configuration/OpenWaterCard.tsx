@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ConfigEditor } from './useConfigEditor';
 import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { DISTANCE_UNITS } from '../../../domain/entities';
+
+import type { ConfigEditor } from './useConfigEditor';
 
 export function OpenWaterCard({ config, changeConfig }: ConfigEditor): ReactNode {
   const { t } = useTranslation();

@@ -2,9 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IntegerSlider } from './IntegerSlider';
-import { TempoPreview } from './TempoPreview';
-import type { ConfigEditor } from './useConfigEditor';
 import { Card } from '../../../components/Card';
 import { Quantity } from '../../../components/Quantity';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -14,6 +11,10 @@ import { Toggle } from '../../../components/Toggle';
 import { useFormatters } from '../../../context/FormatterContext';
 import { DEFAULT_TEMPO_BPM, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../../domain/meter/config';
 import { SECONDS_PER_MINUTE } from '../../../domain/units';
+
+import { IntegerSlider } from './IntegerSlider';
+import { TempoPreview } from './TempoPreview';
+import type { ConfigEditor } from './useConfigEditor';
 
 export function TempoCard({ config, changeConfig }: ConfigEditor): ReactNode {
   const { t } = useTranslation();

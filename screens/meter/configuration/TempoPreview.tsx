@@ -9,11 +9,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { PreviewBox } from './PreviewBox';
 import { useServices } from '../../../context/ServicesContext';
 import { SIZES } from '../../../context/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { MS_PER_SECOND } from '../../../domain/units';
+
+import { PreviewBox } from './PreviewBox';
 
 const PULSE_SCALE = 2.2;
 const PULSE_RISE_MS = 50;

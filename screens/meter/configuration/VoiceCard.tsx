@@ -2,9 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AnnouncementPreview } from './AnnouncementPreview';
-import { IntegerSlider } from './IntegerSlider';
-import type { ConfigEditor } from './useConfigEditor';
 import { Card } from '../../../components/Card';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
@@ -20,6 +17,10 @@ import {
   MAX_VOICE_VOLUME,
   MIN_VOICE_VOLUME,
 } from '../../../domain/meter/config';
+
+import { AnnouncementPreview } from './AnnouncementPreview';
+import { IntegerSlider } from './IntegerSlider';
+import type { ConfigEditor } from './useConfigEditor';
 
 export function VoiceCard(editor: ConfigEditor): ReactNode {
   const { t } = useTranslation();

@@ -2,13 +2,14 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { ClearPlanList } from './ClearPlanList';
-import { LossConfirmationSheet } from './LossConfirmationSheet';
 import { Dialog } from '../../../components/Dialog';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useToast } from '../../../components/useToast';
 import { useAccount } from '../../../context/AccountContext';
 import { FailureSheet } from '../failure/FailureSheet';
+
+import { ClearPlanList } from './ClearPlanList';
+import { LossConfirmationSheet } from './LossConfirmationSheet';
 
 /** The dialog or sheet for the current step of clearing the flash. */
 export function ClearFlashDialogs({ meterName }: { meterName: string }): ReactNode {

@@ -2,13 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ClearFlashDialogs } from './ClearFlashDialogs';
-import { ConnectionBanner } from './ConnectionBanner';
-import { ForgetMeterButton } from './ForgetMeterButton';
-import { MeterActions } from './MeterActions';
-import { MeterGauges } from './MeterGauges';
-import { OtherMeters } from './OtherMeters';
-import { useMeterRefresh } from './useMeterRefresh';
 import { IconButton } from '../../../components/IconButton';
 import { MeterIllustration } from '../../../components/MeterIllustration';
 import { Screen } from '../../../components/Screen';
@@ -21,6 +14,14 @@ import { ConnectionLabel } from '../ConnectionLabel';
 import { FailureSheet } from '../failure/FailureSheet';
 import { NoMeterScreen } from '../failure/NoMeterScreen';
 import { FactRow, MeterFacts } from '../MeterFacts';
+
+import { ClearFlashDialogs } from './ClearFlashDialogs';
+import { ConnectionBanner } from './ConnectionBanner';
+import { ForgetMeterButton } from './ForgetMeterButton';
+import { MeterActions } from './MeterActions';
+import { MeterGauges } from './MeterGauges';
+import { OtherMeters } from './OtherMeters';
+import { useMeterRefresh } from './useMeterRefresh';
 
 export function DeviceInfoScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBluetoothRecovery } from './useBluetoothRecovery';
-import { useFailureNotice } from './useFailureNotice';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Ripples } from '../../../components/Ripples';
 import { Text } from '../../../components/Text';
 import type { MeterFailure } from '../../../stores/meter/meterFailure';
+
+import { useBluetoothRecovery } from './useBluetoothRecovery';
+import { useFailureNotice } from './useFailureNotice';
 
 interface FailureSheetProps {
   failure: MeterFailure;

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Notice } from './Notice';
 import type { Action } from '../../../components/Button';
 import { useGuardedAction } from '../../../components/useGuardedAction';
 import { useServices } from '../../../context/ServicesContext';
 import { useBluetooth } from '../../../context/useMeterStores';
+
+import type { Notice } from './Notice';
 
 /** Explains why the phone cannot scan for meters. Null if it can, or if that is not known yet. */
 export function useBluetoothNotice(): Notice | null {

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { Notice } from './Notice';
-import { useBluetoothNotice } from './useBluetoothNotice';
 import type { Action } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import type { MeterFailure } from '../../../stores/meter/meterFailure';
+
+import type { Notice } from './Notice';
+import { useBluetoothNotice } from './useBluetoothNotice';
 
 const FAILURE_ICONS: Record<MeterFailure, IconName> = {
   no_meter: 'bluetooth',

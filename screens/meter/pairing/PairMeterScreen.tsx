@@ -2,15 +2,16 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { PairedActions } from './PairedActions';
-import { PairedMeter } from './PairedMeter';
-import { ScanActions } from './ScanActions';
-import { ScanResults } from './ScanResults';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { useAccount } from '../../../context/AccountContext';
 import { useBluetoothNotice } from '../failure/useBluetoothNotice';
+
+import { PairedActions } from './PairedActions';
+import { PairedMeter } from './PairedMeter';
+import { ScanActions } from './ScanActions';
+import { ScanResults } from './ScanResults';
 
 export function PairMeterScreen(): ReactNode {
   const { t } = useTranslation();

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ConnectionHelp } from '../ConnectionHelp';
-import { ScannedMeterRow } from './ScannedMeterRow';
-import { ScanPulse } from './ScanPulse';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../context/AccountContext';
+import { ConnectionHelp } from '../ConnectionHelp';
 import { FailureSheet } from '../failure/FailureSheet';
+
+import { ScannedMeterRow } from './ScannedMeterRow';
+import { ScanPulse } from './ScanPulse';
 
 type ScanStage = 'searching' | 'choosing' | 'not_found' | 'pairing';
 

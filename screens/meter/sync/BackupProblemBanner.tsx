@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBackupStatus } from './useBackupStatus';
 import { Banner } from '../../../components/Banner';
 import { useGuardedAction } from '../../../components/useGuardedAction';
 import { useBackup } from '../../../context/AccountContext';
+
+import { useBackupStatus } from './useBackupStatus';
 
 /** Empty unless workouts are waiting for a backup that has failed. */
 export function BackupProblemBanner(): ReactNode {

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SyncDiagram, type SyncDiagramProps } from './SyncDiagram';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../context/FormatterContext';
 import { SIZES, type TextVariant } from '../../../context/theme';
+
+import { SyncDiagram, type SyncDiagramProps } from './SyncDiagram';
 
 interface SyncCardProps extends SyncDiagramProps {
   title: string;

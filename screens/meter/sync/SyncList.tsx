@@ -1,13 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { BackupProblemBanner } from './BackupProblemBanner';
-import { RecentSwims } from './RecentSwims';
-import { SyncNote } from './SyncNote';
-import { SyncProgress } from './SyncProgress';
-import { SyncResult } from './SyncResult';
-import { SyncRow } from './SyncRow';
-import { SyncTotals } from './SyncTotals';
 import { RowGroupItem } from '../../../components/RowGroup';
 import { LIST_CONTENT_STYLE } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
@@ -16,6 +9,14 @@ import { SIZES } from '../../../context/theme';
 import { useSync } from '../../../context/useMeterStores';
 import { findPersonalBestWorkoutIds } from '../../../domain/statistics/personalBests';
 import { ConnectionHelp } from '../ConnectionHelp';
+
+import { BackupProblemBanner } from './BackupProblemBanner';
+import { RecentSwims } from './RecentSwims';
+import { SyncNote } from './SyncNote';
+import { SyncProgress } from './SyncProgress';
+import { SyncResult } from './SyncResult';
+import { SyncRow } from './SyncRow';
+import { SyncTotals } from './SyncTotals';
 
 const SKELETON_HEIGHTS = [68, 68];
 

@@ -2,9 +2,10 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SyncCard } from './SyncCard';
 import { useSync } from '../../../context/useMeterStores';
 import { SECONDS_PER_MINUTE } from '../../../domain/units';
+
+import { SyncCard } from './SyncCard';
 
 export function SyncProgress(): ReactNode {
   const { t } = useTranslation();

@@ -2,12 +2,13 @@ import { type ComponentProps, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { SyncCard } from './SyncCard';
-import { useBackupStatus } from './useBackupStatus';
 import { useSync } from '../../../context/useMeterStores';
 import type { MeterFailure } from '../../../stores/meter/meterFailure';
 import type { SyncOutcome } from '../../../stores/meter/syncStore';
 import { useFailureNotice } from '../failure/useFailureNotice';
+
+import { SyncCard } from './SyncCard';
+import { useBackupStatus } from './useBackupStatus';
 
 type CardProps = ComponentProps<typeof SyncCard>;
 

@@ -1,12 +1,13 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SyncActions } from './SyncActions';
-import { SyncList } from './SyncList';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { useAccount } from '../../../context/AccountContext';
 import { useServices } from '../../../context/ServicesContext';
+
+import { SyncActions } from './SyncActions';
+import { SyncList } from './SyncList';
 
 /** Opening the screen starts a sync, or joins the running one. Leaving it stops nothing. */
 export function SyncScreen(): ReactNode {

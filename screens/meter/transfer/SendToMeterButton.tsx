@@ -2,11 +2,12 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { TransferFailureSheet } from './TransferFailureSheet';
-import type { MeterTransfer } from './useMeterTransfer';
 import { Button } from '../../../components/Button';
 import { useAccount } from '../../../context/AccountContext';
 import { useFormatters } from '../../../context/FormatterContext';
+
+import { TransferFailureSheet } from './TransferFailureSheet';
+import type { MeterTransfer } from './useMeterTransfer';
 
 interface SendToMeterButtonProps extends Partial<Omit<ComponentProps<typeof Button>, 'isBusy'>> {
   transfer: MeterTransfer;

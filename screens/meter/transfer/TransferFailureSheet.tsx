@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import type { MeterTransfer } from './useMeterTransfer';
 import { FailureSheet } from '../failure/FailureSheet';
+
+import type { MeterTransfer } from './useMeterTransfer';
 
 /** Empty until `transfer` fails. */
 export function TransferFailureSheet({ transfer }: { transfer: MeterTransfer }): ReactNode {

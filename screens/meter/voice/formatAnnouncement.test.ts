@@ -1,8 +1,9 @@
-import { formatAnnouncement } from './formatAnnouncement';
 import type { Language } from '../../../domain/entities';
 import { buildConfig } from '../../../test/builders';
 import { createI18n } from '../../../utils/i18n';
 import { QuantityFormatter } from '../../../utils/QuantityFormatter';
+
+import { formatAnnouncement } from './formatAnnouncement';
 
 const FIGURES = { totalDistance: 200, durationS: 52.4, paceS100: 104.8, strokeCount: 36 };
 

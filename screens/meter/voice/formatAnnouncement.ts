@@ -1,8 +1,9 @@
-import type { MeterVoice } from './useMeterVoice';
 import type { AnnouncementFigures } from '../../../domain/meter/announcement';
 import type { ConfigValues } from '../../../domain/meter/config';
 import { roundHalfUp } from '../../../domain/rounding';
 import { SECONDS_PER_MINUTE } from '../../../domain/units';
+
+import type { MeterVoice } from './useMeterVoice';
 
 const SPOKEN_FIELD_ORDER = ['distance', 'time', 'pace', 'strokes'] as const;
 

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ProgramDraft } from './useProgramDraft';
 import { Button } from '../../../components/Button';
 import { DotLabel } from '../../../components/DotLabel';
 import { TransferStatusLabel } from '../../meter/transfer/TransferStatusLabel';
 import { SaveAndSendButtons } from '../../plans/SaveAndSendButtons';
 import { useProgramTransfer } from '../useProgramTransfer';
+
+import type { ProgramDraft } from './useProgramDraft';
 
 interface EditorFooterProps {
   draft: ProgramDraft;

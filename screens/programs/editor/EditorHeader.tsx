@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ProgramDraft } from './useProgramDraft';
 import type { MenuAction } from '../../../components/ActionSheet';
 import { StackHeader } from '../../../components/StackHeader';
 import { ProgramMenu } from '../ProgramMenu';
+
+import type { ProgramDraft } from './useProgramDraft';
 
 interface EditorHeaderProps {
   draft: ProgramDraft;

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { ProgramDraft } from './useProgramDraft';
 import { Banner } from '../../../components/Banner';
 import { useAccountData } from '../../../context/AccountContext';
 import { useFormatters } from '../../../context/FormatterContext';
 import { selectConfiguredPool } from '../../../stores/programs';
+
+import type { ProgramDraft } from './useProgramDraft';
 
 /** The most urgent warning about the program as a whole, if there is one. */
 export function EditorNotice({ draft }: { draft: ProgramDraft }): ReactNode {

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import type { ProgramDraft } from './useProgramDraft';
 import { IconButton } from '../../../components/IconButton';
 import { useToast } from '../../../components/useToast';
 import { MAX_STEP_COUNT } from '../../../domain/programs/limits';
 import type { StepEntry } from '../../../domain/programs/stepEdits';
+
+import type { ProgramDraft } from './useProgramDraft';
 
 interface StepActionsProps {
   draft: ProgramDraft;

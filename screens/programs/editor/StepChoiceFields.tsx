@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { StepControl } from './stepForm';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { PickerField } from '../../../components/PickerField';
 import { RowGroup } from '../../../components/RowGroup';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { STYLES } from '../../../domain/entities';
 import { STEP_KINDS, STEP_TARGETS } from '../../../domain/programs/steps';
+
+import type { StepControl } from './stepForm';
 
 export function KindField({ control }: { control: StepControl }): ReactNode {
   const { t } = useTranslation();

@@ -3,8 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInputProps, View } from 'react-native';
 
-import { KindField, StyleField, TargetField } from './StepChoiceFields';
-import type { StepControl } from './stepForm';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
@@ -13,6 +11,9 @@ import { SIZES } from '../../../context/theme';
 import type { DistanceUnit } from '../../../domain/entities';
 import { DISTANCE_LIMITS } from '../../../domain/programs/limits';
 import { usePoolFit } from '../usePoolFit';
+
+import { KindField, StyleField, TargetField } from './StepChoiceFields';
+import type { StepControl } from './stepForm';
 
 /** No numeric keypad has a colon. These layouts have digits and punctuation, and no suggestions. */
 const TIME_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password';

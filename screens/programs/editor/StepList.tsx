@@ -2,11 +2,12 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
-import { StepRow } from './StepRow';
-import type { ProgramDraft } from './useProgramDraft';
 import { LIST_CONTENT_STYLE } from '../../../components/Screen';
 import { useServices } from '../../../context/ServicesContext';
 import type { StepEntry } from '../../../domain/programs/stepEdits';
+
+import { StepRow } from './StepRow';
+import type { ProgramDraft } from './useProgramDraft';
 
 /** Limits the list's pan gesture to vertical moves, which leaves the back gesture working. */
 const DRAG_ACTIVATION_DISTANCE = 10;

@@ -4,16 +4,17 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StepActions } from './StepActions';
-import { StepFields } from './StepFields';
-import { createFormValues, createStepSchema } from './stepForm';
-import type { ProgramDraft } from './useProgramDraft';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { useFormatters } from '../../../context/FormatterContext';
 import { useServices } from '../../../context/ServicesContext';
 import type { Step } from '../../../domain/entities';
 import type { StepEntry } from '../../../domain/programs/stepEdits';
+
+import { StepActions } from './StepActions';
+import { StepFields } from './StepFields';
+import { createFormValues, createStepSchema } from './stepForm';
+import type { ProgramDraft } from './useProgramDraft';
 
 interface StepSheetProps {
   draft: ProgramDraft;

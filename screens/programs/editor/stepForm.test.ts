@@ -1,9 +1,10 @@
-import { createFormValues, createStepSchema, type StepFormValues } from './stepForm';
 import { createRestStep } from '../../../domain/programs/steps';
 import { buildStep } from '../../../test/builders';
 import { createI18n } from '../../../utils/i18n';
 import { InputSchemas } from '../../../utils/InputSchemas';
 import { QuantityFormatter } from '../../../utils/QuantityFormatter';
+
+import { createFormValues, createStepSchema, type StepFormValues } from './stepForm';
 
 const { t } = createI18n('en');
 const quantities = new QuantityFormatter(t, 'en', 'metric');

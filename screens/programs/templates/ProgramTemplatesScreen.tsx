@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useTemplate } from './useTemplate';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Screen } from '../../../components/Screen';
@@ -16,6 +15,8 @@ import { SIZES } from '../../../context/theme';
 import { TEMPLATE_GROUPS, type TemplateId } from '../../../domain/programs/templates';
 import { selectDefaultProgramUnit } from '../../../stores/programs';
 import { ProgramSummary } from '../ProgramSummary';
+
+import { useTemplate } from './useTemplate';
 
 export function ProgramTemplatesScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTemplate } from './useTemplate';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/RowGroup';
@@ -17,6 +16,8 @@ import { copyProgram } from '../../../stores/programs';
 import { ListenButton } from '../ListenButton';
 import { ProgramOverview } from '../ProgramOverview';
 import { StepSummary } from '../StepSummary';
+
+import { useTemplate } from './useTemplate';
 
 export function TemplatePreviewScreen({
   navigation,

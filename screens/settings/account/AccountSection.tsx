@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SignOutDialog } from './SignOutDialog';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { usePrivacyPage } from '../../auth/usePrivacyPage';
 import { SettingsSection } from '../SettingsSection';
+
+import { SignOutDialog } from './SignOutDialog';
 
 export function AccountSection(): ReactNode {
   const { t } = useTranslation();

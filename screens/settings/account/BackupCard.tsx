@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RejectedRecordRow } from './RejectedRecordRow';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import type { IconName } from '../../../components/Icon';
@@ -10,6 +9,8 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { useAccountData, useBackup } from '../../../context/AccountContext';
 import { type ColorName, SIZES } from '../../../context/theme';
+
+import { RejectedRecordRow } from './RejectedRecordRow';
 
 const MAX_LISTED_RECORD_COUNT = 5;
 

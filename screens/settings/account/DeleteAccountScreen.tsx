@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AccountContentsCard } from './AccountContentsCard';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { useToast } from '../../../components/useToast';
@@ -13,6 +12,8 @@ import { FormIntro } from '../../auth/FormIntro';
 import { PasswordField } from '../../auth/PasswordField';
 import { SubmitButton } from '../../auth/SubmitButton';
 import { useRequestForm } from '../../auth/useRequestForm';
+
+import { AccountContentsCard } from './AccountContentsCard';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();

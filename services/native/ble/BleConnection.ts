@@ -1,6 +1,9 @@
 import { decode, encode } from 'js-base64';
 import { BleError, type BleManager, type Subscription } from 'react-native-ble-plx';
 
+import { ListenerSet } from '../../meter/ListenerSet';
+import type { MeterConnection } from '../../meter/MeterLink';
+
 import { translateBleError } from './bleErrors';
 import {
   COMMAND_CHARACTERISTIC_UUID,
@@ -9,8 +12,6 @@ import {
   METER_SERVICE_UUID,
   SERIAL_CHARACTERISTIC_UUID,
 } from './gattProfile';
-import { ListenerSet } from '../../meter/ListenerSet';
-import type { MeterConnection } from '../../meter/MeterLink';
 
 /** A connected device whose services have been discovered. */
 export class BleConnection implements MeterConnection {

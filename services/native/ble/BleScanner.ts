@@ -1,10 +1,11 @@
 import { Platform } from 'react-native';
 import { type BleError, type BleManager, type Device, ScanMode } from 'react-native-ble-plx';
 
-import { translateBleError } from './bleErrors';
-import { METER_SERVICE_UUID } from './gattProfile';
 import type { Advertisement, ScanOptions } from '../../meter/MeterLink';
 import { waitForDelay } from '../../meter/waitForDelay';
+
+import { translateBleError } from './bleErrors';
+import { METER_SERVICE_UUID } from './gattProfile';
 
 /** Android refuses the sixth start within 30 s. The extra second is a margin. */
 const ANDROID_THROTTLE = { startCount: 5, windowMs: 31_000 };

@@ -1,11 +1,12 @@
 import { Platform } from 'react-native';
 import { type BleManager, ConnectionPriority, type Device } from 'react-native-ble-plx';
 
-import { BleConnection, cancelConnection } from './BleConnection';
-import { isGatt133Error, translateBleError } from './bleErrors';
 import { MAX_FRAME_BYTES } from '../../meter/frameCodec';
 import { MeterError, throwIfAborted } from '../../meter/MeterError';
 import { waitForDelay } from '../../meter/waitForDelay';
+
+import { BleConnection, cancelConnection } from './BleConnection';
+import { isGatt133Error, translateBleError } from './bleErrors';
 
 /** iOS would otherwise wait forever. */
 const CONNECT_TIMEOUT_MS = 8000;

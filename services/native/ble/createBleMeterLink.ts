@@ -2,14 +2,15 @@ import { hasServicesEnabledAsync } from 'expo-location';
 import { AppState } from 'react-native';
 import { BleManager, State } from 'react-native-ble-plx';
 
-import { BleScanner } from './BleScanner';
-import { createBluetoothPermission, requiresLocation } from './bluetoothPermission';
-import { connectToDevice } from './connectToDevice';
 import { ListenerSet } from '../../meter/ListenerSet';
 import { MeterError } from '../../meter/MeterError';
 import { allowsConnection, type BluetoothState, type MeterLink } from '../../meter/MeterLink';
 import { waitForDelay } from '../../meter/waitForDelay';
 import type { KeyValueStore } from '../../storage/KeyValueStore';
+
+import { BleScanner } from './BleScanner';
+import { createBluetoothPermission, requiresLocation } from './bluetoothPermission';
+import { connectToDevice } from './connectToDevice';
 
 const UNKNOWN_STATE_TIMEOUT_MS = 5000;
 

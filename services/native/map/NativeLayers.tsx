@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { Polyline } from 'react-native-maps';
 
+import type { MapMarker, MapViewProps } from '../../map';
+
 import { convertToLatLng } from './conversions';
 import { NativeMarker, type NativeMarkerProps } from './NativeMarker';
-import type { MapMarker, MapViewProps } from '../../map';
 
 interface NativeLayersProps extends Pick<MapViewProps, 'lines' | 'markers'> {
   measureDistance: NativeMarkerProps['measureDistance'];

@@ -1,7 +1,8 @@
 import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
-import { NativeMap } from './NativeMap';
 import type { MapViewProps } from '../../map';
+
+import { NativeMap } from './NativeMap';
 
 jest.mock('react-native-maps', () => ({
   __esModule: true,

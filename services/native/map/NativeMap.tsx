@@ -2,9 +2,10 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type LatLng, type MapPressEvent } from 'react-native-maps';
 
+import type { MapMarker, MapViewProps } from '../../map';
+
 import { convertFromLatLng, convertToNativeRegion } from './conversions';
 import { NativeLayers } from './NativeLayers';
-import type { MapMarker, MapViewProps } from '../../map';
 
 /** On iOS a marker's tap reaches the map too, once the double-tap recognizer has failed. */
 const DUPLICATE_PRESS_INTERVAL_MS = 600;

@@ -1,8 +1,9 @@
 import { type ReactNode, useRef } from 'react';
 import { type LatLng, Marker, type MarkerPressEvent } from 'react-native-maps';
 
-import { convertFromLatLng, convertToLatLng } from './conversions';
 import type { MapMarker } from '../../map';
+
+import { convertFromLatLng, convertToLatLng } from './conversions';
 
 /** Google Maps anchors a marker at its bottom edge by default. Apple Maps centres it. */
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };

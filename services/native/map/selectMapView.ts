@@ -1,8 +1,9 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { NativeMap } from './NativeMap';
 import type { Services } from '../../Services';
+
+import { NativeMap } from './NativeMap';
 
 /** Google Maps crashes the app when it mounts without an API key. Apple Maps needs none. */
 export function selectMapView(): Services['MapView'] {
