@@ -61,7 +61,7 @@ describe('mergeLaps', () => {
 });
 
 describe('splitLap', () => {
-  it('divides time evenly and gives spare strokes to the first lap', () => {
+  it('divides time evenly and gives the remaining strokes to the first lap', () => {
     const workout = buildWorkoutFromLaps([buildLap({ durationS: 61, strokes: 31, lengths: 2 })]);
 
     expect(listLaps(splitLap(workout, 0, 2).segments)).toEqual([
@@ -70,7 +70,7 @@ describe('splitLap', () => {
     ]);
   });
 
-  it('gives spare milliseconds to the first lap', () => {
+  it('gives the remaining milliseconds to the first lap', () => {
     const workout = buildWorkoutFromLaps([buildLap({ durationS: 100, lengths: 3 })]);
 
     const laps = listLaps(splitLap(workout, 0, 3).segments);
@@ -85,6 +85,17 @@ describe('splitLap', () => {
       { lengths: 2, isEstimated: true },
       { lengths: 1, isEstimated: true },
     ]);
+  });
+
+  it('marks the parts of a lap with a false turn as estimated', () => {
+    const workout = buildWorkoutFromLaps([
+      buildLap({ lengths: 4, durationS: 90, strokes: 48 }),
+      ...buildLaps(4, { lengths: 4, durationS: 120, strokes: 64 }),
+    ]);
+
+    const [firstPart] = listLaps(splitLap(workout, 0, 4).segments);
+
+    expect(firstPart).toMatchObject({ durationS: 22.5, isEstimated: true });
   });
 
   it.each([

@@ -5,7 +5,7 @@ import { MS_PER_SECOND } from '../units';
 import { editWorkout } from '../workouts/workoutEdits';
 
 import { sumLaps } from './lapFigures';
-import { listAffectedLapIndexes, type TurnError } from './turnErrors';
+import { findFalseTurnLapIndexes, listAffectedLapIndexes, type TurnError } from './turnErrors';
 
 export const MIN_PART_COUNT = 2;
 const MAX_PART_COUNT = 10;
@@ -58,7 +58,10 @@ export function splitLap(workout: Workout, lapIndex: number, partCount: number):
 
   const durationMs = Math.round(lap.durationS * MS_PER_SECOND);
   // Equal times over unequal lengths are not real paces.
-  const baseLap = lap.lengths % partCount === 0 ? lap : { ...lap, isEstimated: true };
+  const isUneven = lap.lengths % partCount !== 0;
+  // A false turn that is spread over several parts is no longer detected, and would set a best.
+  const hasFalseTurn = findFalseTurnLapIndexes(workout.segments).has(lapIndex);
+  const baseLap = isUneven || hasFalseTurn ? { ...lap, isEstimated: true } : lap;
   const parts = range(partCount).map((partIndex) => ({
     ...baseLap,
     durationS: calculateShare(durationMs, partCount, partIndex) / MS_PER_SECOND,

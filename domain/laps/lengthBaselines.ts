@@ -2,7 +2,7 @@ import { groups, sum } from 'd3-array';
 
 import type { Lap, Segment } from '../entities';
 
-/** A lap and five on either side: few enough to follow fatigue, enough to outvote several errors. */
+/** A lap and five on either side: the median follows fatigue, and tolerates five outliers. */
 const WINDOW_SIZE = 11;
 /** Of two laps that differ, either could be the wrong one. */
 const MIN_LAP_COUNT = 3;

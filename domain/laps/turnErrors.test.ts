@@ -53,6 +53,18 @@ it.each([0.1, 0.3, 0.7, 0.9])('pairs the parts of a length cut at %d', (fraction
   expect(detectInSet(laps)).toMatchObject([{ kind: 'false_turn', lapIndex: 6 }]);
 });
 
+it('finds false turns in two consecutive lengths', () => {
+  const parts = [0.55, 0.45, 0.45, 0.55].map((fraction) => buildCountedLap(1, fraction));
+
+  expect(detectInSet(surroundLaps(parts))).toMatchObject([{ lapIndex: 6 }, { lapIndex: 8 }]);
+});
+
+it('finds only one false turn between two fast lengths', () => {
+  const laps = [0.85, 0.5, 0.5, 0.85].map((fraction) => buildCountedLap(1, fraction));
+
+  expect(detectInSet(surroundLaps(laps))).toMatchObject([{ lapIndex: 7 }]);
+});
+
 it('finds a false turn whose parts were given another style', () => {
   const laps = surroundLaps(buildLaps(2, { style: 'back', durationS: 15, strokes: 8 }));
 

@@ -5,9 +5,9 @@ import type { Lap, Segment } from '../entities';
 import type { LapTotals } from './lapFigures';
 import { calculateBaselines, type LengthBaseline } from './lengthBaselines';
 
-/** Time and strokes must each be off by half a length, so a pause or a sprint is no error. */
+/** Time and strokes must each deviate by half a length, so a pause or a sprint is no error. */
 const MIN_DEVIATION_LENGTHS = 0.5;
-/** Their mean must be off by a little more, which leaves borderline laps alone. */
+/** The higher threshold for their mean excludes borderline laps. */
 const MIN_MEAN_DEVIATION_LENGTHS = 0.6;
 /** Beyond this, an error of 5% in the baseline would already suggest the wrong count. */
 const MAX_MEAN_DEVIATION_LENGTHS = 10;
@@ -31,6 +31,11 @@ interface Candidate extends LapRange {
   deviation: number;
 }
 
+interface PairSelection {
+  pairs: Candidate[];
+  score: number;
+}
+
 /** Laps whose time and strokes both fit another length count, in order and never overlapping. */
 export function detectTurnErrors(segments: Segment[]): TurnError[] {
   const baselines = calculateBaselines(segments);
@@ -51,6 +56,11 @@ export function detectTurnErrors(segments: Segment[]): TurnError[] {
 
 export function listAffectedLapIndexes({ lapIndex, lapCount }: LapRange): number[] {
   return range(lapIndex, lapIndex + lapCount);
+}
+
+export function findFalseTurnLapIndexes(segments: Segment[]): Set<number> {
+  const falseTurns = detectTurnErrors(segments).filter(({ kind }) => kind === 'false_turn');
+  return new Set(falseTurns.flatMap(listAffectedLapIndexes));
 }
 
 function checkLap(
@@ -103,20 +113,32 @@ function measureDeviation(totals: LapTotals, baseline: LengthBaseline | undefine
   return isMiscount ? meanDeviation : 0;
 }
 
-/** Of candidates that share a lap, a single lap beats a pair, and the shorter pair the longer. */
+/** Of `candidates` that share a lap, a single lap takes precedence over a pair. */
 function dropOverlaps(candidates: Candidate[]): Candidate[] {
-  const flaggedLapIndexes = new Set<number>();
-  const rankedCandidates = sort(
-    candidates,
-    (candidate) => candidate.lapCount,
-    (candidate) => candidate.deviation,
+  const singles = candidates.filter(({ lapCount }) => lapCount === 1);
+  const singleLapIndexes = new Set(singles.map(({ lapIndex }) => lapIndex));
+  const pairs = candidates.filter(
+    ({ lapCount, lapIndex }) => lapCount === 2 && !singleLapIndexes.has(lapIndex + 1),
   );
-  return rankedCandidates.filter((candidate) => {
-    const lapIndexes = listAffectedLapIndexes(candidate);
-    if (lapIndexes.some((index) => flaggedLapIndexes.has(index))) return false;
-    lapIndexes.forEach((index) => flaggedLapIndexes.add(index));
-    return true;
-  });
+  return [...singles, ...selectDisjointPairs(pairs)];
+}
+
+/**
+ * The disjoint `pairs` with the highest total score (weighted interval scheduling). A greedy choice
+ * could take the middle two of four half lengths, and leave the outer two unflagged.
+ */
+function selectDisjointPairs(pairs: Candidate[]): Candidate[] {
+  let best: PairSelection = { pairs: [], score: 0 };
+  let previousBest = best;
+  for (const pair of pairs) {
+    const hasOverlap = best.pairs.at(-1)?.lapIndex === pair.lapIndex - 1;
+    const base = hasOverlap ? previousBest : best;
+    // At a deviation of half a length, one length fewer fits no better than the counted lengths.
+    const score = base.score + Math.abs(pair.deviation) - MIN_DEVIATION_LENGTHS;
+    previousBest = best;
+    if (score > best.score) best = { pairs: [...base.pairs, pair], score };
+  }
+  return best.pairs;
 }
 
 function createTurnError({ lapIndex, lapCount, countedLengths, deviation }: Candidate): TurnError {

@@ -1,8 +1,8 @@
-import { min, range } from 'd3-array';
+import { min } from 'd3-array';
 
 import type { DistanceUnit, Lap, PoolWorkout, Segment, Style } from '../entities';
 import { hasSwolf } from '../laps/lapFigures';
-import { detectTurnErrors } from '../laps/turnErrors';
+import { findFalseTurnLapIndexes } from '../laps/turnErrors';
 import { roundHalfUp } from '../rounding';
 
 /** The distances that have a personal best, in the pool's own unit. */
@@ -64,7 +64,7 @@ function findMinDurationS(laps: Lap[], lengthCount: number): number | undefined 
   return min(durationsS);
 }
 
-/** Leaves out kicks and drills, and laps whose time or distance is not real. */
+/** Excludes laps without a SWOLF, estimated laps and the laps of false turns. */
 function listLapSequences(segments: Segment[]): LapSequence[] {
   const falseTurnLapIndexes = findFalseTurnLapIndexes(segments);
   const sequences: LapSequence[] = [];
@@ -85,11 +85,4 @@ function listLapSequences(segments: Segment[]): LapSequence[] {
     }
   }
   return sequences;
-}
-
-function findFalseTurnLapIndexes(segments: Segment[]): Set<number> {
-  const falseTurns = detectTurnErrors(segments).filter(({ kind }) => kind === 'false_turn');
-  return new Set(
-    falseTurns.flatMap(({ lapIndex, lapCount }) => range(lapIndex, lapIndex + lapCount)),
-  );
 }
