@@ -41,7 +41,7 @@ describe('findDefaultCategory', () => {
     expect(findDefaultCategory(summaries)).toEqual({ ...FREE_25_M, style: 'breast' });
   });
 
-  it('passes over a style that was only kicked', () => {
+  it('skips a style that was only kicked', () => {
     const laps = [...buildLaps(2), ...buildLaps(8, { style: 'mixed', strokes: 0 })];
 
     expect(findDefaultCategory([buildPoolSummary('2026-09-01', laps)])).toEqual(FREE_25_M);

@@ -21,18 +21,17 @@ function getVenue({ poolLength, poolUnit }: WorkoutSummary): Venue {
   return poolLength === null ? 'open_water' : { poolLength, poolUnit };
 }
 
-function isSamePool(left: Pick<WorkoutSummary, keyof Pool>, right: Pool): boolean {
-  return left.poolLength === right.poolLength && left.poolUnit === right.poolUnit;
-}
-
 export function isSameVenue(left: Venue, right: Venue): boolean {
   if (left === 'open_water' || right === 'open_water') return left === right;
-  return isSamePool(left, right);
+  return left.poolLength === right.poolLength && left.poolUnit === right.poolUnit;
 }
 
 export function filterByVenue(summaries: WorkoutSummary[], venue: Venue): WorkoutSummary[] {
   if (venue === 'open_water') return summaries.filter(({ mode }) => mode === 'open_water');
-  return summaries.filter((summary) => isSamePool(summary, venue));
+  const { poolLength, poolUnit } = venue;
+  return summaries.filter(
+    (summary) => summary.poolLength === poolLength && summary.poolUnit === poolUnit,
+  );
 }
 
 /** Metre pools, then yard pools, each from short to long, then open water. */

@@ -83,15 +83,21 @@ export function isDayInRange(day: EpochDay, range: DayRange): boolean {
   return day >= range.startDay && day <= range.endDay;
 }
 
-/** Gives each of `ranges`, which must be disjoint, the summaries of its days. */
+/** Gives each of `ranges`, which must be ascending and disjoint, the summaries of its days. */
 export function groupByRange(summaries: WorkoutSummary[], ranges: DayRange[]): RangeGroup[] {
   const groups = ranges.map((range): RangeGroup => ({ range, summaries: [] }));
-  const groupsByDay = new Map<EpochDay, RangeGroup>();
+  const startDay = ranges[0]?.startDay ?? 0;
+  const endDay = ranges.at(-1)?.endDay ?? 0;
+
+  // Without a JIT compiler, a lookup table is several times faster than a search for each summary.
+  const groupsByDayOffset = new Array<RangeGroup>(countDays({ startDay, endDay }));
   for (const group of groups) {
-    for (let day = group.range.startDay; day <= group.range.endDay; day += 1) {
-      groupsByDay.set(day, group);
-    }
+    const { range } = group;
+    groupsByDayOffset.fill(group, range.startDay - startDay, range.endDay - startDay + 1);
   }
-  summaries.forEach((summary) => groupsByDay.get(summary.localDay)?.summaries.push(summary));
+  for (const summary of summaries) {
+    const dayOffset = summary.localDay - startDay;
+    if (dayOffset >= 0) groupsByDayOffset[dayOffset]?.summaries.push(summary);
+  }
   return groups;
 }

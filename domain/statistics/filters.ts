@@ -1,7 +1,7 @@
 import type { Mode } from '../entities';
 import type { WorkoutSummary } from '../workouts/summary';
 
-import { type DayRange, isDayInRange } from './dayRanges';
+import type { DayRange } from './dayRanges';
 
 export type ModeFilter = Mode | 'all';
 
@@ -12,5 +12,6 @@ export function filterByMode(summaries: WorkoutSummary[], mode: ModeFilter): Wor
 }
 
 export function filterByRange(summaries: WorkoutSummary[], range: DayRange): WorkoutSummary[] {
-  return summaries.filter((summary) => isDayInRange(summary.localDay, range));
+  const { startDay, endDay } = range;
+  return summaries.filter(({ localDay }) => localDay >= startDay && localDay <= endDay);
 }

@@ -36,8 +36,8 @@ export function findPersonalBestWorkoutIds(summaries: WorkoutSummary[]): Set<str
     ({ poolLength }) => poolLength,
   );
   const bests = poolGroups.flatMap(([, , poolSummaries]) => findPoolBests(poolSummaries));
-  const holders = [...bests.map(({ summary }) => summary), ...findLongestSwims(summaries)];
-  return new Set(holders.map(({ id }) => id));
+  const bestSummaries = [...bests.map(({ summary }) => summary), ...findLongestSwims(summaries)];
+  return new Set(bestSummaries.map(({ id }) => id));
 }
 
 /** The bests of `styles`, from `summaries` of one pool. */
@@ -45,20 +45,18 @@ export function findPoolBests(
   summaries: WorkoutSummary[],
   styles: readonly Style[] = STYLES,
 ): PersonalBest[] {
-  const bestsByStyle = Object.fromEntries(
-    styles.map((style) => [style, new Map<number, PersonalBest>()]),
-  );
+  const bestsByStyle = new Map(styles.map((style) => [style, new Map<number, PersonalBest>()]));
   for (const summary of listOldestFirst(summaries)) {
-    summary.bestEfforts.forEach((effort) => {
-      const bests = bestsByStyle[effort.style];
-      if (!bests) return;
-      const best = bests.get(effort.distance);
+    for (const effort of summary.bestEfforts) {
+      const bestsByDistance = bestsByStyle.get(effort.style);
+      if (!bestsByDistance) continue;
+      const best = bestsByDistance.get(effort.distance);
       if (!best || effort.durationS < best.effort.durationS) {
-        bests.set(effort.distance, { effort, summary });
+        bestsByDistance.set(effort.distance, { effort, summary });
       }
-    });
+    }
   }
-  return Object.values(bestsByStyle).flatMap((bests) => [...bests.values()]);
+  return [...bestsByStyle.values()].flatMap((bestsByDistance) => [...bestsByDistance.values()]);
 }
 
 /** `summaries` are newest first, and a tie leaves a best with the swim that set it. */
