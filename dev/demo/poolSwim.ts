@@ -11,7 +11,7 @@ import { createRandom, type Random } from './random';
 import { calculateSetPaceS100, calculateStrokesPerM, CURRENT_BASE_PACE_S100 } from './swimmer';
 import { type PlannedSet, TRAINING_PLANS } from './trainingPlans';
 
-/** The distance of each length that the push off the wall covers for free. */
+/** The distance of each length that the push off the wall covers without strokes. */
 const PUSH_OFF_DISTANCE_M = 1.7;
 const REFERENCE_POOL_LENGTH_M = 25;
 /** How much slower the last length of a repeat is than its first. */

@@ -35,38 +35,38 @@ function isValidFix({ offsetS, lat, lon }: Fix): boolean {
   return offsetS >= 0 && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
 }
 
-function isSwimmable(distanceM: number, durationS: number): boolean {
+function isPlausibleSpeed(distanceM: number, durationS: number): boolean {
   return durationS > 0 && distanceM <= MAX_SPEED_M_PER_S * durationS;
 }
 
 /** Works outwards from a reliable fix, because the first fix is the likeliest to be wrong. */
 function dropOutliers(fixes: Fix[]): Fix[] {
   const anchorIndex = findAnchorIndex(fixes);
-  const earlierFixes = keepReachableFixes(fixes.slice(0, anchorIndex + 1).reverse(), -1);
-  const laterFixes = keepReachableFixes(fixes.slice(anchorIndex), 1);
+  const earlierFixes = filterBySpeed(fixes.slice(0, anchorIndex + 1).reverse(), -1);
+  const laterFixes = filterBySpeed(fixes.slice(anchorIndex), 1);
   return earlierFixes.reverse().concat(laterFixes.slice(1));
 }
 
-/** The start of the longest stretch, by distance, in which every leg is swimmable. */
+/** The start of the longest sequence, by distance, in which every leg has a plausible speed. */
 function findAnchorIndex(fixes: Fix[]): number {
-  let stretch = { startIndex: 0, distanceM: 0 };
-  let longestStretch = stretch;
+  let sequence = { startIndex: 0, distanceM: 0 };
+  let longestSequence = sequence;
   pairs(fixes).forEach(([from, to], fromIndex) => {
     const distanceM = calculateDistanceM(from, to);
-    if (isSwimmable(distanceM, to.offsetS - from.offsetS)) {
-      stretch.distanceM += distanceM;
+    if (isPlausibleSpeed(distanceM, to.offsetS - from.offsetS)) {
+      sequence.distanceM += distanceM;
     } else {
-      stretch = { startIndex: fromIndex + 1, distanceM: 0 };
+      sequence = { startIndex: fromIndex + 1, distanceM: 0 };
     }
-    if (stretch.distanceM > longestStretch.distanceM) longestStretch = stretch;
+    if (sequence.distanceM > longestSequence.distanceM) longestSequence = sequence;
   });
-  return longestStretch.startIndex;
+  return longestSequence.startIndex;
 }
 
-/** Keeps each fix in reach of the last one kept. `timeDirection` is -1 for newest-first `fixes`. */
-function keepReachableFixes(fixes: Fix[], timeDirection: 1 | -1): Fix[] {
+/** Drops fixes that exceed `MAX_SPEED_M_PER_S`. `timeDirection` is -1 for newest-first `fixes`. */
+function filterBySpeed(fixes: Fix[], timeDirection: 1 | -1): Fix[] {
   return filterByLeg(fixes, (from, to) =>
-    isSwimmable(calculateDistanceM(from, to), (to.offsetS - from.offsetS) * timeDirection),
+    isPlausibleSpeed(calculateDistanceM(from, to), (to.offsetS - from.offsetS) * timeDirection),
   );
 }
 
