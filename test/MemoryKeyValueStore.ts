@@ -44,6 +44,11 @@ export class MemoryKeyValueStore implements KeyValueStore {
     this.writtenKeys.push(key);
   }
 
+  /** Not atomic, as on iOS. */
+  async multiSet(entries: [string, string][]): Promise<void> {
+    for (const [key, value] of entries) await this.setItem(key, value);
+  }
+
   async multiRemove(keys: string[]): Promise<void> {
     for (const key of keys) {
       this.countWrite();

@@ -1,4 +1,4 @@
-import { delMany, get, getMany, keys, set } from 'idb-keyval';
+import { delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 
 import type {
   DeviceEvents,
@@ -17,6 +17,7 @@ export const browserKeyValueStore: KeyValueStore = {
     return storageKeys.map((key, index) => [key, values[index] ?? null]);
   },
   setItem: set,
+  multiSet: setMany,
   multiRemove: delMany,
   getAllKeys: keys<string>,
 };

@@ -32,11 +32,19 @@ function wrapServer(server: ServerConnection, faultStore: PhoneFaultStore): Serv
 }
 
 function wrapStorage(storage: KeyValueStore, faultStore: PhoneFaultStore): KeyValueStore {
+  function checkFreeSpace(): void {
+    if (faultStore.getState().isStorageFull) throw new Error('isStorageFull is true');
+  }
+
   return {
     ...storage,
     async setItem(key, value) {
-      if (faultStore.getState().isStorageFull) throw new Error('isStorageFull is true');
+      checkFreeSpace();
       await storage.setItem(key, value);
+    },
+    async multiSet(entries) {
+      checkFreeSpace();
+      await storage.multiSet(entries);
     },
   };
 }

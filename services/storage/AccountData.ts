@@ -30,6 +30,8 @@ export interface PullState {
 export interface Pairing {
   activeSerial: string | null;
   deviceIdsBySerial: Record<string, string>;
+  /** The workouts whose download to this phone has failed. */
+  unreadableWorkoutIds: string[];
 }
 
 /** Everything of an account that is held in memory. Full workouts are read on demand. */

@@ -1,18 +1,20 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { splitIntoBatches } from '../../domain/batches';
 import type { Workout } from '../../domain/entities';
-import {
-  getRecordId,
-  type RecordKind,
-  type RecordTypes,
-  type SyncedRecord,
-} from '../../domain/records';
+import { getRecordId, type RecordKind, type RecordTypes } from '../../domain/records';
 
 import type { AccountData, CachedKind, QueueEntry, RecordReference } from './AccountData';
 import { checkFormatVersion, getQueueKey, getRecordKey } from './layout';
 import { readAccountData } from './readAccountData';
 import { SummaryIndex } from './SummaryIndex';
 import type { UserStorage } from './UserStorage';
+
+/**
+ * iOS rewrites its list of all keys for each write call, so workouts are written in batches.
+ * Summarising a larger batch would block the UI.
+ */
+const WORKOUT_BATCH_SIZE = 25;
 
 /**
  * Reads and writes an account's records. `cache` shows a record only once it is stored.
@@ -65,29 +67,33 @@ export class RecordStorage {
     if (records.length === 0) return;
     if (kind === 'workouts') return this.writeWorkouts(records as Workout[]);
 
-    const recordsById: Record<string, SyncedRecord> = {
-      ...this.cache.getState()[kind as CachedKind],
-    };
-    for (const record of records) {
-      const id = getRecordId(kind, record);
-      await this.storage.writeValue(getRecordKey(kind, id), record);
-      recordsById[id] = record;
-    }
-    this.cache.setState({ [kind]: recordsById });
+    await this.storeRecords(kind, records);
+    const recordsById = Object.fromEntries(
+      records.map((record) => [getRecordId(kind, record), record]),
+    );
+    this.cache.setState((data) => ({ [kind]: { ...data[kind as CachedKind], ...recordsById } }));
   }
 
   private async writeWorkouts(workouts: Workout[]): Promise<void> {
-    // Summarising between the writes keeps a large page from blocking the UI.
-    for (const workout of workouts) {
-      await this.storage.writeValue(getRecordKey('workouts', workout.id), workout);
-      this.summaryIndex.indexWorkout(workout);
+    for (const batch of splitIntoBatches(workouts, WORKOUT_BATCH_SIZE)) {
+      await this.storeRecords('workouts', batch);
+      this.summaryIndex.indexWorkouts(batch);
     }
     this.publishSummaries();
   }
 
+  private storeRecords<Kind extends RecordKind>(
+    kind: Kind,
+    records: RecordTypes[Kind][],
+  ): Promise<void> {
+    return this.storage.writeValues(
+      records.map((record) => [getRecordKey(kind, getRecordId(kind, record)), record]),
+    );
+  }
+
   /** Like `writeRecords`, it changes summaries in memory only. `flushSummaries` stores them. */
   rebuildSummaries(workouts: Workout[]): void {
-    for (const workout of workouts) this.summaryIndex.indexWorkout(workout);
+    this.summaryIndex.indexWorkouts(workouts);
     this.publishSummaries();
   }
 

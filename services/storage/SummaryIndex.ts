@@ -1,4 +1,4 @@
-import { descending } from 'd3-array';
+import { descending, group } from 'd3-array';
 
 import type { Workout } from '../../domain/entities';
 import { summarizeWorkout, type WorkoutSummary } from '../../domain/workouts/summary';
@@ -31,9 +31,11 @@ export class SummaryIndex {
 
   /** Newest first. */
   listSummaries(): WorkoutSummary[] {
-    return [...this.shardsByKey]
+    const summaryLists = [...this.shardsByKey]
       .sort(([leftKey], [rightKey]) => descending(leftKey, rightKey))
-      .flatMap(([, shard]) => shard.summaries);
+      .map(([, shard]) => shard.summaries);
+    // This runs after every write, and `concat` copies much faster than `flat`.
+    return new Array<WorkoutSummary>().concat(...summaryLists);
   }
 
   /** Includes the IDs of deleted workouts. */
@@ -44,10 +46,12 @@ export class SummaryIndex {
     );
   }
 
-  indexWorkout(workout: Workout): void {
-    const key = getShardKey(workout.startAt);
-    this.shardsByKey.set(key, updateShard(this.shardsByKey.get(key) ?? EMPTY_SHARD, workout));
-    this.dirtyKeys.add(key);
+  indexWorkouts(workouts: Workout[]): void {
+    for (const [key, shardWorkouts] of group(workouts, ({ startAt }) => getShardKey(startAt))) {
+      const shard = this.shardsByKey.get(key) ?? EMPTY_SHARD;
+      this.shardsByKey.set(key, updateShard(shard, shardWorkouts));
+      this.dirtyKeys.add(key);
+    }
   }
 
   async flushShards(): Promise<void> {
@@ -58,15 +62,15 @@ export class SummaryIndex {
   }
 }
 
-function updateShard({ summaries, deletedIds }: Shard, workout: Workout): Shard {
-  const otherSummaries = summaries.filter(({ id }) => id !== workout.id);
-  if (workout.deleted) {
-    return { summaries: otherSummaries, deletedIds: [...new Set([...deletedIds, workout.id])] };
+function updateShard(shard: Shard, workouts: Workout[]): Shard {
+  const changedIds = new Set(workouts.map(({ id }) => id));
+  const summaries = shard.summaries.filter(({ id }) => !changedIds.has(id));
+  const deletedIds = shard.deletedIds.filter((id) => !changedIds.has(id));
+  for (const workout of workouts) {
+    if (workout.deleted) deletedIds.push(workout.id);
+    else summaries.push(summarizeWorkout(workout));
   }
-  return {
-    summaries: [summarizeWorkout(workout), ...otherSummaries].sort(compareNewestFirst),
-    deletedIds,
-  };
+  return { summaries: summaries.sort(compareNewestFirst), deletedIds };
 }
 
 function compareNewestFirst(left: WorkoutSummary, right: WorkoutSummary): number {

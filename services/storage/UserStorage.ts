@@ -43,18 +43,20 @@ export class UserStorage {
     return values;
   }
 
-  async writeValue(key: string, value: unknown): Promise<void> {
-    const json = JSON.stringify(value);
-    if (json.length > MAX_VALUE_LENGTH) {
-      throw new StorageWriteError(
-        `Value length must be at most ${MAX_VALUE_LENGTH}, got ${json.length}`,
-      );
-    }
+  writeValue(key: string, value: unknown): Promise<void> {
+    return this.writeValues([[key, value]]);
+  }
+
+  /** Not atomic: after a failure, any subset of `entries` may be stored. */
+  async writeValues(entries: [key: string, value: unknown][]): Promise<void> {
+    if (entries.length === 0) return;
 
     try {
-      await this.store.setItem(this.keyPrefix + key, json);
+      await this.store.multiSet(
+        entries.map(([key, value]) => [this.keyPrefix + key, serializeValue(value)]),
+      );
     } catch (cause) {
-      throw new StorageWriteError(`setItem failed for a value of length ${json.length}`, { cause });
+      throw new StorageWriteError(`multiSet failed for ${entries.length} keys`, { cause });
     }
   }
 
@@ -71,4 +73,12 @@ export class UserStorage {
   async removeAllValues(): Promise<void> {
     await this.removeValues(await this.listKeys());
   }
+}
+
+function serializeValue(value: unknown): string {
+  const json = JSON.stringify(value);
+  if (json.length > MAX_VALUE_LENGTH) {
+    throw new RangeError(`Value length must be at most ${MAX_VALUE_LENGTH}, got ${json.length}`);
+  }
+  return json;
 }

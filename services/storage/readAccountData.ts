@@ -5,7 +5,11 @@ import { getRecordKey, QUEUE_KEY_PREFIX } from './layout';
 import type { UserStorage } from './UserStorage';
 
 const INITIAL_PULL_STATE: PullState = { cursor: null, isRestored: false, exportLinks: [] };
-const INITIAL_PAIRING: Pairing = { activeSerial: null, deviceIdsBySerial: {} };
+const INITIAL_PAIRING: Pairing = {
+  activeSerial: null,
+  deviceIdsBySerial: {},
+  unreadableWorkoutIds: [],
+};
 
 export async function readAccountData(
   storage: UserStorage,

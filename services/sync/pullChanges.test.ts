@@ -124,6 +124,17 @@ describe('conflicts with a local edit to 1000 m', () => {
   });
 });
 
+it('writes the workouts of a page in batches of 25', async () => {
+  const { services, database, http, serverAccount } = await createTestDependencies();
+  serverAccount.writeRecords('workouts', buildWorkouts(60));
+  const multiSet = jest.spyOn(services.keyValueStore, 'multiSet');
+
+  await pullChanges(database, http);
+
+  const batchSizes = multiSet.mock.calls.map(([entries]) => entries.length);
+  expect(batchSizes.slice(0, 3)).toEqual([25, 25, 10]);
+});
+
 it('replaces the export links with those of the last page', async () => {
   const { database, http, serverAccount } = await createTestDependencies();
   serverAccount.writeExportLinks([{ platform: 'strava', status: 'connected', expiresAt: null }]);
