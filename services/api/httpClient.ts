@@ -4,7 +4,7 @@ import type { ServerConnection } from '../Services';
 
 import { ApiError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export type HttpClient = AxiosInstance;
 
@@ -32,6 +32,11 @@ export function createHttpClient(
     throw convertToApiError(error);
   });
   return client;
+}
+
+/** The absolute URL of `path`, whether or not `baseUrl` ends with a slash. */
+export function getServerUrl({ baseUrl }: Pick<ServerConnection, 'baseUrl'>, path: string): string {
+  return axios.getUri({ baseURL: baseUrl, url: path });
 }
 
 function convertToApiError(error: AxiosError): ApiError {

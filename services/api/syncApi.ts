@@ -1,3 +1,5 @@
+import { HttpStatusCode } from 'axios';
+
 import type { HttpClient } from './httpClient';
 import type { components } from './schema';
 
@@ -13,5 +15,8 @@ export async function fetchChangePage(
 }
 
 export async function postChangeSet(http: HttpClient, changeSet: ChangeSet): Promise<void> {
-  await http.post('/sync', changeSet);
+  // A proxy's maintenance page, or a redirect followed as a GET, answers 200 and stores nothing.
+  await http.post('/sync', changeSet, {
+    validateStatus: (status) => status === HttpStatusCode.NoContent,
+  });
 }

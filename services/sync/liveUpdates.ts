@@ -1,3 +1,4 @@
+import { getServerUrl } from '../api/httpClient';
 import type { Services, Socket, Unsubscribe } from '../Services';
 
 import { calculateBackoffMs } from './backoff';
@@ -10,7 +11,7 @@ export function startLiveUpdates(
   token: string,
   requestPull: () => void,
 ): Unsubscribe {
-  const url = `${server.baseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/sync/live`;
+  const url = getServerUrl(server, '/sync/live').replace(/^http/, 'ws');
   let socket: Socket | null = null;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;

@@ -65,6 +65,16 @@ describe('pushChanges', () => {
     expect(listQueuedIds(database)).toEqual([workout.id]);
   });
 
+  it('keeps the queue when a proxy answers 200 in place of the server', async () => {
+    const { services, database, http } = await createTestDependencies();
+    const [workout] = await insertWorkouts(database, 1);
+    services.server.forcedStatus = 200;
+
+    await expect(pushChanges(database, http)).rejects.toThrow(ApiError);
+
+    expect(listQueuedIds(database)).toEqual([workout.id]);
+  });
+
   it('sends a record again if it was edited while its request was in flight', async () => {
     const { database, http, serverAccount } = await createTestDependencies();
     const [workout] = await insertWorkouts(database, 1);
