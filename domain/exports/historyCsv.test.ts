@@ -8,6 +8,7 @@ import {
   buildSet,
 } from '../../test/builders';
 import { buildCsvLocale, parseCsvRows } from '../../test/csvHelpers';
+import { buildWorkouts } from '../../test/syncActions';
 import {
   buildFixes,
   buildWorkoutFromFixes,
@@ -16,18 +17,29 @@ import {
 import type { Workout } from '../entities';
 import { summarizeWorkout } from '../workouts/summary';
 
-import { buildHistoryCsv } from './historyCsv';
+import { generateHistoryCsv } from './historyCsv';
 
-function exportRow(workout: Workout, overrides = {}) {
+function exportParts(workouts: Workout[], overrides = {}) {
   const history = {
-    summaries: [summarizeWorkout(workout)],
+    summaries: workouts.map(summarizeWorkout),
     programs: {},
     courses: {},
     settings: { units: 'metric', weightKg: null },
     ...overrides,
   };
-  return parseCsvRows(buildHistoryCsv(history, buildCsvLocale()))[0];
+  return [...generateHistoryCsv(history, buildCsvLocale())];
 }
+
+function exportRow(workout: Workout, overrides = {}) {
+  return parseCsvRows(exportParts([workout], overrides).join(''))[0];
+}
+
+it('yields a long history in parts that join to one row for each swim', () => {
+  const parts = exportParts(buildWorkouts(251));
+
+  expect(parts).toHaveLength(3);
+  expect(parseCsvRows(parts.join(''))).toHaveLength(251);
+});
 
 it('writes the figures of a pool swim', () => {
   const segments = [buildSet(buildLaps(40, { durationS: 25 })), buildRest(300)];

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../batches';
 import { getStartTime, getWallClockDate } from '../calendar';
 import type { Course, Program, Settings } from '../entities';
 import { calculateSwolf } from '../laps/lapFigures';
@@ -7,8 +8,18 @@ import { convertFromMetres, getWorkoutUnit } from '../units';
 import { calculateCalories } from '../workouts/calories';
 import type { WorkoutSummary } from '../workouts/summary';
 
-import { type CsvCell, type CsvLocale, escapeCellText, formatCsv } from './csv';
+import {
+  CSV_LINE_BREAK,
+  type CsvLocale,
+  type CsvRow,
+  escapeCellText,
+  formatCsv,
+  formatCsvLines,
+} from './csv';
 import { formatIsoParts } from './formatIsoParts';
+
+/** Few enough to format within one frame. */
+const PART_ROW_COUNT = 250;
 
 const COLUMNS = [
   'date',
@@ -37,17 +48,26 @@ interface History {
   settings: Pick<Settings, 'units' | 'weightKg'>;
 }
 
-/** One row for each summary, rounded as the app shows it. */
-export function buildHistoryCsv(history: History, locale: CsvLocale<HistoryColumn>): string {
-  const rows = history.summaries.map((summary) => buildRow(summary, history, locale));
-  return formatCsv(COLUMNS, rows, locale);
+/**
+ * One row for each summary, rounded as the app shows it. The file is yielded in consecutive parts,
+ * so that the caller can render between them.
+ */
+export function* generateHistoryCsv(
+  history: History,
+  locale: CsvLocale<HistoryColumn>,
+): Generator<string> {
+  yield formatCsv(COLUMNS, [], locale);
+  for (const summaries of splitIntoBatches(history.summaries, PART_ROW_COUNT)) {
+    const rows = summaries.map((summary) => buildRow(summary, history, locale));
+    yield CSV_LINE_BREAK + formatCsvLines(COLUMNS, rows, locale);
+  }
 }
 
 function buildRow(
   summary: WorkoutSummary,
   { programs, courses, settings }: History,
   { modes, styles }: CsvLocale<HistoryColumn>,
-): Record<HistoryColumn, CsvCell> {
+): CsvRow<HistoryColumn> {
   const { date, time } = formatIsoParts(getWallClockDate(getStartTime(summary)));
   const unit = getWorkoutUnit(summary, settings.units);
   const swolf = calculateSwolf(summary.fullStrokeTotals);

@@ -27,6 +27,15 @@ it('writes a row for each lap, with a rest on the lap before it', () => {
   ]);
 });
 
+it('writes a rest before the first lap as a row without a lap', () => {
+  const workout = buildPoolWorkout({ segments: [buildRest(45), buildSet([buildLap()])] });
+
+  expect(parseCsvRows(buildWorkoutCsv(workout, 'metric', LOCALE))).toMatchObject([
+    { Lap: '', 'Time (s)': '', 'Rest after (s)': '45' },
+    { Lap: '1', 'Time (s)': '30', 'Rest after (s)': '0' },
+  ]);
+});
+
 it('keeps laps in the unit of the pool', () => {
   const csv = buildWorkoutCsv(buildPoolWorkout({ poolUnit: 'yd' }), 'metric', LOCALE);
 

@@ -43,7 +43,11 @@ export function buildWorkoutCsv(
 }
 
 function buildLapsCsv(workout: PoolWorkout, locale: CsvLocale<WorkoutColumn>): string {
-  const rows = analyzePoolWorkout(workout).sets.flatMap((set) =>
+  const { sets, initialRestDurationS } = analyzePoolWorkout(workout);
+  // A rest is written on the lap before it, so one before the first lap needs a row of its own.
+  const restRows =
+    initialRestDurationS > 0 ? [{ restAfter: roundHalfUp(initialRestDurationS) }] : [];
+  const lapRows = sets.flatMap((set) =>
     set.laps.map((lap) => ({
       set: set.setIndex + 1,
       lap: lap.lapIndex + 1,
@@ -58,7 +62,7 @@ function buildLapsCsv(workout: PoolWorkout, locale: CsvLocale<WorkoutColumn>): s
       restAfter: lap === set.laps.at(-1) ? roundHalfUp(set.restDurationS) : 0,
     })),
   );
-  return formatCsv(LAP_COLUMNS, rows, locale);
+  return formatCsv(LAP_COLUMNS, [...restRows, ...lapRows], locale);
 }
 
 function buildSplitsCsv(

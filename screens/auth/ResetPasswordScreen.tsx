@@ -1,5 +1,5 @@
 import { HttpStatusCode } from 'axios';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { TextField } from '../../components/TextField';
-import { useGuardedAction } from '../../components/useGuardedAction';
+import { useBusyAction } from '../../components/useBusyAction';
 import { useToast } from '../../components/useToast';
 import { useSession } from '../../context/SessionContext';
 import type { ScreenProps } from '../../navigation/routes';
@@ -66,23 +66,20 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
 function ResendCodeButton({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
   const requestPasswordReset = useSession((session) => session.requestPasswordReset);
-  const runAction = useGuardedAction();
+  const { isBusy, runAction } = useBusyAction();
   const showToast = useToast();
-  const [isSending, setIsSending] = useState(false);
 
   async function resendCode(): Promise<void> {
-    setIsSending(true);
-    const isSent = await runAction(() => requestPasswordReset(email));
-    setIsSending(false);
-    if (isSent) showToast({ tone: 'success', title: t('auth.resetPassword.resent') });
+    await requestPasswordReset(email);
+    showToast({ tone: 'success', title: t('auth.resetPassword.resent') });
   }
 
   return (
     <Button
       label={t('auth.resetPassword.resend')}
       variant="plain"
-      isBusy={isSending}
-      onPress={resendCode}
+      isBusy={isBusy}
+      onPress={() => runAction(resendCode)}
     />
   );
 }

@@ -20,7 +20,7 @@ interface RequestFormOptions<Values extends FieldValues> {
   schema: z.ZodType<Values, Values>;
   defaultValues: DefaultValues<Values>;
   sendRequest: (values: Values) => Promise<void>;
-  /** The HTTP statuses that blame one field. */
+  /** The HTTP statuses that are shown as the error of one field. */
   fieldErrors: {
     status: number;
     name: FieldPath<Values>;
@@ -31,7 +31,7 @@ interface RequestFormOptions<Values extends FieldValues> {
 export interface RequestState {
   submitForm: () => void;
   isSubmitting: boolean;
-  /** Why the last request failed, if no field is to blame. */
+  /** Why the last request failed, unless its status is in `fieldErrors`. */
   failure: ErrorKind | null;
 }
 

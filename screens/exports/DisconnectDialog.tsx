@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../../components/Dialog';
+import { useBusyAction } from '../../components/useBusyAction';
 import { useToast } from '../../components/useToast';
 import { useAccount } from '../../context/AccountContext';
 import type { ExportPlatform } from '../../domain/entities';
 import { disconnectPlatform } from '../../stores/exports';
 
 import { PLATFORMS } from './platforms';
-import { useBusyAction } from './useBusyAction';
 
 interface DisconnectDialogProps {
   platform: ExportPlatform;

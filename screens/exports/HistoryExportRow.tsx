@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { useBusyAction } from '../../components/useBusyAction';
 import { useAccount, useAccountData, useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToday } from '../../context/TodayContext';
 import { getHistoryFileMetadata } from '../../domain/exports/fileMetadata';
-import { buildHistoryCsv } from '../../domain/exports/historyCsv';
+import { generateHistoryCsv } from '../../domain/exports/historyCsv';
 
 import { createCsvLocale } from './createCsvLocale';
 import { Spinner } from './Spinner';
-import { useBusyAction } from './useBusyAction';
 
 export function HistoryExportRow(): ReactNode {
   const { t } = useTranslation();
@@ -26,10 +26,13 @@ export function HistoryExportRow(): ReactNode {
   const { isBusy, runAction } = useBusyAction();
 
   async function shareHistory(): Promise<void> {
-    // Lets the spinner render before a long history occupies the JavaScript thread.
-    await new Promise(requestAnimationFrame);
-    const { summaries, programs, courses } = database.cache.getState();
-    const content = buildHistoryCsv({ summaries, programs, courses, settings }, createCsvLocale(t));
+    const history = { ...database.cache.getState(), settings };
+    let content = '';
+    for (const part of generateHistoryCsv(history, createCsvLocale(t))) {
+      content += part;
+      // Frees the JavaScript thread for rendering and touches.
+      await new Promise(requestAnimationFrame);
+    }
     await shareFile({ ...getHistoryFileMetadata(today), content });
   }
 

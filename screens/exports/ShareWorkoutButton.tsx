@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { ActionSheet, type MenuAction } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
+import { useBusyAction } from '../../components/useBusyAction';
 import { useFormatters } from '../../context/FormatterContext';
 import { SIZES } from '../../context/theme';
 import { getStartTime } from '../../domain/calendar';
 import type { Workout } from '../../domain/entities';
 
 import { Spinner } from './Spinner';
-import { useBusyAction } from './useBusyAction';
 import { useWorkoutSharing } from './useWorkoutSharing';
 
 /** The header's share button, with its sheet of file formats. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBusyAction } from '../../components/useBusyAction';
 import { useAccount, useAccountData } from '../../context/AccountContext';
 import type { ExportPlatform, Workout } from '../../domain/entities';
 import { type ExportState, getExportState } from '../../domain/exports/exportState';
@@ -10,7 +11,6 @@ import { ConnectionFailureDialog } from './ConnectionFailureDialog';
 import { PLATFORMS, type StatusIcon } from './platforms';
 import { type StatusAction, StatusRow } from './StatusRow';
 import { useBackupRejectedToast } from './useBackupRejectedToast';
-import { useBusyAction } from './useBusyAction';
 import { usePlatformConnection } from './usePlatformConnection';
 
 const STATE_ICONS: Record<ExportState, StatusIcon> = {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBusyAction } from '../../components/useBusyAction';
 import { useToast } from '../../components/useToast';
 import { useAccount } from '../../context/AccountContext';
 import type { ExportPlatform } from '../../domain/entities';
 import { type ConnectionFailure, connectPlatform } from '../../stores/exports';
 
 import { PLATFORMS } from './platforms';
-import { useBusyAction } from './useBusyAction';
 
 export interface PlatformConnection {
   platform: ExportPlatform;

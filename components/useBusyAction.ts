@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useGuardedAction } from '../../components/useGuardedAction';
+import { useGuardedAction } from './useGuardedAction';
 
 interface BusyAction {
   isBusy: boolean;
