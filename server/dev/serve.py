@@ -9,6 +9,10 @@ from dev.mail import FakeMailSender, create_mail_router
 from dev.platforms.settings import DEFAULT_PLATFORMS_PORT
 from dev.settings import create_development_settings
 
+# Longer than any client keeps an idle connection. At the default of 5 s, the server can close a
+# connection just as a client reuses it.
+KEEP_ALIVE_TIMEOUT_S = 620
+
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
@@ -22,7 +26,13 @@ def main() -> None:
     mail_sender = FakeMailSender()
     app = create_app(settings, mail_sender)
     app.include_router(create_mail_router(mail_sender))
-    uvicorn.run(app, host=arguments.host, port=arguments.port, log_level="warning")
+    uvicorn.run(
+        app,
+        host=arguments.host,
+        port=arguments.port,
+        log_level="warning",
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
+    )
 
 
 if __name__ == "__main__":

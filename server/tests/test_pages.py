@@ -1,5 +1,7 @@
 import pytest
+from sqlmodel import delete
 
+from app.auth.models import User
 from app.translations import load_translations
 from tests.clients import OWNER_EMAIL, PASSWORD
 from tests.json_paths import list_paths
@@ -47,6 +49,19 @@ def test_form_reports_incorrect_credentials(client, owner, fields):
 
     assert "The email or password is incorrect." in response.text
     assert owner.get("/sync").status_code == 200
+
+
+def test_form_is_rendered_if_another_request_deletes_the_account_during_verification(
+    client, owner, session, monkeypatch
+):
+    def verify_during_deletion(_password, _password_hash):
+        session.exec(delete(User))
+        session.commit()
+        return True
+
+    monkeypatch.setattr("app.auth.service.verify_password", verify_during_deletion)
+
+    assert "<h1>Delete your account</h1>" in submit_deletion_form(client).text
 
 
 def test_form_reports_the_rate_limit(client, owner):

@@ -11,13 +11,12 @@ from datetime import UTC, datetime, timedelta
 from typing import Annotated
 
 from fastapi import Depends
-from sqlmodel import select
 
 from app.auth.errors import InvalidResetCodeError
 from app.auth.models import PasswordReset, User
 from app.auth.passwords import hash_password
 from app.auth.schemas import ResetPasswordRequest, SessionResponse
-from app.auth.service import PASSWORD_LIMIT, complete_login
+from app.auth.service import PASSWORD_LIMIT, complete_login, lock_user_by_email
 from app.auth.tokens import revoke_user_tokens
 from app.config import SettingsDep
 from app.database import SessionDep
@@ -48,7 +47,7 @@ class PasswordResetService:
             MAIL_LIMIT.count_attempt(self.session, email)
         except RateLimitExceededError:
             return None
-        user = self._lock_user_by_email(email)
+        user = lock_user_by_email(self.session, email)
         if user is None:
             return None
 
@@ -75,7 +74,7 @@ class PasswordResetService:
         return response
 
     def _consume_code(self, email: str, code: str) -> User:
-        user = self._lock_user_by_email(email)
+        user = lock_user_by_email(self.session, email)
         if user is None:
             raise InvalidResetCodeError
         reset = self._find_active_reset(user)
@@ -83,10 +82,6 @@ class PasswordResetService:
             raise InvalidResetCodeError
         self.session.delete(reset)
         return user
-
-    def _lock_user_by_email(self, email: str) -> User | None:
-        statement = select(User).where(User.email == email).with_for_update(key_share=True)
-        return self.session.exec(statement).one_or_none()
 
     def _find_active_reset(self, user: User) -> PasswordReset | None:
         reset = self.session.get(PasswordReset, user.id)

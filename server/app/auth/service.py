@@ -23,7 +23,7 @@ from app.exports.dependencies import LinkRevokerDep
 from app.rate_limits.dependencies import ClientAddress
 from app.rate_limits.service import RateLimit
 from app.schemas import EPOCH
-from app.sync.changes import lock_user, notify_user
+from app.sync.changes import notify_user
 from app.sync.models import SettingsRow
 from app.sync.pull import read_user_settings
 from app.sync.push import store_records
@@ -96,12 +96,17 @@ class AccountService:
             return None
         PASSWORD_LIMIT.clear_attempts(self.session, self.client_address, email)
 
-        # bcrypt is too slow to run under the lock, so the password may have changed meanwhile.
-        user = lock_user(self.session, user.id)
-        return user if user.password_hash == password_hash else None
+        # bcrypt is too slow to run under the lock, so the row may have changed or been deleted.
+        user = lock_user_by_email(self.session, email)
+        return user if user and user.password_hash == password_hash else None
 
 
 AccountServiceDep = Annotated[AccountService, Depends()]
+
+
+def lock_user_by_email(session: Session, email: str) -> User | None:
+    query = select(User).where(User.email == email).with_for_update(key_share=True)
+    return session.exec(query.execution_options(populate_existing=True)).one_or_none()
 
 
 def complete_login(session: Session, settings: Settings, user: User) -> SessionResponse:

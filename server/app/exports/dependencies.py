@@ -42,7 +42,8 @@ class LinkRevoker:
         """Read the user's links now, and revoke them after the response unless the route raises."""
         query = select(ExportLinkRow).where(ExportLinkRow.user_id == user_id)
         secret_key = self.settings.secret_key
-        for link in self.session.exec(query):
+        # The lock waits for a token refresh in progress, which would invalidate the tokens read.
+        for link in self.session.exec(query.with_for_update()):
             self.background_tasks.add_task(revoke_link, link, self.clients, secret_key)
 
 

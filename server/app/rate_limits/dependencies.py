@@ -30,7 +30,8 @@ def limit_requests_per_address(
     request: Request, session: SessionDep, settings: SettingsDep, client_address: ClientAddress
 ) -> None:
     """Each route that depends on this function has its own count."""
-    limit = RateLimit(request.scope["path"], settings.auth_requests_per_address, REQUEST_WINDOW)
+    route_name = request.scope["route"].name
+    limit = RateLimit(route_name, settings.auth_requests_per_address, REQUEST_WINDOW)
     limit.count_attempt(session, client_address)
 
 

@@ -5,7 +5,7 @@ import time_machine
 from fastapi.testclient import TestClient
 
 from app.factory import create_app
-from tests.clients import NEW_PASSWORD, PASSWORD, create_client_at, post_login
+from tests.clients import NEW_PASSWORD, OWNER_EMAIL, PASSWORD, create_client_at, post_login
 
 
 def send_incorrect_passwords(client, attempt_count):
@@ -91,3 +91,13 @@ def test_address_is_limited_across_emails(app, client, settings, path, expected_
     statuses = [client.post(path, json=body).status_code for body in bodies]
 
     assert statuses == expected_statuses
+
+
+def test_address_limit_holds_for_another_spelling_of_the_path(app, client, settings):
+    app.state.settings = settings.model_copy(update={"auth_requests_per_address": 1})
+    post_login(client)
+
+    # Starlette's route patterns end in `$`, which also matches before a final line feed.
+    response = client.post("/auth/login%0A", json={"email": OWNER_EMAIL, "password": PASSWORD})
+
+    assert response.status_code == 429
