@@ -18,17 +18,18 @@ from app.exports.platforms.registry import create_http_client, create_platform_c
 from app.exports.router import router as exports_router
 from app.health import router as health_router
 from app.mail import MailSender
+from app.middleware import NoStoreMiddleware
 from app.pages.router import router as pages_router
 from app.sync.listener import ChangeListener
 from app.sync.live import router as live_router
 from app.sync.router import router as sync_router
 
-# Fits a workout with the longest track that the schema accepts.
-MAX_BODY_BYTES = 6_000_000
+# Fits the largest workout that the app can import.
+MAX_BODY_BYTES = 4_000_000
 # Higher levels cost several times the CPU for a slightly smaller page.
 GZIP_LEVEL = 4
-# About the number of objects in one page. At the default of 700, garbage collection takes half
-# of a pull's time.
+# About the number of objects in one page or batch. At the default of 700, the garbage collector
+# runs dozens of times in each request.
 GC_THRESHOLD = 50_000
 
 
@@ -51,6 +52,7 @@ def create_app(settings: Settings, mail_sender: MailSender) -> FastAPI:
     app.state.platform_clients = create_platform_clients(settings.exports, app.state.http_client)
 
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(
         CORSMiddleware,

@@ -21,12 +21,13 @@ def format_timestamp(value: datetime) -> str:
     return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
-Timestamp = Annotated[
+UntruncatedTimestamp = Annotated[
     AwareDatetime,
     Field(ge=EPOCH, lt=TIMESTAMP_UPPER_BOUND),
-    AfterValidator(truncate_to_milliseconds),
     PlainSerializer(format_timestamp, when_used="json"),
 ]
+# Truncated on input, so that the server compares two timestamps as the app does.
+Timestamp = Annotated[UntruncatedTimestamp, AfterValidator(truncate_to_milliseconds)]
 
 # PostgreSQL cannot store NUL. Matching a pattern also rejects lone surrogates.
 Text = Annotated[str, Field(pattern=r"^[^\x00]*$")]

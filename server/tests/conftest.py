@@ -1,8 +1,10 @@
 import os
 
 import pytest
+from anyio.from_thread import start_blocking_portal
 from fastapi.testclient import TestClient
 from sqlmodel import Session, SQLModel
+from starlette.datastructures import State
 
 from app.database import create_database_engine
 from app.factory import create_app
@@ -14,6 +16,14 @@ from tests.clients import OTHER_EMAIL, OWNER_EMAIL, sign_up
 DATABASE_NAME = os.environ.get("TEST_DATABASE_NAME", "lanecall_pytest")
 
 
+@pytest.fixture(scope="session", autouse=True)
+def share_event_loop():
+    """Without a portal, `TestClient` starts an event loop and its threads for every request."""
+    with start_blocking_portal() as portal, pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr(TestClient, "portal", portal)
+        yield
+
+
 @pytest.fixture(scope="session")
 def settings():
     return create_development_settings(DATABASE_NAME)
@@ -21,6 +31,8 @@ def settings():
 
 @pytest.fixture(scope="session")
 def migrated_engine(settings):
+    # Every connection that libpq opens then commits without waiting for the disk.
+    os.environ["PGOPTIONS"] = "-c synchronous_commit=off"
     prepare_database(DATABASE_NAME, reset=True)
     engine = create_database_engine(settings.database_url)
     yield engine
@@ -47,11 +59,20 @@ def mail_sender():
     return FakeMailSender()
 
 
-@pytest.fixture
-def app(engine, settings, mail_sender):
-    app = create_app(settings, mail_sender)
+@pytest.fixture(scope="session")
+def shared_app(migrated_engine, settings):
+    """Building the routes, connecting and compiling the queries takes longer than most tests."""
+    app = create_app(settings, FakeMailSender())
     yield app
     app.state.database.engine.dispose()
+
+
+@pytest.fixture
+def app(shared_app, engine, mail_sender, monkeypatch):
+    """The shared app with a copy of its state, whose attributes a test may replace."""
+    state = {key: shared_app.state[key] for key in shared_app.state}
+    monkeypatch.setattr(shared_app, "state", State({**state, "mail_sender": mail_sender}))
+    return shared_app
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ import uvicorn
 
 @contextmanager
 def run_server(app):
-    """Serve `app` from a thread, and yield its `host:port`.
+    """Serve `app` from a thread, and yield its port on 127.0.0.1.
 
     Unlike `TestClient`, this runs concurrent requests on one event loop, as production does.
     """
@@ -16,7 +16,7 @@ def run_server(app):
         thread = threading.Thread(target=server.run, args=([server_socket],))
         thread.start()
         try:
-            yield f"127.0.0.1:{server_socket.getsockname()[1]}"
+            yield server_socket.getsockname()[1]
         finally:
             server.should_exit = True
             thread.join()

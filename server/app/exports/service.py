@@ -34,11 +34,12 @@ def request_export(
 
 
 def create_fit_file(session: Session, user_id: UUID, workout_id: str) -> bytes:
-    return encode_workout(get_live_workout(session, user_id, workout_id))
+    row = get_live_workout(session, user_id, workout_id)
+    return encode_workout(Workout.model_validate(row, from_attributes=True))
 
 
-def get_live_workout(session: Session, user_id: UUID, workout_id: str) -> Workout:
+def get_live_workout(session: Session, user_id: UUID, workout_id: str) -> WorkoutRow:
     row = session.get(WorkoutRow, (user_id, workout_id))
     if row is None or row.deleted:
         raise HTTPException(status.HTTP_404_NOT_FOUND, f"no workout with ID {workout_id!r}")
-    return Workout.model_validate(row, from_attributes=True)
+    return row

@@ -2,7 +2,7 @@
 
 import logging
 import signal
-from datetime import UTC
+from datetime import UTC, datetime
 from threading import Event
 
 from apscheduler.schedulers.background import BackgroundScheduler
@@ -35,7 +35,11 @@ def run_worker(settings: Settings, policy: RetryPolicy) -> None:
         )
         scheduler = BackgroundScheduler(timezone=UTC)
         scheduler.add_job(
-            process_due_exports, "interval", args=[processor, stop_event], seconds=POLL_INTERVAL_S
+            process_due_exports,
+            "interval",
+            args=[processor, stop_event],
+            seconds=POLL_INTERVAL_S,
+            next_run_time=datetime.now(UTC),
         )
         scheduler.start()
         stop_event.wait()

@@ -1,4 +1,7 @@
-"""The tables of the synced records. Nested lists are JSONB, as they are read with their parent."""
+"""The tables of the synced records.
+
+Nested values are read with their parent, so they are JSONB, in the API's own JSON format.
+"""
 
 from datetime import datetime
 from typing import Any, ClassVar

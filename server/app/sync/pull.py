@@ -1,96 +1,117 @@
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import Session, col, func, select, union_all
+from sqlmodel import Session, bindparam, col, func, literal, select, union_all
 
 from app.auth.models import User
 from app.exports.status import read_export_links, read_workout_exports
 from app.schemas import format_timestamp
-from app.sync.models import SYNCED_TABLES, SettingsRow
-from app.sync.schemas.changes import ChangePage, ChangeSet
+from app.sync.models import SYNCED_TABLES, JsonObject, SettingsRow
+from app.sync.schemas.changes import ChangePage
 from app.sync.schemas.settings import UserSettings
 
 MAX_PAGE_RECORD_COUNT = 200
 MAX_PAGE_BYTES = 1_000_000
 
+# These subqueries span every table, so they are built once and not for each request.
+NEXT_CHANGES = union_all(
+    *(
+        select(literal(kind).label("kind"), table.changed_at, table.size_bytes)
+        .where(table.user_id == bindparam("user_id"), table.changed_at > bindparam("since"))
+        .order_by(col(table.changed_at))
+        .limit(MAX_PAGE_RECORD_COUNT)
+        for kind, table in SYNCED_TABLES.items()
+    )
+).subquery()
+ALL_CHANGES = union_all(
+    *(
+        select(table.changed_at).where(
+            table.user_id == bindparam("user_id"), table.changed_at > bindparam("since")
+        )
+        for table in SYNCED_TABLES.values()
+    )
+).subquery()
+
+
+class PageRange(NamedTuple):
+    """The rows with `since` < `changed_at` <= `end`. Only the tables of `kinds` have any."""
+
+    since: datetime
+    end: datetime
+    kinds: set[str]
+
 
 def pull_changes(session: Session, user: User, since: datetime) -> ChangePage:
     """Return the first page of the records that changed after `since`.
 
-    A row that changes between the queries moves past `page_end`, and so to a later page.
+    A row that changes between the queries moves past the page's end, and so to a later page.
     """
-    page_end = since
-    changes = ChangeSet()
+    cursor = since
+    records: dict[str, list[JsonObject]] = {}
     remaining_count = 0
     if user.last_changed_at > since:
-        page_end = find_page_end(session, user.id, since)
-        changes = read_changes(session, user.id, since, page_end)
-        remaining_count = count_changes(session, user.id, page_end)
-    return ChangePage(
-        **dict(changes),
-        export_links=read_export_links(session, user.id),
-        cursor=format_timestamp(page_end),
-        has_more=remaining_count > 0,
-        remaining_count=remaining_count,
+        page = find_page_range(session, user.id, since)
+        records = {kind: read_records(session, user.id, kind, page) for kind in page.kinds}
+        remaining_count = count_changes(session, user.id, page.end)
+        cursor = page.end
+    return ChangePage.model_validate(
+        {
+            **records,
+            "workouts": add_export_status(session, user.id, records.get("workouts", [])),
+            "settings": next(iter(records.get("settings", [])), None),
+            "export_links": read_export_links(session, user.id),
+            "cursor": format_timestamp(cursor),
+            "has_more": remaining_count > 0,
+            "remaining_count": remaining_count,
+        }
     )
 
 
-def find_page_end(session: Session, user_id: UUID, since: datetime) -> datetime:
-    """Return the `changed_at` of the page's last row, or `since` if nothing has changed."""
-    changes = union_all(
-        *(
-            select(table.changed_at, table.size_bytes)
-            .where(table.user_id == user_id, table.changed_at > since)
-            .order_by(col(table.changed_at))
-            .limit(MAX_PAGE_RECORD_COUNT)
-            for table in SYNCED_TABLES.values()
-        )
-    ).subquery()
-    candidates = session.exec(
-        select(changes.c.changed_at, changes.c.size_bytes)
-        .order_by(changes.c.changed_at)
-        .limit(MAX_PAGE_RECORD_COUNT)
+def find_page_range(session: Session, user_id: UUID, since: datetime) -> PageRange:
+    changes = session.exec(
+        select(NEXT_CHANGES.c.kind, NEXT_CHANGES.c.changed_at, NEXT_CHANGES.c.size_bytes)
+        .order_by(NEXT_CHANGES.c.changed_at)
+        .limit(MAX_PAGE_RECORD_COUNT),
+        params={"user_id": user_id, "since": since},
     ).all()
 
-    page_end = since
+    end = since
+    kinds = set()
     page_bytes = 0
-    for index, (changed_at, size_bytes) in enumerate(candidates):
+    for index, (kind, changed_at, size_bytes) in enumerate(changes):
         page_bytes += size_bytes
         # A record above the size limit gets a page of its own.
         if index > 0 and page_bytes > MAX_PAGE_BYTES:
             break
-        page_end = changed_at
-    return page_end
+        end = changed_at
+        kinds.add(kind)
+    return PageRange(since, end, kinds)
 
 
-def read_changes(session: Session, user_id: UUID, since: datetime, page_end: datetime) -> ChangeSet:
-    rows = {
-        name: session.exec(
-            select(table)
-            .where(table.user_id == user_id, table.changed_at > since, table.changed_at <= page_end)
-            .order_by(col(table.changed_at))
-        ).all()
-        for name, table in SYNCED_TABLES.items()
-    }
-    settings_row = rows["settings"][0] if rows["settings"] else None
-    changes = ChangeSet.model_validate({**rows, "settings": settings_row}, from_attributes=True)
+def read_records(session: Session, user_id: UUID, kind: str, page: PageRange) -> list[JsonObject]:
+    table = SYNCED_TABLES[kind]
+    rows = session.exec(
+        select(table)
+        .where(table.user_id == user_id)
+        .where(table.changed_at > page.since, table.changed_at <= page.end)
+        .order_by(col(table.changed_at))
+    )
+    return [dict(row) for row in rows]
 
-    workout_ids = [workout.id for workout in changes.workouts]
-    exports_by_id = read_workout_exports(session, user_id, workout_ids)
-    for workout in changes.workouts:
-        workout.exports = exports_by_id[workout.id].exports
-        workout.export_details = exports_by_id[workout.id].export_details
-    return changes
+
+def add_export_status(
+    session: Session, user_id: UUID, workouts: list[JsonObject]
+) -> list[JsonObject]:
+    if not workouts:
+        return []
+    exports_by_id = read_workout_exports(session, user_id, [workout["id"] for workout in workouts])
+    return [workout | dict(exports_by_id[workout["id"]]) for workout in workouts]
 
 
 def count_changes(session: Session, user_id: UUID, since: datetime) -> int:
-    changes = union_all(
-        *(
-            select(table.changed_at).where(table.user_id == user_id, table.changed_at > since)
-            for table in SYNCED_TABLES.values()
-        )
-    ).subquery()
-    return session.exec(select(func.count()).select_from(changes)).one()
+    query = select(func.count()).select_from(ALL_CHANGES)
+    return session.exec(query, params={"user_id": user_id, "since": since}).one()
 
 
 def read_user_settings(session: Session, user_id: UUID) -> UserSettings:

@@ -2,10 +2,9 @@ from collections.abc import Sequence
 from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
-from pydantic_core import to_json
-from sqlalchemy.dialects.postgresql import insert
+from pydantic_core import to_json, to_jsonable_python
 from sqlalchemy.orm import class_mapper
-from sqlmodel import Session, select, tuple_
+from sqlmodel import Session, insert, select, tuple_, update
 
 from app.auth.models import User
 from app.exports.queue import cancel_exports, queue_new_workouts
@@ -62,8 +61,10 @@ def store_workouts(session: Session, locked_user: User, workouts: list[Workout])
         workout.id for workout, is_created in stored if is_created and not workout.deleted
     ]
     deleted_ids = [workout.id for workout, _ in stored if workout.deleted]
-    queue_new_workouts(session, locked_user.id, created_ids)
-    cancel_exports(session, locked_user.id, deleted_ids)
+    if created_ids:
+        queue_new_workouts(session, locked_user.id, created_ids)
+    if deleted_ids:
+        cancel_exports(session, locked_user.id, deleted_ids)
 
 
 def strip_recording(workout: Workout) -> Workout:
@@ -89,9 +90,9 @@ def store_records(
             latest_versions[key] = version
             accepted[key] = record
 
-    if accepted:
-        upsert_records(session, locked_user, table, list(accepted.values()))
-    return [StoredRecord(record, key not in stored_versions) for key, record in accepted.items()]
+    stored = [StoredRecord(record, key not in stored_versions) for key, record in accepted.items()]
+    write_records(session, locked_user, table, stored)
+    return stored
 
 
 def get_key(table: type[SyncedRow], user_id: UUID, record: ApiModel) -> Key:
@@ -108,23 +109,36 @@ def read_versions(session: Session, table: type[SyncedRow], keys: list[Key]) -> 
     return {row[: len(key_columns)]: row[len(key_columns) :] for row in rows}
 
 
-def upsert_records(
-    session: Session, locked_user: User, table: type[SyncedRow], records: Sequence[ApiModel]
+def write_records(
+    session: Session,
+    locked_user: User,
+    table: type[SyncedRow],
+    records: list[StoredRecord[RecordT]],
 ) -> None:
-    statement = insert(table)
-    session.exec(
-        statement.on_conflict_do_update(
-            index_elements=class_mapper(table).primary_key, set_=statement.excluded
-        ).execution_options(render_nulls=True),  # Otherwise each pattern of NULLs is its own batch.
-        params=[build_row_values(locked_user, table, record) for record in records],
-    )
+    """Avoids an upsert, which SQLAlchemy would compile again for every push."""
+    created_rows: list[dict[str, Any]] = []
+    updated_rows: list[dict[str, Any]] = []
+    for record, is_created in records:
+        rows = created_rows if is_created else updated_rows
+        rows.append(build_row_values(locked_user, record))
+
+    if created_rows:
+        # Without `render_nulls`, each pattern of NULLs is a batch of its own.
+        session.exec(insert(table).execution_options(render_nulls=True), params=created_rows)
+    if updated_rows:
+        session.exec(update(table), params=updated_rows)
 
 
-def build_row_values(locked_user: User, table: type[SyncedRow], record: ApiModel) -> dict[str, Any]:
-    values = record.model_dump(include=set(table.model_fields))
+def build_row_values(locked_user: User, record: ApiModel) -> dict[str, Any]:
+    values = {name: convert_to_column_value(value) for name, value in record}
     return {
         **values,
         "user_id": locked_user.id,
         "changed_at": allocate_changed_at(locked_user),
         "size_bytes": len(to_json(values)),
     }
+
+
+def convert_to_column_value(value: object) -> object:
+    is_nested = isinstance(value, list | ApiModel)
+    return to_jsonable_python(value, by_alias=True) if is_nested else value

@@ -1,38 +1,31 @@
 """Real worker processes against the stand-in on a loopback socket."""
 
 import multiprocessing
-import socket
 import time
 from datetime import timedelta
-from threading import Thread
 
 import httpx2
 import pytest
-import uvicorn
 
 from app.exports.outcomes import RetryPolicy
 from app.exports.platforms.registry import create_platform_clients
 from app.exports.worker import run_worker
-from dev.platforms.serve import create_platforms_app
 from dev.platforms.settings import build_export_settings
 from tests.builders import build_workout
 from tests.clients import pull_page, push_changes
 from tests.exports.helpers import build_distinct_workouts, list_external_ids
+from tests.servers import run_server
 
 TIMEOUT_S = 60
 POLL_INTERVAL_S = 0.1
-RETRY_POLICY = RetryPolicy(first_retry_delay=timedelta(0), lease_duration=timedelta(seconds=3))
+RETRY_POLICY = RetryPolicy(first_retry_delay=timedelta(0), lease_duration=timedelta(seconds=1))
 
 
 @pytest.fixture
-def stand_in_port(platform_store):
-    server = uvicorn.Server(uvicorn.Config(create_platforms_app(platform_store), log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        thread = Thread(target=server.run, kwargs={"sockets": [server_socket]})
-        thread.start()
-        yield server_socket.getsockname()[1]
-        server.should_exit = True
-        thread.join()
+def stand_in_port(platforms_app, platform_store):
+    platforms_app.state.store = platform_store
+    with run_server(platforms_app) as port:
+        yield port
 
 
 @pytest.fixture

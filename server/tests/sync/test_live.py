@@ -19,6 +19,11 @@ LISTENER_PID_QUERY = text("""
 """)
 
 
+@pytest.fixture(autouse=True)
+def remove_reconnect_delay(monkeypatch):
+    monkeypatch.setattr("app.sync.listener.RECONNECT_DELAY_S", 0)
+
+
 @pytest.fixture
 def url(server_address):
     return f"ws://{server_address}/sync/live"

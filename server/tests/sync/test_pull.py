@@ -46,6 +46,10 @@ def test_pull_without_changes_is_empty_and_keeps_the_cursor(owner, cursor):
     }
 
 
+def test_pull_forbids_caching(owner):
+    assert owner.get("/sync").headers["Cache-Control"] == "no-store"
+
+
 def test_late_upload_with_an_old_updated_at_is_pulled(owner, cursor):
     push_changes(owner, workouts=[build_workout(updatedAt="2001-01-01T00:00:00.000Z")])
 

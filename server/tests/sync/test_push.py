@@ -163,6 +163,13 @@ def test_invalid_record_rejects_the_whole_push(owner):
     assert pull_page(owner)["workouts"] == []
 
 
+@pytest.mark.parametrize("timestamp", ["2026-09-11T16:05:00+09:00", "2026-09-11T07:05:00.0009Z"])
+def test_track_timestamp_is_pulled_in_utc_with_milliseconds(owner, timestamp):
+    push_changes(owner, workouts=[build_workout(track=[build_track_point(ts=timestamp)])])
+
+    assert pull_page(owner)["workouts"][0]["track"][0]["ts"] == "2026-09-11T07:05:00.000Z"
+
+
 def test_pushed_export_status_is_ignored(owner):
     push_changes(owner, workouts=[build_workout(exports={"strava": "done"})])
 

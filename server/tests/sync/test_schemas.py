@@ -101,7 +101,7 @@ def test_number_is_accepted_only_within_its_range(schema, field, minimum, maximu
         (UserSettings, "displayName", "🏊", 40),
         (Workout, "id", "a", 100),
         (Workout, "segments", [builders.build_rest(0)], 5_000),
-        (Workout, "track", [builders.build_track_point()], 50_000),
+        (Workout, "track", [builders.build_track_point()], 31_000),
     ],
 )
 def test_text_or_list_is_accepted_up_to_its_maximum_length(schema, field, unit, max_length):

@@ -8,7 +8,7 @@ from app.sync.schemas.courses import Course
 from app.sync.schemas.meters import DeviceConfig, Meter, Transfer
 from app.sync.schemas.programs import Program
 from app.sync.schemas.settings import UserSettings
-from app.sync.schemas.workouts import Workout
+from app.sync.schemas.workouts import PulledWorkout, Workout
 
 MAX_BATCH_RECORD_COUNT = 500
 
@@ -16,8 +16,7 @@ RecordT = TypeVar("RecordT")
 Batch = Annotated[list[RecordT], Field(max_length=MAX_BATCH_RECORD_COUNT, fail_fast=True)]
 
 
-class ChangeSet(ApiModel):
-    workouts: Batch[Workout] = []
+class ChangesBase(ApiModel):
     programs: Batch[Program] = []
     courses: Batch[Course] = []
     meters: Batch[Meter] = []
@@ -26,7 +25,12 @@ class ChangeSet(ApiModel):
     settings: UserSettings | None = None
 
 
-class ChangePage(ChangeSet):
+class ChangeSet(ChangesBase):
+    workouts: Batch[Workout] = []
+
+
+class ChangePage(ChangesBase):
+    workouts: list[PulledWorkout]
     # Every link that the user has now, on every page.
     export_links: list[ExportLink]
     cursor: str

@@ -1,10 +1,10 @@
 import operator
-from typing import Annotated, Literal
+from typing import Annotated, Literal, TypeVar
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, SerializeAsAny, SkipValidation
 
-from app.exports.schemas import ExportDetail, ExportStatus, Platform
-from app.schemas import ApiModel, Text, Timestamp
+from app.exports.schemas import WorkoutExports
+from app.schemas import ApiModel, Text, Timestamp, UntruncatedTimestamp
 from app.sync.schemas.fields import (
     MAX_STEP_COUNT,
     DistanceUnit,
@@ -24,7 +24,8 @@ MAX_UTC_OFFSET_MIN = 18 * 60
 MAX_SEGMENT_COUNT = 5_000
 # A lap has at least one length, so this also limits the number of laps.
 MAX_LENGTH_COUNT = 10_000
-MAX_TRACK_POINT_COUNT = 50_000
+# The app keeps at most one point per 20 s, which is 30,242 in `MAX_DURATION_S`.
+MAX_TRACK_POINT_COUNT = 31_000
 
 Seconds = Annotated[float, Field(ge=0, le=MAX_DURATION_S)]
 WholeSeconds = Annotated[int, Field(ge=0, le=MAX_DURATION_S)]
@@ -79,7 +80,7 @@ Segments = Annotated[
 
 
 class TrackPoint(ApiModel):
-    ts: Timestamp
+    ts: UntruncatedTimestamp
     lat: Latitude
     lon: Longitude
     # Cumulative from the first point.
@@ -129,6 +130,18 @@ class Workout(ApiModel):
     original_recording: OriginalRecording | None = None
     deleted: bool = False
     updated_at: Timestamp
-    # The server owns the export fields, and ignores them in a push.
-    exports: dict[Platform, ExportStatus] = {}
-    export_details: dict[Platform, ExportDetail] = {}
+
+
+SchemaT = TypeVar("SchemaT")
+# Documented as `SchemaT`, but holds the lists and dicts of a JSONB column and is serialized as is.
+StoredJson = Annotated[SchemaT, SkipValidation, SerializeAsAny()]
+
+
+# The recording was validated when pushed. Validating it again would take most of a pull's time.
+class PulledWorkout(WorkoutExports, Workout):
+    """A stored workout with its export status, which only the server writes."""
+
+    segments: StoredJson[list[Segment]]
+    track: StoredJson[list[TrackPoint]]
+    encoded_track: StoredJson[EncodedTrack | None]
+    original_recording: StoredJson[OriginalRecording | None]
