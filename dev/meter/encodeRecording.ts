@@ -1,16 +1,33 @@
-import type { EncodedTrack, Segment, Style } from '../../domain/entities';
+import type { Segment, Style } from '../../domain/entities';
 import { MS_PER_SECOND } from '../../domain/units';
-import type { Recording } from '../../domain/workouts/recording';
+import type { OpenWaterRecording, PoolRecording, Recording } from '../../domain/workouts/recording';
 import { SEGMENT_CODES, STYLES_BY_CODE } from '../../services/meter/recordingSchema';
 
 /** The firmware's reply to `get`, as JSON text. */
 export function encodeRecording(recording: Recording): string {
-  const { startTs, ...fields } = recording;
-  const encodedFields =
-    recording.mode === 'pool'
-      ? { segments: recording.segments.map(encodeSegment) }
-      : { style: encodeStyle(recording.style), encodedTrack: compactTrack(recording.encodedTrack) };
-  return JSON.stringify({ ok: true, id: startTs, ...fields, ...encodedFields });
+  const fields =
+    recording.mode === 'pool' ? encodePoolFields(recording) : encodeOpenWaterFields(recording);
+  return JSON.stringify({ ok: true, id: recording.startTs, endTs: recording.endTs, ...fields });
+}
+
+function encodePoolFields({ poolLength, poolUnit, programId, segments }: PoolRecording): object {
+  return {
+    poolLength,
+    poolUnit,
+    programId: programId ?? undefined,
+    segments: segments.map(encodeSegment),
+  };
+}
+
+function encodeOpenWaterFields(recording: OpenWaterRecording): object {
+  const { polyline, timeDeltaRuns } = recording.encodedTrack;
+  return {
+    durationS: recording.durationS,
+    style: encodeStyle(recording.style),
+    courseId: recording.courseId ?? undefined,
+    pts: polyline,
+    dt: timeDeltaRuns.map(([deltaS, count]) => (count === 1 ? deltaS : [deltaS, count])),
+  };
 }
 
 function encodeSegment(segment: Segment): unknown[] {
@@ -24,11 +41,6 @@ function encodeSegment(segment: Segment): unknown[] {
     ...(lengths === 1 ? [] : [lengths]),
   ]);
   return [SEGMENT_CODES.set, segment.programStepIndex, segment.targetPaceS100, laps];
-}
-
-function compactTrack({ polyline, timeDeltaRuns }: EncodedTrack): object {
-  const runs = timeDeltaRuns.map(([deltaS, count]) => (count === 1 ? deltaS : [deltaS, count]));
-  return { polyline, timeDeltaRuns: runs };
 }
 
 function encodeStyle(style: Style): number {

@@ -39,6 +39,7 @@ const recordIdSchema = z
   .string()
   .regex(/^[\w.:-]{1,100}$/)
   .nullable()
+  .default(null)
   .catch(null);
 const stepIndexSchema = z.int().min(0).max(LIMITS.programStepIndex).nullable();
 const styleSchema = z.literal([0, 1, 2, 3, 4]).transform((code) => STYLES_BY_CODE[code]);
@@ -94,34 +95,37 @@ const timeDeltaRunSchema = z.union([
 
 const commonFields = { ok: z.literal(true), id: timestampSchema, endTs: timestampSchema };
 
-const poolReplySchema = z.object({
-  ...commonFields,
-  mode: z.literal('pool'),
-  poolLength: z.number().min(MIN_POOL_LENGTH).max(MAX_POOL_LENGTH),
-  poolUnit: z.enum(DISTANCE_UNITS),
-  programId: recordIdSchema,
-  segments: z.array(z.union([setSchema, restSchema])).max(LIMITS.segmentCount),
-});
+const poolReplySchema = z
+  .object({
+    ...commonFields,
+    poolLength: z.number().min(MIN_POOL_LENGTH).max(MAX_POOL_LENGTH),
+    poolUnit: z.enum(DISTANCE_UNITS),
+    programId: recordIdSchema,
+    segments: z.array(z.union([setSchema, restSchema])).max(LIMITS.segmentCount),
+  })
+  .transform(({ ok, id, ...fields }): Recording => ({ ...fields, mode: 'pool', startTs: id }));
 
-const openWaterReplySchema = z.object({
-  ...commonFields,
-  mode: z.literal('open_water'),
-  durationS: z.number().min(0).max(LIMITS.durationS),
-  style: styleSchema,
-  courseId: recordIdSchema,
-  encodedTrack: z.object({
-    polyline: z.string().regex(/^[?-~]*$/),
-    timeDeltaRuns: z
+const openWaterReplySchema = z
+  .object({
+    ...commonFields,
+    durationS: z.number().min(0).max(LIMITS.durationS),
+    style: styleSchema,
+    courseId: recordIdSchema,
+    pts: z.string().regex(/^[?-~]*$/),
+    dt: z
       .array(timeDeltaRunSchema)
       .max(LIMITS.timeDeltaRunCount)
       .refine((runs) => sum(runs, ([deltaS, count]) => deltaS * count) <= LIMITS.durationS),
-  }),
-});
+  })
+  .transform(({ ok, id, pts, dt, ...fields }): Recording => ({
+    ...fields,
+    mode: 'open_water',
+    startTs: id,
+    encodedTrack: { polyline: pts, timeDeltaRuns: dt },
+  }));
 
 /** Parses the reply to `get`. */
-export const recordingSchema = z
-  .discriminatedUnion('mode', [poolReplySchema, openWaterReplySchema])
-  .transform(({ ok, id, ...fields }): Recording => ({ ...fields, startTs: id }));
+export const recordingSchema = z.union([poolReplySchema, openWaterReplySchema]);
 
 /** Checks the limits that apply to totals, which only the imported workout has. */
 export function hasValidTotals(workout: Workout): boolean {

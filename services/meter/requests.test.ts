@@ -3,11 +3,9 @@ import { CLEAR_REQUEST, createGetRequest, createListRequest, INFO_REQUEST } from
 const POOL_REPLY = {
   ok: true,
   id: 1000,
-  mode: 'pool',
   endTs: 1200,
   poolLength: 25,
   poolUnit: 'm',
-  programId: null,
   segments: [
     [
       0,
@@ -24,12 +22,11 @@ const POOL_REPLY = {
 const OPEN_WATER_REPLY = {
   ok: true,
   id: 1000,
-  mode: 'open_water',
   endTs: 1020,
   durationS: 20,
   style: 2,
-  courseId: null,
-  encodedTrack: { polyline: '_sqytA_{fjLgE?gE?', timeDeltaRuns: [0, [10, 2]] },
+  pts: '_sqytA_{fjLgE?gE?',
+  dt: [0, [10, 2]],
 };
 
 function parseWorkout(reply) {
@@ -91,8 +88,6 @@ describe('get', () => {
   });
 
   it('refuses a track with fewer times than positions', () => {
-    const encodedTrack = { ...OPEN_WATER_REPLY.encodedTrack, timeDeltaRuns: [0] };
-
-    expect(() => parseWorkout({ ...OPEN_WATER_REPLY, encodedTrack })).toThrow(RangeError);
+    expect(() => parseWorkout({ ...OPEN_WATER_REPLY, dt: [0] })).toThrow(RangeError);
   });
 });

@@ -13,7 +13,7 @@ import {
 } from './meterHarness';
 
 /** The size of a fault-free sync of three workouts. The first test keeps these up to date. */
-const FRAME_COUNT = 11;
+const FRAME_COUNT = 10;
 const WRITE_COUNT = 11;
 
 const faultArbitrary = fc.record({
