@@ -10,6 +10,7 @@ interface EraseOptions {
   clock: Clock;
   /** The unreadable workouts whose loss the user has confirmed. */
   discardedWorkoutIds: string[];
+  onBeforeClear: () => Promise<void>;
 }
 
 /**
@@ -19,7 +20,7 @@ interface EraseOptions {
  */
 export async function eraseFlash(
   client: CommandClient,
-  { database, clock, discardedWorkoutIds }: EraseOptions,
+  { database, clock, discardedWorkoutIds, onBeforeClear }: EraseOptions,
 ): Promise<'erased' | 'blocked'> {
   let attemptCount = 0;
   while (true) {
@@ -33,6 +34,7 @@ export async function eraseFlash(
       continue;
     }
 
+    await onBeforeClear();
     try {
       attemptCount += 1;
       // The client's own retries would repeat `clear` without a new listing.

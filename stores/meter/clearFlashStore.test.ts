@@ -10,9 +10,11 @@ import {
 } from '../../test/meter/meterHarness';
 import { saveProgram } from '../../test/syncActions';
 
-import { selectActiveMeter, selectTransferStatus } from './selectors';
+import { selectActiveMeter, selectPublishedCourses, selectTransferStatus } from './selectors';
 
 const LATER_RECORDING = buildPoolRecording({ startTs: 4000 });
+/** The replies to info and list precede the acknowledgement of clear. */
+const FRAME_COUNT_BEFORE_CLEAR = 2;
 
 async function prepareClear({ clearFlashStore }) {
   await runWithTimers(clearFlashStore.getState().prepareClear());
@@ -87,8 +89,7 @@ it('saves a workout that was recorded while the confirmation was open', async ()
 it('saves a workout that was recorded between two attempts at clear', async () => {
   const phone = await startPairedPhone();
   await prepareClear(phone);
-  // The replies to info and list precede the acknowledgement of clear.
-  phone.link.injectFault({ kind: 'lose', afterFrameCount: 2 });
+  phone.link.injectFault({ kind: 'lose', afterFrameCount: FRAME_COUNT_BEFORE_CLEAR });
   setTimeout(() => phone.meter.recordSwim(LATER_RECORDING), 5000);
 
   await confirmClear(phone);
@@ -162,4 +163,17 @@ it.each([
   await confirmClear(phone);
 
   expect(selectTransferStatus(phone.database.cache.getState(), kind, recordId).kind).toBe(expected);
+});
+
+it('marks an erased course as not sent when the link drops before the acknowledgement', async () => {
+  const phone = await startPairedPhone();
+  await phone.database.saveRecord('courses', 'course-1', () => buildCourse());
+  await phone.transferStore.getState().publishCourse('course-1');
+  await prepareClear(phone);
+  phone.link.injectFault({ kind: 'drop', afterFrameCount: FRAME_COUNT_BEFORE_CLEAR });
+
+  await confirmClear(phone);
+
+  expect(phone.meter.state.courses).toEqual([]);
+  expect(selectPublishedCourses(phone.database.cache.getState())).toEqual([]);
 });

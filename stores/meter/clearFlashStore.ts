@@ -117,13 +117,18 @@ export function createClearFlashStore(
     // Another phone can change the active meter, by forgetting it, while the dialog is open.
     if (serial !== plan.serial) return { kind: 'failed', failure: 'cancelled' };
 
-    const discardedWorkoutIds = plan.unreadableWorkouts.map(({ workoutId }) => workoutId);
-    if ((await eraseFlash(client, { database, clock, discardedWorkoutIds })) === 'blocked') {
+    const outcome = await eraseFlash(client, {
+      database,
+      clock,
+      discardedWorkoutIds: plan.unreadableWorkouts.map(({ workoutId }) => workoutId),
+      // If the acknowledgement is lost, an erased course must not still appear as published.
+      onBeforeClear: () => resetTransfers(database, serial),
+    });
+    if (outcome === 'blocked') {
       const workouts = await session.listWorkouts(client);
       return { kind: 'confirming_loss', plan: createPlan(serial, workouts) };
     }
     session.store.setState({ workoutIds: [] });
-    await resetTransfers(database, serial);
     return { kind: 'cleared' };
   }
 
