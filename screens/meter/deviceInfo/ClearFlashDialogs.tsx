@@ -2,11 +2,14 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useToast } from '../../../components/useToast';
 import { useAccount } from '../../../context/AccountContext';
 import { FailureSheet } from '../failure/FailureSheet';
+import { ScanPulse } from '../pairing/ScanPulse';
 
 import { ClearPlanList } from './ClearPlanList';
 import { LossConfirmationSheet } from './LossConfirmationSheet';
@@ -34,16 +37,17 @@ export function ClearFlashDialogs({ meterName }: { meterName: string }): ReactNo
     case 'cleared':
       return null;
     case 'preparing':
+      // Not a dialog: Erase would appear at the position of Cancel, and could receive its tap.
       return (
-        <Dialog
-          isBusy
+        <BottomSheet
           title={t('meter.clear.preparing.title')}
-          message={t('meter.clear.preparing.message')}
-          confirmLabel={t('meter.clear.preparing.busy')}
-          {...callbacks}
+          subtitle={t('meter.clear.preparing.message')}
+          onClose={dismissClear}
+          footer={<Button variant="secondary" label={t('common.cancel')} onPress={dismissClear} />}
         >
+          <ScanPulse size={132} />
           <ProgressBar label={t('sync.progress')} fraction={status.fraction} />
-        </Dialog>
+        </BottomSheet>
       );
     case 'confirming':
       return (
