@@ -22,7 +22,7 @@ it('records an open water swim on the full model only', () => {
   expect(getWorkoutCounts()).toEqual([4, 3]);
 });
 
-it('puts the demo workouts back on a cleared meter', () => {
+it('restores the demo workouts of a cleared meter', () => {
   const { link, selectItem, getWorkoutCounts } = createMenu();
   link.meters[0].receiveCommand({ cmd: 'clear' });
 

@@ -25,3 +25,8 @@ const TRANSITIONS: Record<ConnectionStatus, Partial<Record<ConnectionEvent, Conn
 export function getNextStatus(status: ConnectionStatus, event: ConnectionEvent): ConnectionStatus {
   return TRANSITIONS[status][event] ?? status;
 }
+
+/** True if there is neither a connection nor an attempt at one. */
+export function isLinkDown(status: ConnectionStatus): boolean {
+  return status === 'disconnected' || status === 'unreachable';
+}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMeter } from '../../test/meter/meterHarness';
+import { createMeter, RECORDINGS } from '../../test/meter/meterHarness';
 import { changeFakeState, renderPairedApp } from '../../test/meter/renderMeterApp';
 import { advanceTime, pressButton } from '../../test/renderApp';
 
@@ -14,6 +14,17 @@ it('counts the workouts that the phone lacks', async () => {
   await renderPairedApp();
 
   expect(screen.getByText('3 new swims waiting')).toBeOnTheScreen();
+});
+
+it('reports an unreadable workout instead of counting it as new', async () => {
+  const { meter } = await renderPairedApp();
+  meter.recordSwim(RECORDINGS[0], 'corrupt');
+  await pressButton('Sync');
+
+  await pressButton('Done');
+
+  expect(screen.getByText('1 swim couldn’t be read')).toBeOnTheScreen();
+  expect(screen.queryByText('1 new swim waiting')).toBeNull();
 });
 
 it('warns of a low battery', async () => {

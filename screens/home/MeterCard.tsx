@@ -20,6 +20,7 @@ export function MeterCard({ meter }: { meter: Meter }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const newWorkoutCount = useConnection((state) => state.newWorkoutCount);
+  const unreadableCount = useConnection((state) => state.unreadableWorkoutCount);
 
   return (
     <Card style={styles.card}>
@@ -46,6 +47,13 @@ export function MeterCard({ meter }: { meter: Meter }): ReactNode {
           tone="accent"
           icon="arrow-down-circle"
           label={t('meter.newSwims', { count: newWorkoutCount })}
+        />
+      )}
+      {unreadableCount > 0 && (
+        <MeterAlert
+          tone="warning"
+          icon="alert-circle"
+          label={t('sync.unreadable.title', { count: unreadableCount })}
         />
       )}
       {isBatteryLow(meter) && (

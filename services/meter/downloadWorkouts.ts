@@ -56,12 +56,21 @@ export async function downloadWorkouts(
       updateRow(workoutId, 'downloading', fraction),
     );
     if (workout) await database.insertWorkout(workout);
+    else await markUnreadable(database, workoutId);
     updateRow(workoutId, workout ? 'saved' : 'unreadable', 1);
   }
   return rows.filter(({ status }) => status === 'unreadable');
 }
 
-/** Null if this workout is at fault. A failure of the meter or the link rejects. */
+/** Keeps the workout out of the count of new ones. Every later sync still requests it. */
+function markUnreadable(database: LocalDatabase, workoutId: string): Promise<void> {
+  return database.editPairing((pairing) => ({
+    ...pairing,
+    unreadableWorkoutIds: [...new Set([...pairing.unreadableWorkoutIds, workoutId])],
+  }));
+}
+
+/** Null if only this workout is unreadable. A failure of the meter or the link rejects. */
 async function fetchWorkout(
   client: CommandClient,
   request: MeterRequest<Workout>,
@@ -71,7 +80,7 @@ async function fetchWorkout(
     return await client.sendRequest(request, { onReceiveProgress });
   } catch (error) {
     if (!isMeterError(error, 'no_reply', 'invalid_reply', 'unsupported')) throw error;
-    // Silence is this workout's fault only if the meter still answers another command.
+    // A timeout is specific to this workout only if the meter still answers another command.
     if (error.kind === 'no_reply') await client.sendRequest(INFO_REQUEST, { maxAttemptCount: 1 });
     return null;
   }

@@ -4,6 +4,7 @@ import {
   flushPromises,
   listCommandNames,
   pairMeter,
+  RECORDINGS,
   runSync,
   runWithTimers,
   setForeground,
@@ -51,6 +52,36 @@ describe('status of the meter', () => {
     meter.setState({ isInRange: false });
 
     expect(connectionStore.getState().status).toBe('unreachable');
+  });
+});
+
+describe('an unreadable workout', () => {
+  async function syncUnreadableWorkout() {
+    const phone = await startPairedPhone();
+    phone.meter.recordSwim(RECORDINGS[0], 'corrupt');
+    await runSync(phone);
+    return phone;
+  }
+
+  it('does not count as new after a restart', async () => {
+    const phone = await syncUnreadableWorkout();
+    phone.stopMeterStores();
+
+    const { connectionStore } = await startMeterPhone(phone.services);
+
+    expect(connectionStore.getState()).toMatchObject({
+      newWorkoutCount: 0,
+      unreadableWorkoutCount: 1,
+    });
+  });
+
+  it('is no longer counted once a later sync has stored it', async () => {
+    const phone = await syncUnreadableWorkout();
+    phone.meter.recordSwim(RECORDINGS[0]);
+
+    await runSync(phone);
+
+    expect(phone.connectionStore.getState().unreadableWorkoutCount).toBe(0);
   });
 });
 
@@ -174,7 +205,11 @@ describe('several meters', () => {
     const { database, meter, activeMeter } = await startPhoneWithTwoMeters();
     const deviceIdsBySerial = { [meter.serial]: activeMeter.deviceId };
 
-    await database.editPairing(() => ({ activeSerial: meter.serial, deviceIdsBySerial }));
+    await database.editPairing((pairing) => ({
+      ...pairing,
+      activeSerial: meter.serial,
+      deviceIdsBySerial,
+    }));
     await flushPromises();
 
     expect([meter.isConnected, activeMeter.isConnected]).toEqual([true, false]);

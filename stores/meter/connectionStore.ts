@@ -9,10 +9,13 @@ import type { BluetoothStore, BluetoothStoreState } from './bluetoothStore';
 import { classifyFailure, type MeterFailure } from './meterFailure';
 import type { MeterSession, SessionState } from './MeterSession';
 import { selectActiveMeter, selectPendingDeletionIds } from './selectors';
+import { watchForMeter } from './watchForMeter';
 
 export interface ConnectionState extends SessionState {
-  /** How many of `workoutIds` the phone lacks. */
+  /** How many of `workoutIds` the phone lacks, without the unreadable ones. */
   newWorkoutCount: number;
+  /** How many of `workoutIds` the phone lacks because their download has failed. */
+  unreadableWorkoutCount: number;
   /** Connects if needed, and reads the meter's status and its list of workouts. */
   refreshMeter: () => Promise<'refreshed' | MeterFailure>;
   switchMeter: (serial: string) => Promise<void>;
@@ -25,13 +28,15 @@ export interface ConnectionState extends SessionState {
 export type ConnectionStore = StoreApi<ConnectionState>;
 
 export function createConnectionStore(
-  { services, database }: AccountDependencies,
+  dependencies: AccountDependencies,
   session: MeterSession,
   bluetoothStore: BluetoothStore,
 ): ConnectionStore {
+  const { services, database } = dependencies;
   const store = createStore<ConnectionState>(() => ({
     ...session.store.getState(),
     newWorkoutCount: 0,
+    unreadableWorkoutCount: 0,
     refreshMeter,
     switchMeter: (activeSerial) =>
       database.editPairing((pairing) => ({ ...pairing, activeSerial })),
@@ -53,15 +58,18 @@ export function createConnectionStore(
     await database.editPairing((pairing) => {
       const { [serial]: removedDeviceId, ...deviceIdsBySerial } = pairing.deviceIdsBySerial;
       const activeSerial = pairing.activeSerial === serial ? null : pairing.activeSerial;
-      return { activeSerial, deviceIdsBySerial };
+      return { ...pairing, activeSerial, deviceIdsBySerial };
     });
   }
 
   function updateState(): void {
     const { status, workoutIds } = session.store.getState();
     const knownIds = database.getKnownWorkoutIds();
-    const newWorkoutCount = workoutIds?.filter((id) => !knownIds.has(id)).length ?? 0;
-    store.setState({ status, workoutIds, newWorkoutCount });
+    const { unreadableWorkoutIds } = database.cache.getState().pairing;
+    const missingIds = workoutIds?.filter((id) => !knownIds.has(id)) ?? [];
+    const newWorkoutCount = missingIds.filter((id) => !unreadableWorkoutIds.includes(id)).length;
+    const unreadableWorkoutCount = missingIds.length - newWorkoutCount;
+    store.setState({ status, workoutIds, newWorkoutCount, unreadableWorkoutCount });
   }
 
   function refreshIfAvailable(): void {
@@ -80,8 +88,11 @@ export function createConnectionStore(
   }
 
   function handleDataChange(data: AccountData, previous: AccountData): void {
-    if (data.summaries !== previous.summaries && store.getState().newWorkoutCount > 0)
-      updateState();
+    const { newWorkoutCount, unreadableWorkoutCount } = store.getState();
+    const affectsCounts =
+      data.summaries !== previous.summaries || data.pairing !== previous.pairing;
+    // `updateState` reads every workout ID, and the counts cannot fall below 0.
+    if (affectsCounts && newWorkoutCount + unreadableWorkoutCount > 0) updateState();
 
     const activeSerial = selectActiveMeter(data)?.serial;
     if (activeSerial !== selectActiveMeter(previous)?.serial) {
@@ -98,6 +109,7 @@ export function createConnectionStore(
       session.store.subscribe(updateState),
       bluetoothStore.subscribe(handleBluetoothChange),
       database.cache.subscribe(handleDataChange),
+      watchForMeter(dependencies, session, bluetoothStore, refreshIfAvailable),
     ];
     refreshIfAvailable();
 

@@ -100,7 +100,7 @@ it.each(['corrupt', 'oversized', 'endless', 'silent'])(
   },
 );
 
-it('does not blame a workout when the whole meter stops replying', async () => {
+it('marks no workout as unreadable when the whole meter stops replying', async () => {
   const phone = await startPairedPhone();
   phone.syncStore.subscribe(({ phase }) =>
     phone.meter.setState({ isSilent: phase === 'downloading' }),
@@ -123,6 +123,21 @@ it.each([
   await injectFault(phone);
 
   expect((await runSync(phone)).outcome).toBe(expected);
+});
+
+it.each([
+  ['unreachable', { isInRange: false }, 4000],
+  ['no_reply', { isSilent: true }, 33_000],
+])('shares the outcome %s of a refresh in progress', async (expected, meterState, timeoutMs) => {
+  const { connectionStore, syncStore, link, meter } = await startPairedPhone();
+  link.setState({ bytesPerSecond: 3000 });
+  meter.setState(meterState);
+  void connectionStore.getState().refreshMeter();
+
+  void syncStore.getState().startSync();
+  await jest.advanceTimersByTimeAsync(timeoutMs);
+
+  expect(syncStore.getState().outcome).toBe(expected);
 });
 
 it('keeps the saved workouts when stopped', async () => {

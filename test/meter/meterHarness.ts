@@ -98,9 +98,13 @@ export function flushPromises() {
   return jest.advanceTimersByTimeAsync(0);
 }
 
+/** Runs timers only until `promise` settles, because the scan for a lost meter repeats forever. */
 export async function runWithTimers<Result>(promise: Promise<Result>) {
-  const [result] = await Promise.all([promise, jest.runAllTimersAsync()]);
-  return result;
+  let isSettled = false;
+  void Promise.allSettled([promise]).then(() => (isSettled = true));
+  await flushPromises();
+  while (!isSettled && jest.getTimerCount() > 0) await jest.advanceTimersToNextTimerAsync();
+  return promise;
 }
 
 export async function runSync({ syncStore }: MeterPhone) {

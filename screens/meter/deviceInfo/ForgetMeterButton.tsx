@@ -16,7 +16,9 @@ export function ForgetMeterButton({ meter: { serial, name } }: { meter: Meter })
   const runGuarded = useGuardedAction();
   const showToast = useToast();
   const forgetMeter = useConnection((state) => state.forgetMeter);
-  const newWorkoutCount = useConnection((state) => state.newWorkoutCount);
+  const unsyncedCount = useConnection(
+    (state) => state.newWorkoutCount + state.unreadableWorkoutCount,
+  );
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function confirmForget(): Promise<void> {
@@ -42,8 +44,8 @@ export function ForgetMeterButton({ meter: { serial, name } }: { meter: Meter })
           onConfirm={confirmForget}
           onCancel={() => setIsConfirming(false)}
         >
-          {newWorkoutCount > 0 && (
-            <Banner icon="warning" title={t('meter.forget.unsynced', { count: newWorkoutCount })} />
+          {unsyncedCount > 0 && (
+            <Banner icon="warning" title={t('meter.forget.unsynced', { count: unsyncedCount })} />
           )}
         </Dialog>
       )}

@@ -46,12 +46,14 @@ function ClearFlashRow(): ReactNode {
   const isErasing = useStore(clearFlashStore, ({ status }) => status.kind === 'erasing');
   const workoutIds = useConnection((state) => state.workoutIds);
   const newWorkoutCount = useConnection((state) => state.newWorkoutCount);
+  const unreadableCount = useConnection((state) => state.unreadableWorkoutCount);
   const queuedCount = useAccountData((data) => selectNotBackedUpIds(data, workoutIds ?? []).length);
 
   function describeContents(): string {
     if (!workoutIds) return t('meter.clear.hint.unknown');
     if (workoutIds.length === 0) return t('meter.clear.hint.empty');
     if (newWorkoutCount > 0) return t('meter.clear.hint.new', { count: newWorkoutCount });
+    if (unreadableCount > 0) return t('sync.unreadable.title', { count: unreadableCount });
     if (queuedCount > 0) return t('meter.clear.hint.notBackedUp', { count: queuedCount });
     return t('meter.clear.hint.backedUp', { count: workoutIds.length });
   }
