@@ -130,6 +130,15 @@ describe('runBackup', () => {
     expect(services.crashReporter.recordError).toHaveBeenCalledWith(expect.any(StorageWriteError));
   });
 
+  it('does not report a malformed page as a failed write', async () => {
+    const { services, store } = await startBackup();
+    services.server.forcedStatus = 200;
+
+    await store.getState().runBackup();
+
+    expect(store.getState().failure).toBe('unexpected');
+  });
+
   it('shares one further run between the calls that arrive during a run', async () => {
     const { services, store } = await startBackup();
     services.server.delayMs = 100;

@@ -5,16 +5,19 @@ import { ApiError, type ApiErrorKind } from '../services/api/ApiError';
 import type { Unsubscribe } from '../services/Services';
 import type { AccountData } from '../services/storage/AccountData';
 import { DatabaseClosedError } from '../services/storage/LocalDatabase';
+import { StorageWriteError } from '../services/storage/UserStorage';
 import { calculateBackoffMs } from '../services/sync/backoff';
 import { pullChanges } from '../services/sync/pullChanges';
 import { pushChanges } from '../services/sync/pushChanges';
 
 import type { AccountDependencies } from './AccountDependencies';
 
+type BackupFailure = ApiErrorKind | 'storage' | 'unexpected';
+
 export interface BackupState {
   isRunning: boolean;
   /** Why the last run failed. It keeps its value during retries, until a page is pulled. */
-  failure: ApiErrorKind | 'storage' | null;
+  failure: BackupFailure | null;
   /** The number of records that the current pull has yet to fetch. */
   remainingCount: number;
   /** Pushes the queue, then pulls. It never rejects: a failure is reported in `failure`. */
@@ -77,7 +80,7 @@ export function createBackupStore({ services, database, http }: AccountDependenc
     if (!(error instanceof ApiError)) services.crashReporter.recordError(error);
     failureCount += 1;
     if (isAutomatic) retryTimer = setTimeout(runBackup, calculateBackoffMs(failureCount));
-    store.setState({ failure: error instanceof ApiError ? error.kind : 'storage' });
+    store.setState({ failure: classifyFailure(error) });
   }
 
   function runBackupIf(condition: boolean): void {
@@ -101,6 +104,11 @@ export function createBackupStore({ services, database, http }: AccountDependenc
   }
 
   return store;
+}
+
+function classifyFailure(error: unknown): BackupFailure {
+  if (error instanceof ApiError) return error.kind;
+  return error instanceof StorageWriteError ? 'storage' : 'unexpected';
 }
 
 function hasNewQueueEntry(data: AccountData, previous: AccountData): boolean {

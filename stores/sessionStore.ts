@@ -154,7 +154,7 @@ export function createSessionStore(services: Services): SessionStore {
     await postDeleteAccount(account.http, { password });
     await endSession(account, null);
     // A concurrent request's 401 may have ended the session first, as an expired one.
-    setSignedOut(null);
+    if (!getAccount()) setSignedOut(null);
     await new UserStorage(services.keyValueStore, account.user.id).removeAllValues();
   }
 

@@ -5,7 +5,6 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useBusyAction } from '../../components/useBusyAction';
 import { useAccount, useAccountData, useSettings } from '../../context/AccountContext';
-import { useFormatters } from '../../context/FormatterContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToday } from '../../context/TodayContext';
 import { getHistoryFileMetadata } from '../../domain/exports/fileMetadata';
@@ -16,7 +15,6 @@ import { Spinner } from './Spinner';
 
 export function HistoryExportRow(): ReactNode {
   const { t } = useTranslation();
-  const { quantities } = useFormatters();
   const { database } = useAccount();
   const { shareFile } = useServices();
   const settings = useSettings();
@@ -44,10 +42,7 @@ export function HistoryExportRow(): ReactNode {
   return (
     <ListRow
       {...rowProps}
-      subtitle={t('exports.history.contents', {
-        count: swimCount,
-        formattedCount: quantities.formatNumber(swimCount),
-      })}
+      subtitle={t('exports.history.contents', { count: swimCount })}
       trailing={isBusy ? <Spinner /> : <Icon name="share-outline" color="textSecondary" />}
       isDisabled={isBusy}
       onPress={() => runAction(shareHistory)}
