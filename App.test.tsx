@@ -1,25 +1,44 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildProgram } from './test/builders';
 import { createTestServices } from './test/createTestServices';
-import { pressButton, renderApp } from './test/renderApp';
+import { advanceTime, pressButton, renderApp, renderSignedInApp } from './test/renderApp';
 
-async function renderWithUnreadableStorage() {
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const services = createTestServices();
-  jest.spyOn(services.keyValueStore, 'getItem').mockRejectedValueOnce(new Error('read failed'));
-  return renderApp(services);
-}
+describe('when storage cannot be read at launch', () => {
+  const readError = new Error('disk I/O error');
 
-it('reports an error at start-up to the crash reporter', async () => {
-  const { crashReporter } = await renderWithUnreadableStorage();
+  function renderWithOneFailedRead() {
+    const services = createTestServices();
+    jest.spyOn(services.keyValueStore, 'getItem').mockRejectedValueOnce(readError);
+    return renderApp(services);
+  }
 
-  expect(crashReporter.recordError).toHaveBeenCalledWith(new Error('read failed'));
+  // React logs each error that a boundary catches.
+  beforeEach(() => void jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('reports the error', async () => {
+    const { crashReporter } = await renderWithOneFailedRead();
+
+    expect(crashReporter.recordError).toHaveBeenCalledWith(readError);
+  });
+
+  it('starts after Retry', async () => {
+    await renderWithOneFailedRead();
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
 });
 
-it('starts again when Retry is pressed after an error', async () => {
-  await renderWithUnreadableStorage();
+it('writes nothing to storage after it is unmounted', async () => {
+  const { services, serverAccount } = await renderSignedInApp();
+  await screen.unmountAsync();
+  const setItem = jest.spyOn(services.keyValueStore, 'setItem');
 
-  await pressButton('Retry');
+  serverAccount.writeRecords('programs', [buildProgram()]);
+  await advanceTime();
 
-  expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  expect(setItem).not.toHaveBeenCalled();
 });

@@ -15,15 +15,19 @@ import type { Services } from './services/Services';
 import { createSessionStore, selectAccount } from './stores/sessionStore';
 import { createI18n } from './utils/i18n';
 
+// Fast Refresh runs the cleanup below, so it must also discard the session store: @refresh reset
 export function App({ services }: { services: Services }): ReactNode {
   const [i18n] = useState(() => createI18n(services.getRegionalSettings().language));
   const [sessionStore] = useState(() => createSessionStore(services));
 
   // Android can destroy the activity, and later mount a new App, while JavaScript keeps running.
-  useEffect(
-    () => () => selectAccount(sessionStore.getState())?.stopBackgroundWork(),
-    [sessionStore],
-  );
+  useEffect(() => {
+    return () => {
+      const account = selectAccount(sessionStore.getState());
+      account?.stopBackgroundWork();
+      void account?.database.close();
+    };
+  }, [sessionStore]);
 
   return (
     <ServicesContext value={services}>
