@@ -54,7 +54,11 @@ export function BottomSheet({
       setIsConfirming(true);
       return;
     }
-    visibility.set(withTiming(0, { duration: MOTION_DURATION_MS }, () => scheduleOnRN(onClose)));
+    visibility.set(
+      withTiming(0, { duration: MOTION_DURATION_MS }, (isFinished) => {
+        if (isFinished) scheduleOnRN(onClose);
+      }),
+    );
   }
 
   const dragGesture = Gesture.Pan()

@@ -33,6 +33,8 @@ interface ButtonProps extends Action {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** False keeps a press that has begun from being taken over by a parent's pan gesture. */
+  isCancelable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,6 +46,7 @@ export function Button({
   isCompact,
   isDisabled,
   isBusy,
+  isCancelable,
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -53,6 +56,7 @@ export function Button({
   return (
     <Touchable
       aria-busy={isBusy}
+      cancelable={isCancelable}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[

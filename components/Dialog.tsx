@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { SIZES } from '../context/theme';
@@ -37,6 +37,9 @@ export function Dialog({
   const { colors } = useTheme();
   const visibility = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
+
+  // On iOS a field under the overlay would keep the focus, and still receive typed text.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Overlay label={title} position="center" visibility={visibility} onDismiss={onCancel}>

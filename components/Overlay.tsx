@@ -19,7 +19,13 @@ interface OverlayProps {
   onDismiss: () => void;
 }
 
-/** The dimmed layer under a dialog or a sheet. It keeps its content above the keyboard. */
+/**
+ * The dimmed layer under a dialog or a sheet. It keeps its content above the keyboard.
+ *
+ * - On iOS it also covers the share sheet and the in-app browser, so close it before opening those.
+ * - Touches pass through its React ancestors. If it holds a field, a list around it needs
+ *   `keyboardShouldPersistTaps="handled"`, or the first tap only hides the keyboard.
+ */
 export function Overlay({
   label,
   position,

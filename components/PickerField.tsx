@@ -1,7 +1,7 @@
 import { Picker, type PickerProps } from '@react-native-picker/picker';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { FONT_FAMILY, SIZES } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
@@ -35,6 +35,15 @@ export function PickerField<Value extends string | number>({
   const [isWheelOpen, setIsWheelOpen] = useState(false);
   const valueLabel = choice.options.find((option) => option.value === choice.value)?.label;
 
+  function openWheel(): void {
+    Keyboard.dismiss();
+    setIsWheelOpen(true);
+  }
+
+  function selectValue(value: Value): void {
+    if (value !== choice.value) choice.onChange(value);
+  }
+
   const trigger =
     variant === 'row' ? (
       <ListRow
@@ -45,6 +54,7 @@ export function PickerField<Value extends string | number>({
       />
     ) : (
       <View style={styles.inlineTrigger}>
+        {icon && <Icon name={icon} size={18} />}
         <Text variant="label">{valueLabel}</Text>
         <Icon name="chevron-down" size={16} />
       </View>
@@ -53,21 +63,19 @@ export function PickerField<Value extends string | number>({
   return (
     <View style={variant === 'inline' && styles.inline}>
       {Platform.OS === 'ios' ? (
-        <Touchable
-          aria-label={choice.label}
-          aria-valuetext={valueLabel}
-          onPress={() => setIsWheelOpen(true)}
-        >
+        <Touchable aria-label={choice.label} aria-valuetext={valueLabel} onPress={openWheel}>
           {trigger}
         </Touchable>
       ) : (
         <>
           <View aria-hidden>{trigger}</View>
           {/* The picker draws an unthemed field, so it lies invisibly over ours and takes the tap. */}
-          <NativePicker {...choice} style={styles.invisiblePicker} />
+          <NativePicker {...choice} onChange={selectValue} style={styles.invisiblePicker} />
         </>
       )}
-      {isWheelOpen && <WheelSheet {...choice} onClose={() => setIsWheelOpen(false)} />}
+      {isWheelOpen && (
+        <WheelSheet {...choice} onChange={selectValue} onClose={() => setIsWheelOpen(false)} />
+      )}
     </View>
   );
 }
@@ -80,7 +88,7 @@ function WheelSheet<Value extends string | number>({
   const [wheelValue, setWheelValue] = useState(choice.value);
 
   function confirmValue(): void {
-    if (wheelValue !== choice.value) choice.onChange(wheelValue);
+    choice.onChange(wheelValue);
     onClose();
   }
 
@@ -129,5 +137,6 @@ const styles = StyleSheet.create({
     gap: 4,
     minHeight: SIZES.touchTarget,
   },
-  invisiblePicker: { height: '100%', opacity: 0, position: 'absolute', width: '100%' },
+  // TalkBack skips a view whose opacity is exactly 0.
+  invisiblePicker: { height: '100%', opacity: 0.001, position: 'absolute', width: '100%' },
 });

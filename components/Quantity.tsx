@@ -21,10 +21,11 @@ export function Quantity({ value, variant = 'value' }: QuantityProps): ReactNode
             <Fragment key={part.unit}>
               {index > 0 && ' '}
               {part.value}
-              {/* A nested line height would replace the figure's own and clip it. */}
+              {/* The unit inherits the figure's line height and scale, or it would resize the line. */}
               <Text
                 variant={UNIT_VARIANTS[variant]}
                 color="textSecondary"
+                maxFontSizeMultiplier={undefined}
                 style={{ lineHeight: undefined }}
               >
                 {` ${part.unit}`}

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { type ColorName, FONT_FAMILY, type TextVariant, TYPOGRAPHY } from '../context/theme';
+import {
+  type ColorName,
+  FONT_FAMILY,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
 
-/** The phone's text size setting enlarges small text more than text that is already large. */
 const LARGE_FONT_SIZE = 20;
-const MAX_FONT_SCALE = { small: 1.6, large: 1.3 };
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -5,13 +5,14 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps, View, type ViewProps } from 'react-native';
+import { StyleSheet, type TextInputProps, View, type ViewProps } from 'react-native';
 
-import { FONT_FAMILY, SIZES } from '../context/theme';
+import { SIZES } from '../context/theme';
 import { useControlColor, useTheme } from '../context/ThemeContext';
 
 import { FieldMessage } from './FieldMessage';
 import { Text } from './Text';
+import { TextInput } from './TextInput';
 
 export interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextInputProps,
@@ -48,7 +49,7 @@ export function TextField<Values extends FieldValues, Output>({
     fieldState,
   } = useController({ control, name });
   const errorMessage = fieldState.error?.message;
-  const restingBorderColor = isFocused ? colors.primary : backgroundColor;
+  const validBorderColor = isFocused ? colors.primary : backgroundColor;
 
   return (
     <View style={[styles.field, style]}>
@@ -58,12 +59,13 @@ export function TextField<Values extends FieldValues, Output>({
       <View
         style={[
           styles.box,
-          { backgroundColor, borderColor: errorMessage ? colors.error : restingBorderColor },
+          { backgroundColor, borderColor: errorMessage ? colors.error : validBorderColor },
         ]}
       >
         <TextInput
           ref={ref}
           aria-label={label}
+          accessibilityHint={errorMessage ?? hint}
           value={value}
           onChangeText={(text) => {
             onChange(text);
@@ -74,9 +76,7 @@ export function TextField<Values extends FieldValues, Output>({
             setIsFocused(false);
             onBlur();
           }}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.accent}
-          style={[styles.input, { color: colors.textPrimary }]}
+          style={styles.input}
           {...inputProps}
         />
         {unit !== undefined && (
@@ -108,9 +108,6 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
-    fontFamily: FONT_FAMILY,
-    fontSize: 17,
-    fontWeight: '500',
     minHeight: SIZES.buttonHeight - 2,
     minWidth: 0,
     paddingLeft: SIZES.cardPadding,

@@ -40,6 +40,8 @@ function ToastCard({ tone, title, message, action }: ToastContent): ReactNode {
         {action && (
           <Button
             isCompact
+            // The toast's swipe would cancel a tap that moves by more than 2 points.
+            isCancelable={false}
             label={action.label}
             onPress={() => {
               Toast.hide();

@@ -81,6 +81,9 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** The phone's text size setting enlarges small text more than text that is already large. */
+export const MAX_FONT_SCALE = { small: 1.6, large: 1.3 };
+
 export const SIZES = {
   gutter: 18,
   gap: 12,

@@ -1,0 +1,29 @@
+import { renderAsync, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { type TextInput as NativeTextInput, Platform } from 'react-native';
+
+import { TextInput } from './TextInput';
+
+async function renderAutoFocusInput(platform) {
+  jest.replaceProperty(Platform, 'OS', platform);
+  const ref = createRef<NativeTextInput>();
+  await renderAsync(<TextInput ref={ref} aria-label="Name" autoFocus />);
+  return jest.spyOn(ref.current, 'focus').mockClear();
+}
+
+it.each([
+  ['ios', true],
+  ['android', false],
+])('sets the native autoFocus on %s to %s', async (platform, expected) => {
+  await renderAutoFocusInput(platform);
+
+  expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', expected);
+});
+
+it('requests the focus after 220 ms on Android', async () => {
+  const focus = await renderAutoFocusInput('android');
+
+  jest.advanceTimersByTime(220);
+
+  expect(focus).toHaveBeenCalledTimes(1);
+});
