@@ -29,9 +29,18 @@ it('counts an emoji in a name as one character', () => {
 });
 
 it.each([
+  ['Lane\r\n4', 'Lane 4'],
+  ['Lane\u00004', 'Lane 4'],
+  ['Lane 4\ud83c', 'Lane 4'],
+])('removes the unprintable characters of the name %j', (text, expected) => {
+  expect(schemas.createNameSchema(1, 40).parse(text)).toBe(expected);
+});
+
+it.each([
   ['abc', 'Use 2 characters or fewer.'],
   ['\u3000', 'Enter a name.'],
-])('refuses the name "%s"', (text, expected) => {
+  ['\u001f', 'Enter a name.'],
+])('refuses the name %j', (text, expected) => {
   expect(getErrorMessage(schemas.createNameSchema(1, 2), text)).toBe(expected);
 });
 

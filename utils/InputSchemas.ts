@@ -15,6 +15,8 @@ import type { QuantityFormatter } from './QuantityFormatter';
 const POOL_LENGTH_RULES = { min: MIN_POOL_LENGTH, max: MAX_POOL_LENGTH, fractionDigits: 2 };
 const THIRD_SUFFIX_PATTERN = /(\s*1⁄3|\s+1\/3)\s*$/;
 const THIRD_OF_100_DECIMALS = [33.3, 33.33];
+/** Control characters and lone surrogates, which a pasted name can hold and the server refuses. */
+const UNPRINTABLE_PATTERN = /[\p{Cc}\p{Cs}]+/gu;
 
 /** Zod schemas from typed text to values, with messages in the user's language. */
 export class InputSchemas {
@@ -58,6 +60,7 @@ export class InputSchemas {
   createNameSchema(minLength: 0 | 1, maxLength: number): z.ZodType<string, string> {
     return z
       .string()
+      .overwrite((name) => name.replace(UNPRINTABLE_PATTERN, ' '))
       .trim()
       .min(minLength, this.t('common.nameErrors.empty'))
       .refine(

@@ -41,7 +41,7 @@ export function parseTime(text: string, rules: NumberRules): ParseResult {
 
   const fields = normalizedText.replace(',', '.').split(':').map(Number);
   const durationS = fields.reduce((total, field) => total * SECONDS_PER_MINUTE + field);
-  return checkRules(durationS, rules);
+  return validateNumber(durationS, rules);
 }
 
 /** Folds full-width forms and Japanese punctuation, and drops spaces except between digits. */
@@ -58,7 +58,7 @@ function normalizeInput(text: string): string {
 
 function parseDecimalNumber(text: string, rules: NumberRules): ParseResult {
   if (!DECIMAL_PATTERN.test(text)) return { error: 'malformed' };
-  return checkRules(Number(text.replace(',', '.')), rules);
+  return validateNumber(Number(text.replace(',', '.')), rules);
 }
 
 function parseGroupedNumber(text: string, rules: NumberRules): ParseResult | null {
@@ -67,7 +67,10 @@ function parseGroupedNumber(text: string, rules: NumberRules): ParseResult | nul
   return parseDecimalNumber(integerText.replace(/\D/g, '') + fractionText, rules);
 }
 
-function checkRules(exactValue: number, { min, max, fractionDigits }: NumberRules): ParseResult {
+function validateNumber(
+  exactValue: number,
+  { min, max, fractionDigits }: NumberRules,
+): ParseResult {
   const value = roundHalfUp(exactValue, fractionDigits);
   if (value < min || value > max) return { error: 'out_of_range' };
   if (fractionDigits === 0 && value !== exactValue) return { error: 'not_whole' };
