@@ -1,17 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { InlineButton } from '../../components/InlineButton';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StatGrid } from '../../components/StatGrid';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { useAccountData, useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
-import { SIZES } from '../../context/theme';
 import { useToday } from '../../context/TodayContext';
 import { getWeekStartDay } from '../../domain/calendar';
 import { calculateTotals } from '../../domain/statistics/totals';
@@ -48,12 +44,12 @@ export function WeekCard(): ReactNode {
   return (
     <Card>
       <SectionHeader title={t('common.thisWeek')}>
-        <Touchable onPress={() => navigation.navigate('Statistics')} style={styles.link}>
-          <Text variant="caption" color="textSecondary">
-            {t('common.statistics')}
-          </Text>
-          <Icon name="chevron-forward" size={16} color="textSecondary" />
-        </Touchable>
+        <InlineButton
+          label={t('common.statistics')}
+          icon="chevron-forward"
+          color="textSecondary"
+          onPress={() => navigation.navigate('Statistics')}
+        />
       </SectionHeader>
       <StatGrid stats={stats} />
       {weeklyGoalM !== null && (
@@ -63,13 +59,3 @@ export function WeekCard(): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: 2,
-    marginVertical: -10,
-    minHeight: SIZES.touchTarget,
-  },
-});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
+import { InlineButton } from '../../components/InlineButton';
 import { Text } from '../../components/Text';
 import {
   type Category,
@@ -16,7 +17,6 @@ import {
 } from '../../domain/statistics/categories';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
 
-import { InlineButton } from './InlineButton';
 import { useCategoryFormat } from './useCategoryFormat';
 
 interface CategoryPickerProps {

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { InlineButton } from '../../components/InlineButton';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../context/FormatterContext';
 import type { DayRange } from '../../domain/statistics/dayRanges';
 import type { ModeFilter } from '../../domain/statistics/filters';
 
-import { InlineButton } from './InlineButton';
 import { formatRangeTitle } from './rangeLabels';
 
 interface RangeCaptionProps {

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { type ColorName, SIZES, TYPOGRAPHY } from '../../context/theme';
+import { type ColorName, SIZES, TYPOGRAPHY } from '../context/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface InlineButtonProps {
   label: string;
@@ -13,7 +14,7 @@ interface InlineButtonProps {
   onPress: () => void;
 }
 
-/** A full-size touch target that takes only the room of a line of text. */
+/** A full-size touch target whose layout height is one line of text. */
 export function InlineButton({ label, icon, color, onPress }: InlineButtonProps): ReactNode {
   return (
     <Touchable onPress={() => onPress()} style={styles.button}>
