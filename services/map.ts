@@ -24,7 +24,7 @@ export interface MapMarker {
   label: string;
   /** Centred on `coordinate`. */
   view: ReactNode;
-  /** Without them, the marker ignores touches. */
+  /** Without them, a tap on the marker is a tap on the map. */
   gestures?: MarkerGestures;
 }
 
@@ -37,6 +37,6 @@ export interface MapViewProps {
   lines: MapLine[];
   markers: MapMarker[];
   isDark: boolean;
-  /** A tap that is not on a marker. */
+  /** A tap that is not on a marker with gestures. */
   onPress?: (coordinate: Coordinate) => void;
 }

@@ -15,7 +15,7 @@ describe('createProjection', () => {
     expect(projectAround(60, 0).convertToPoint({ lat: 60, lon: 1 }).x).toBeCloseTo(250);
   });
 
-  it('places a coordinate beyond the antimeridian next to the centre', () => {
+  it('projects a coordinate beyond the antimeridian next to the centre', () => {
     expect(projectAround(0, 179.5).convertToPoint({ lat: 0, lon: -179.5 })).toEqual({
       x: 300,
       y: 100,

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { range } from 'd3-array';
 
 import { DEMO_COURSES, FOLLOWED_DEMO_COURSE } from '../../dev/demo/demoCourses';
 import { test } from '../browser/fixtures';
@@ -20,6 +21,22 @@ async function measureFirstLegHeight(page: Page) {
   const start = await getCenter(getButton(page, 'Waypoint 1'));
   const end = await getCenter(getButton(page, 'Waypoint 2'));
   return start.y - end.y;
+}
+
+/** Moves two touch points from 80 to 240 points apart, around the centre of the map. */
+async function pinchMap(page: Page) {
+  const { x, y } = await getCenter(getMap(page));
+  const devTools = await page.context().newCDPSession(page);
+  for (const [index, offset] of range(40, 121, 4).entries()) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: x - offset, y },
+        { x: x + offset, y },
+      ],
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test.beforeEach(async ({ account, page }) => {
@@ -91,6 +108,15 @@ test('the wheel zooms the map', async ({ page }) => {
   await page.mouse.wheel(0, 300);
 
   await expect.poll(() => measureFirstLegHeight(page)).toBeCloseTo(initialHeight / 2, 0);
+});
+
+test('a pinch zooms the map without changing the course', async ({ page }) => {
+  const initialHeight = await measureFirstLegHeight(page);
+
+  await pinchMap(page);
+
+  await expect.poll(() => measureFirstLegHeight(page)).toBeGreaterThan(initialHeight * 1.5);
+  await expect(page.getByText('Draft · 4 of 20 waypoints')).toBeVisible();
 });
 
 test('publishing puts the course on the meter', async ({ page }) => {

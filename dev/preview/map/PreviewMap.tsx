@@ -71,7 +71,12 @@ export function PreviewMap({
       </GestureDetector>
       {projection &&
         markers.map((marker) => (
-          <PreviewMarker key={marker.id} marker={marker} projection={projection} />
+          <PreviewMarker
+            key={marker.id}
+            marker={marker}
+            projection={projection}
+            onMapPress={onPress}
+          />
         ))}
     </div>
   );

@@ -4,14 +4,15 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { MarkerAnchor } from '../../../components/map/MarkerAnchor';
 import type { Point, Projection } from '../../../domain/map/projection';
-import type { MapMarker } from '../../../services/map';
+import type { MapMarker, MapViewProps } from '../../../services/map';
 
 interface PreviewMarkerProps {
   marker: MapMarker;
   projection: Projection;
+  onMapPress: MapViewProps['onPress'];
 }
 
-export function PreviewMarker({ marker, projection }: PreviewMarkerProps): ReactNode {
+export function PreviewMarker({ marker, projection, onMapPress }: PreviewMarkerProps): ReactNode {
   const { coordinate, gestures, label, view } = marker;
   const [dragPoint, setDragPoint] = useState<Point | null>(null);
   const point = projection.convertToPoint(coordinate);
@@ -34,7 +35,7 @@ export function PreviewMarker({ marker, projection }: PreviewMarkerProps): React
     });
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart(() => gestures?.onPress());
+    .onStart(() => (gestures ? gestures.onPress() : onMapPress?.(coordinate)));
 
   return (
     <MarkerAnchor point={gestures && dragPoint ? dragPoint : point}>

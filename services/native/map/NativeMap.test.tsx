@@ -107,6 +107,15 @@ describe('press', () => {
     expect(gestures.onPress).toHaveBeenCalledTimes(1);
   });
 
+  it('on a marker without gestures reaches the map', async () => {
+    const marker = { id: 'position', coordinate: { lat: 45, lon: 7 }, label: 'You', view: null };
+    const { props } = await renderMap({ markers: [marker] });
+
+    await fireEventAsync(getMarker(), 'press', buildEvent(45));
+
+    expect(props.onPress).toHaveBeenCalledWith({ lat: 45, lon: 7 });
+  });
+
   it('is ignored with the action marker-press', async () => {
     const { props } = await renderMap();
 

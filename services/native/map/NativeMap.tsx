@@ -43,7 +43,9 @@ function NativeMapInstance({
 
   function handleMarkerPress(marker: MapMarker, timeStamp: number): void {
     markerPressTimeRef.current = timeStamp;
-    marker.gestures?.onPress();
+    // A native marker cannot pass its touches on to the map.
+    if (marker.gestures) marker.gestures.onPress();
+    else onPress?.(marker.coordinate);
   }
 
   // A drag event's own `position` is missing on iOS, and in pixels on Android.
@@ -65,6 +67,8 @@ function NativeMapInstance({
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       moveOnMarkerPress={false}
       pitchEnabled={false}
+      // Otherwise Google Maps sends a tap on a label, such as a beach's, only to `onPoiClick`.
+      poiClickEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
       onLayout={() => setHasLayout(true)}
