@@ -6,7 +6,6 @@ import { readRecentCoordinates, saveCourse, selectCourses } from './courses';
 import { deletePlan } from './plans';
 
 const COURSE = {
-  id: 'course-1',
   name: 'Harbour',
   waypoints: [
     { lat: 10, lon: 20 },
@@ -20,7 +19,7 @@ describe('saveCourse', () => {
   it('stores the haversine distance', async () => {
     const { database } = await createTestDependencies();
 
-    await saveCourse(database, COURSE);
+    await saveCourse(database, 'course-1', COURSE);
 
     expect(database.cache.getState().courses['course-1'].distanceM).toBeCloseTo(111.2, 1);
   });
@@ -28,7 +27,10 @@ describe('saveCourse', () => {
   it.each([1, 21])('rejects %d waypoints', async (waypointCount) => {
     const { database } = await createTestDependencies();
 
-    const result = saveCourse(database, { ...COURSE, waypoints: buildWaypoints(waypointCount) });
+    const result = saveCourse(database, 'course-1', {
+      ...COURSE,
+      waypoints: buildWaypoints(waypointCount),
+    });
 
     await expect(result).rejects.toThrow(`waypoints.length must be 2..20, got ${waypointCount}`);
   });
@@ -37,10 +39,10 @@ describe('saveCourse', () => {
 describe('selectCourses', () => {
   it('lists the course edited last first', async () => {
     const { database, services } = await createTestDependencies();
-    await saveCourse(database, COURSE);
+    await saveCourse(database, 'course-1', COURSE);
     services.clock.nowMs += 1000;
 
-    await saveCourse(database, { ...COURSE, id: 'course-2' });
+    await saveCourse(database, 'course-2', COURSE);
 
     expect(selectCourses(database.cache.getState())).toMatchObject([
       { id: 'course-2' },
@@ -50,7 +52,7 @@ describe('selectCourses', () => {
 
   it('omits a deleted course', async () => {
     const { database } = await createTestDependencies();
-    await saveCourse(database, COURSE);
+    await saveCourse(database, 'course-1', COURSE);
 
     await deletePlan(database, 'courses', 'course-1');
 
@@ -77,7 +79,7 @@ describe('readRecentCoordinates', () => {
   ])('reads %s', async (_description, courseDate, workout, expectedLat) => {
     const { database, services } = await createTestDependencies();
     services.clock.nowMs = Date.parse(courseDate);
-    await saveCourse(database, COURSE);
+    await saveCourse(database, 'course-1', COURSE);
     await database.insertWorkout(workout);
 
     const [start] = await readRecentCoordinates(database);

@@ -1,5 +1,4 @@
-import { greatest } from 'd3-array';
-
+import type { CourseContent } from '../domain/courses/content';
 import { calculateCourseDistanceM } from '../domain/courses/distances';
 import { MAX_WAYPOINT_COUNT, MIN_WAYPOINT_COUNT } from '../domain/courses/limits';
 import type { Coordinate, Course } from '../domain/entities';
@@ -7,23 +6,20 @@ import { listLivePlans } from '../domain/plans';
 import type { AccountData } from '../services/storage/AccountData';
 import type { LocalDatabase } from '../services/storage/LocalDatabase';
 
-import { selectPublishedCourses, selectTransferStatus } from './meter/selectors';
+import { selectActivePlan } from './plans';
 
 export function selectCourses(data: AccountData): Course[] {
   return listLivePlans(data.courses);
 }
 
-/** The course that the active meter navigates, which is the one published last. */
 export function selectActiveCourse(data: AccountData): Course | undefined {
-  return greatest(selectPublishedCourses(data), (course) => {
-    const status = selectTransferStatus(data, 'course', course.id);
-    return status.kind === 'not_sent' ? undefined : status.sentAt;
-  });
+  return selectActivePlan(data, 'course', data.courses);
 }
 
 export async function saveCourse(
   database: LocalDatabase,
-  { id, name, waypoints }: Pick<Course, 'id' | 'name' | 'waypoints'>,
+  id: string,
+  { name, waypoints }: CourseContent,
 ): Promise<void> {
   if (waypoints.length < MIN_WAYPOINT_COUNT || waypoints.length > MAX_WAYPOINT_COUNT) {
     throw new RangeError(

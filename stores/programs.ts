@@ -1,8 +1,5 @@
-import { greatest } from 'd3-array';
-
 import type { DistanceUnit, Program } from '../domain/entities';
 import type { Pool } from '../domain/laps/lapFigures';
-import { listLiveTransfers } from '../domain/meter/transfers';
 import { createUniqueName, listLivePlans } from '../domain/plans';
 import { MAX_STEP_COUNT } from '../domain/programs/limits';
 import type { ProgramContent } from '../domain/programs/steps';
@@ -11,20 +8,15 @@ import type { AccountData } from '../services/storage/AccountData';
 import type { LocalDatabase } from '../services/storage/LocalDatabase';
 
 import { selectActiveMeter, selectConfig } from './meter/selectors';
+import { selectActivePlan } from './plans';
 import { selectSettings } from './settings';
 
 export function selectPrograms(data: AccountData): Program[] {
   return listLivePlans(data.programs);
 }
 
-/** The program that the active meter follows, which is the one sent last, unless it is deleted. */
 export function selectActiveProgram(data: AccountData): Program | undefined {
-  const meter = selectActiveMeter(data);
-  if (!meter) return undefined;
-  const transfers = listLiveTransfers(data.transfers, meter.serial, 'program');
-  const lastTransfer = greatest(transfers, ({ sentAt }) => sentAt);
-  const program = lastTransfer && data.programs[lastTransfer.recordId];
-  return program?.deleted ? undefined : program;
+  return selectActivePlan(data, 'program', data.programs);
 }
 
 /** The pool in the active meter's configuration. Undefined without a meter. */

@@ -6,12 +6,9 @@ import { FakeMeterLink } from '../dev/meter/FakeMeterLink';
 import { buildMeter, SERIAL } from './builders';
 import { createTestServices } from './createTestServices';
 import { buildThresholdProgram } from './programBuilders';
-import { advanceTime, fillField, openTab, pressButton, renderSignedInApp } from './renderApp';
+import { fillField, openTab, pressButton, renderSignedInApp } from './renderApp';
 
 type Records = Omit<Parameters<typeof renderSignedInApp>[0], 'services'>;
-
-/** Long enough for a change to reach the server, or to arrive from it. */
-export const BACKUP_DURATION_MS = 2000;
 
 /** Opens the Programs tab. By default the account has one program, and a meter in range. */
 export async function renderPrograms(records: Records = {}) {
@@ -37,11 +34,6 @@ export async function editStep(stepTitle: string, fieldLabel: string, text: stri
   await pressButton(stepTitle);
   await fillField(fieldLabel, text);
   await pressButton('Done');
-}
-
-export async function saveAndBackUp() {
-  await pressButton('Save');
-  await advanceTime(BACKUP_DURATION_MS);
 }
 
 export function getStepTitles() {

@@ -1,6 +1,6 @@
 import { buildWaypoints } from '../../test/courseBuilders';
 
-import { applyWaypointEdit, canCloseLoop } from './waypointEdits';
+import { applyWaypointEdit, canCloseLoop, findCurrentIndex } from './waypointEdits';
 
 const [FIRST, SECOND, THIRD] = buildWaypoints(3);
 
@@ -36,6 +36,21 @@ describe('applyWaypointEdit', () => {
     const coordinate = { lat: 0, lon: 180.25 };
 
     expect(applyWaypointEdit([], { kind: 'add', coordinate })).toEqual([{ lat: 0, lon: -179.75 }]);
+  });
+});
+
+describe('findCurrentIndex', () => {
+  it.each([
+    ['an earlier waypoint is deleted', [SECOND, THIRD], 0],
+    ['the waypoint is deleted', [FIRST, THIRD], -1],
+  ])('maps index 1 after %s', (_description, waypoints, expectedIndex) => {
+    expect(findCurrentIndex(waypoints, [FIRST, SECOND, THIRD], 1)).toBe(expectedIndex);
+  });
+
+  it('distinguishes the finish of a loop from its start', () => {
+    const loop = [FIRST, SECOND, FIRST];
+
+    expect(findCurrentIndex(loop, loop, 2)).toBe(2);
   });
 });
 

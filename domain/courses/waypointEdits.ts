@@ -2,6 +2,7 @@ import type { Coordinate } from '../entities';
 import { wrapLongitude } from '../map/longitude';
 import { roundHalfUp } from '../rounding';
 
+import { isSameCoordinate } from './content';
 import { COORDINATE_FRACTION_DIGITS, MAX_WAYPOINT_COUNT, MIN_WAYPOINT_COUNT } from './limits';
 
 export type WaypointEdit =
@@ -17,12 +18,23 @@ export function canAddWaypoint(waypoints: Coordinate[]): boolean {
 
 /** True if the last waypoint repeats the first. */
 export function isLoop([start, ...otherWaypoints]: Coordinate[]): boolean {
-  const finish = otherWaypoints.at(-1);
-  return finish !== undefined && finish.lat === start?.lat && finish.lon === start.lon;
+  return isSameCoordinate(start, otherWaypoints.at(-1));
 }
 
 export function canCloseLoop(waypoints: Coordinate[]): boolean {
   return waypoints.length >= MIN_WAYPOINT_COUNT && canAddWaypoint(waypoints) && !isLoop(waypoints);
+}
+
+/** The index in `waypoints` of `previousWaypoints[previousIndex]`, or -1 if it is not there. */
+export function findCurrentIndex(
+  waypoints: Coordinate[],
+  previousWaypoints: Coordinate[],
+  previousIndex: number,
+): number {
+  const target = previousWaypoints[previousIndex];
+  // A loop has the same coordinate at two indexes.
+  if (isSameCoordinate(waypoints[previousIndex], target)) return previousIndex;
+  return waypoints.findIndex((waypoint) => isSameCoordinate(waypoint, target));
 }
 
 /** Never returns more than `MAX_WAYPOINT_COUNT` waypoints. */

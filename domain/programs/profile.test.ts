@@ -4,16 +4,16 @@ import { buildStep } from '../../test/builders';
 import type { Step } from '../entities';
 
 import { DEFAULT_PACES } from './estimates';
-import { layOutProfile } from './profile';
+import { calculateProfileBars } from './profile';
 import { createRestStep } from './steps';
 
-function layOutSteps(steps: Step[]) {
+function calculateBars(steps: Step[]) {
   const options = { paces: DEFAULT_PACES, width: 310, minBarWidth: 5 };
-  return layOutProfile({ steps, distanceUnit: 'm' }, options);
+  return calculateProfileBars({ steps, distanceUnit: 'm' }, options);
 }
 
 it('shares the width beyond the minimum in proportion to time', () => {
-  const bars = layOutSteps([buildStep({ target: 'time', value: 200 }), createRestStep(100)]);
+  const bars = calculateBars([buildStep({ target: 'time', value: 200 }), createRestStep(100)]);
 
   expect(bars).toMatchObject([
     { x: 0, width: 205 },
@@ -22,20 +22,20 @@ it('shares the width beyond the minimum in proportion to time', () => {
 });
 
 it('gives each repeat a bar', () => {
-  const bars = layOutSteps([buildStep({ target: 'time', value: 61, repeats: 5 })]);
+  const bars = calculateBars([buildStep({ target: 'time', value: 61, repeats: 5 })]);
 
   expect(bars.map(({ x }) => x)).toEqual([0, 62, 124, 186, 248]);
 });
 
 it('fits 100 steps of 50 repeats as one bar each', () => {
-  const bars = layOutSteps(Array(100).fill(buildStep({ repeats: 50 })));
+  const bars = calculateBars(Array(100).fill(buildStep({ repeats: 50 })));
 
   expect(bars).toHaveLength(100);
   expect(sum(bars, ({ width }) => width)).toBeCloseTo(310);
 });
 
 it('gives the fastest target pace the highest intensity', () => {
-  const bars = layOutSteps([
+  const bars = calculateBars([
     buildStep({ kind: 'warmup' }),
     buildStep({ paceS100: 90 }),
     buildStep({ paceS100: 150 }),

@@ -29,7 +29,7 @@ interface ProfileOptions {
  * Adjoining bars that fill `width` in proportion to time. A step has one bar for each repeat, or a
  * single bar if those would be narrower than `minBarWidth`.
  */
-export function layOutProfile(
+export function calculateProfileBars(
   { steps, distanceUnit }: Omit<ProgramContent, 'name'>,
   { paces, width, minBarWidth }: ProfileOptions,
 ): ProfileBar[] {

@@ -1,6 +1,6 @@
 import { buildProgram, buildStep } from '../../test/builders';
 
-import { isSameContent, roundToWholeLengths } from './steps';
+import { isSameProgramContent, roundToWholeLengths } from './steps';
 
 describe('roundToWholeLengths', () => {
   it.each([
@@ -19,17 +19,19 @@ describe('roundToWholeLengths', () => {
   );
 });
 
-describe('isSameContent', () => {
+describe('isSameProgramContent', () => {
   it('ignores the order of a step’s keys', () => {
     const reversedStep = Object.fromEntries(Object.entries(buildStep()).reverse());
 
-    expect(isSameContent(buildProgram(), buildProgram({ steps: [reversedStep] }))).toBe(true);
+    expect(isSameProgramContent(buildProgram(), buildProgram({ steps: [reversedStep] }))).toBe(
+      true,
+    );
   });
 
   it.each([{ name: 'Other' }, { distanceUnit: 'yd' }, { steps: [buildStep({ paceS100: 90 })] }])(
     'detects the change %j',
     (changes) => {
-      expect(isSameContent(buildProgram(), buildProgram(changes))).toBe(false);
+      expect(isSameProgramContent(buildProgram(), buildProgram(changes))).toBe(false);
     },
   );
 });

@@ -51,7 +51,7 @@ export function serializeStep(step: Step): string {
   return JSON.stringify(step, Object.keys(step).sort());
 }
 
-export function isSameContent(first: ProgramContent, second: ProgramContent): boolean {
+export function isSameProgramContent(first: ProgramContent, second: ProgramContent): boolean {
   return (
     first.name === second.name &&
     first.distanceUnit === second.distanceUnit &&

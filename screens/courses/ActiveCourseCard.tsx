@@ -4,33 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { DotLabel } from '../../components/DotLabel';
 import { Quantity } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { TrackOutline } from '../../components/TrackOutline';
-import { useAccountData, useSettings } from '../../context/AccountContext';
+import { useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
 import type { Course } from '../../domain/entities';
 import { getDistanceUnit } from '../../domain/units';
-import { selectTransferStatus } from '../../stores/meter/selectors';
+import { ActivePlanTitle } from '../plans/ActivePlanTitle';
 
 export function ActiveCourseCard({ course }: { course: Course }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { quantities } = useFormatters();
   const unit = getDistanceUnit(useSettings().units);
-  const status = useAccountData((data) => selectTransferStatus(data, 'course', course.id).kind);
 
   return (
     <Touchable onPress={() => navigation.navigate('CourseEditor', { courseId: course.id })}>
       <Card isInverse style={styles.card}>
         <View style={styles.row}>
           <View style={styles.texts}>
-            <DotLabel dotColor="success" label={t('courses.active.title')} />
-            <Text variant="section" numberOfLines={2}>
-              {course.name}
-            </Text>
+            <ActivePlanTitle kind="course" plan={course} />
             <Quantity
               variant="display"
               value={quantities.formatDistanceParts(course.distanceM, unit)}
@@ -39,7 +34,7 @@ export function ActiveCourseCard({ course }: { course: Course }): ReactNode {
           <TrackOutline coordinates={course.waypoints} style={styles.outline} />
         </View>
         <Text variant="caption" color="textSecondary">
-          {status === 'changed' ? t('courses.active.changed') : t('courses.active.message')}
+          {t('courses.active.message')}
         </Text>
       </Card>
     </Touchable>

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/BottomSheet';
@@ -6,6 +6,8 @@ import { Screen } from '../../components/Screen';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useServices } from '../../context/ServicesContext';
 import type { ScreenProps } from '../../navigation/routes';
+import { RemoteChangeBanner } from '../plans/RemoteChangeBanner';
+import { useEditorClosing } from '../plans/useEditorClosing';
 
 import { CourseOverview } from './editor/CourseOverview';
 import { EditorButtons } from './editor/EditorButtons';
@@ -21,7 +23,7 @@ import { WaypointListButtons } from './editor/WaypointListButtons';
 import { MeterFullSheet } from './MeterFullSheet';
 import { useCoursePublishing } from './useCoursePublishing';
 
-export function CourseEditorScreen({ navigation, route }: ScreenProps<'CourseEditor'>): ReactNode {
+export function CourseEditorScreen({ route }: ScreenProps<'CourseEditor'>): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useServices();
   const draft = useCourseDraft(route.params?.courseId);
@@ -29,13 +31,9 @@ export function CourseEditorScreen({ navigation, route }: ScreenProps<'CourseEdi
   const editorRegion = useEditorRegion(draft.waypoints);
   const [request, setRequest] = useState<OverlayRequest | null>(null);
   const [isListOpen, setIsListOpen] = useState(false);
-  const [isDeleted, setIsDeleted] = useState(false);
+  const { isClosing, closeEditor } = useEditorClosing();
 
-  // In an effect, so that the guard is already off when the screen closes.
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
-
+  const hint = <EditorHint waypointCount={draft.waypoints.length} />;
   const list = (
     <WaypointList draft={draft} onEdit={(index) => setRequest({ kind: 'edit_waypoint', index })} />
   );
@@ -46,9 +44,7 @@ export function CourseEditorScreen({ navigation, route }: ScreenProps<'CourseEdi
   return (
     <Screen
       isScrollable={false}
-      header={
-        <EditorHeader draft={draft} publishing={publishing} onDeleted={() => setIsDeleted(true)} />
-      }
+      header={<EditorHeader draft={draft} publishing={publishing} onDeleted={closeEditor} />}
       footer={
         <>
           <CourseOverview
@@ -56,7 +52,7 @@ export function CourseEditorScreen({ navigation, route }: ScreenProps<'CourseEdi
             status={publishing.status}
             onRename={() => setRequest({ kind: 'rename' })}
           />
-          <EditorHint waypointCount={draft.waypoints.length} />
+          {isClosing ? hint : <RemoteChangeBanner kind="courses" draft={draft} fallback={hint} />}
           <EditorButtons draft={draft} publishing={publishing} />
         </>
       }
@@ -93,7 +89,7 @@ export function CourseEditorScreen({ navigation, route }: ScreenProps<'CourseEdi
         />
       )}
       <MeterFullSheet publishing={publishing} />
-      <UnsavedChangesGuard hasUnsavedChanges={draft.hasUnsavedChanges && !isDeleted} />
+      <UnsavedChangesGuard hasUnsavedChanges={draft.hasUnsavedChanges && !isClosing} />
     </Screen>
   );
 }

@@ -46,6 +46,20 @@ describe('list', () => {
     );
   });
 
+  it('shows no active course while the meter still follows a deleted one', async () => {
+    const transfers = [
+      buildCourseTransfer(HARBOUR, { sentAt: '2026-08-01T12:00:00.000Z' }),
+      buildCourseTransfer(buildCourse()),
+    ];
+    const { meter } = await renderCourses({ courses: [buildCourse(), HARBOUR], transfers });
+    await act(async () => meter.setState({ isInRange: false }));
+
+    await chooseCourseAction('Delete course');
+    await pressButton('Delete');
+
+    expect(screen.queryByText('Active on your meter')).not.toBeOnTheScreen();
+  });
+
   it.each([
     ['an empty', []],
     ['a filled', [buildCourse()]],

@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { BarGrowth } from '../../components/charts/BarGrowth';
 import { useTheme } from '../../context/ThemeContext';
-import { layOutProfile } from '../../domain/programs/profile';
+import { calculateProfileBars } from '../../domain/programs/profile';
 import type { ProgramContent } from '../../domain/programs/steps';
 
 import { getStepColor } from './stepColor';
@@ -28,7 +28,7 @@ export function ProfileChart({ program, variant = 'card' }: ProfileChartProps): 
   const paces = useRecentPaces();
   const [width, setWidth] = useState(0);
   const { height, minBarWidth, gap, radius } = DIMENSIONS[variant];
-  const bars = layOutProfile(program, { paces, width, minBarWidth });
+  const bars = calculateProfileBars(program, { paces, width, minBarWidth });
 
   return (
     <View

@@ -1,12 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildConfig, buildProgram, buildStep } from '../../test/builders';
+import { saveAndBackUp } from '../../test/planActions';
 import {
   editStep,
   getStepTitles,
   renderProgramEditor,
   renderPrograms,
-  saveAndBackUp,
 } from '../../test/programActions';
 import { fillField, pickOption, pressButton, pressElement } from '../../test/renderApp';
 
@@ -100,6 +100,17 @@ describe('steps', () => {
     await pressButton('Undo');
 
     expect(getStepTitles()).toEqual([WARM_UP, MAIN_SET, COOLDOWN]);
+  });
+
+  it('return beside an equal step on Undo after a save', async () => {
+    await renderProgramEditor({ programs: [buildProgram({ steps: [buildStep(), buildStep()] })] });
+    await fireEventAsync.press(screen.getAllByText('100 m freestyle')[0]);
+    await pressButton('Delete step');
+    await pressButton('Save');
+
+    await pressButton('Undo');
+
+    expect(getStepTitles()).toEqual(['100 m freestyle', '100 m freestyle']);
   });
 
   it('cannot be added beyond the 100th', async () => {

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Screen } from '../../components/Screen';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
@@ -7,30 +7,24 @@ import type { StepEntry } from '../../domain/programs/stepEdits';
 import { createDefaultStep } from '../../domain/programs/steps';
 import type { ScreenProps } from '../../navigation/routes';
 import { PlanNameSheet } from '../plans/PlanNameSheet';
+import { RemoteChangeBanner } from '../plans/RemoteChangeBanner';
+import { useEditorClosing } from '../plans/useEditorClosing';
 
 import { EditorFooter } from './editor/EditorFooter';
 import { EditorHeader } from './editor/EditorHeader';
-import { EditorNotice } from './editor/EditorNotice';
+import { PoolUnitBanner } from './editor/PoolUnitBanner';
 import { StepList } from './editor/StepList';
 import { StepListFooter } from './editor/StepListFooter';
 import { StepSheet } from './editor/StepSheet';
 import { useProgramDraft } from './editor/useProgramDraft';
 import { ProgramOverview } from './ProgramOverview';
 
-export function ProgramEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'ProgramEditor'>): ReactNode {
+export function ProgramEditorScreen({ route }: ScreenProps<'ProgramEditor'>): ReactNode {
   const { generateId } = useServices();
   const draft = useProgramDraft(route.params?.programId);
   const [editedEntry, setEditedEntry] = useState<StepEntry | null>(null);
   const [isRenaming, setIsRenaming] = useState(false);
-  const [isClosing, setIsClosing] = useState(false);
-
-  // In an effect, so that the guard is already off when the screen closes.
-  useEffect(() => {
-    if (isClosing) navigation.goBack();
-  }, [isClosing, navigation]);
+  const { isClosing, closeEditor } = useEditorClosing();
 
   function addStep(): void {
     setEditedEntry({ key: generateId(), step: createDefaultStep(draft.entries.length) });
@@ -40,20 +34,21 @@ export function ProgramEditorScreen({
     <Screen
       isScrollable={false}
       header={
-        <EditorHeader
-          draft={draft}
-          onRename={() => setIsRenaming(true)}
-          onDeleted={() => setIsClosing(true)}
-        />
+        <EditorHeader draft={draft} onRename={() => setIsRenaming(true)} onDeleted={closeEditor} />
       }
-      footer={<EditorFooter draft={draft} onAddStep={addStep} />}
+      footer={
+        <>
+          {!isClosing && <RemoteChangeBanner kind="programs" draft={draft} />}
+          <EditorFooter draft={draft} onAddStep={addStep} />
+        </>
+      }
     >
       <StepList
         draft={draft}
         header={
           <>
             <ProgramOverview program={draft.content} onRename={() => setIsRenaming(true)} />
-            {!isClosing && <EditorNotice draft={draft} />}
+            <PoolUnitBanner draft={draft} />
           </>
         }
         footer={<StepListFooter program={draft.content} onAddStep={addStep} />}

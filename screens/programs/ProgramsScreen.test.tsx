@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildConfig, buildProgram } from '../../test/builders';
-import { BACKUP_DURATION_MS, renderPrograms } from '../../test/programActions';
+import { BACKUP_DURATION_MS } from '../../test/planActions';
+import { renderPrograms } from '../../test/programActions';
 import { buildProgramTransfer, buildThresholdProgram } from '../../test/programBuilders';
 import { advanceTime, pressButton } from '../../test/renderApp';
 

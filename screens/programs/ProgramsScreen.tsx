@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { type Action, Button } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
@@ -21,11 +21,9 @@ export function ProgramsScreen(): ReactNode {
   const programs = useAccountData(useShallow(selectPrograms));
   const activeProgram = useAccountData(selectActiveProgram);
 
-  const createAction: Action = {
-    label: t('programs.create'),
-    icon: 'add',
-    onPress: () => navigation.navigate('ProgramEditor'),
-  };
+  function openEditor(): void {
+    navigation.navigate('ProgramEditor');
+  }
 
   function openTemplates(): void {
     navigation.navigate('ProgramTemplates');
@@ -44,8 +42,8 @@ export function ProgramsScreen(): ReactNode {
               onPress={openTemplates}
             />
             <Button
-              {...createAction}
               label={t('programs.createShort')}
+              onPress={openEditor}
               style={styles.createButton}
             />
           </View>
@@ -61,14 +59,15 @@ export function ProgramsScreen(): ReactNode {
             icon="list"
             title={t('programs.empty.title')}
             message={t('programs.empty.message')}
-            action={createAction}
           >
-            <Button
-              variant="secondary"
-              label={t('programs.empty.templates')}
-              onPress={openTemplates}
-              style={styles.templatesButton}
-            />
+            <View style={styles.emptyButtons}>
+              <Button icon="add" label={t('programs.create')} onPress={openEditor} />
+              <Button
+                variant="secondary"
+                label={t('programs.empty.templates')}
+                onPress={openTemplates}
+              />
+            </View>
           </EmptyState>
         }
       />
@@ -79,5 +78,5 @@ export function ProgramsScreen(): ReactNode {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: 8 },
   createButton: { flex: 1 },
-  templatesButton: { marginTop: -8, minWidth: 220 },
+  emptyButtons: { gap: 10, minWidth: 220 },
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { editStep, renderProgramEditor, saveAndBackUp } from '../programActions';
+import { saveAndBackUp } from '../planActions';
+import { editStep, renderProgramEditor } from '../programActions';
 
 it.each([
   ['95.25', 95.3],
@@ -17,7 +18,7 @@ it.each([
   expect(serverAccount.getRecord('programs', 'program-1').steps[0].paceS100).toBe(expectedPaceS100);
 });
 
-it.each(['0', '0.04'])('refuses the pace %s and keeps the typed text', async (text) => {
+it.each(['0', '0.04'])('rejects the pace %s and keeps the typed text', async (text) => {
   await renderProgramEditor();
 
   await editStep('400 m freestyle', 'Target pace', text);

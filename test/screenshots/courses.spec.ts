@@ -7,8 +7,9 @@ import { buildCourseTransfer } from '../courseBuilders';
 
 import { test } from './fixtures';
 
-const [BAY_LOOP, , ZIGZAG] = DEMO_COURSES;
+const [BAY_LOOP, NORTH_BUOYS, ZIGZAG] = DEMO_COURSES;
 const EARLIER = '2014-01-01T00:00:00.000Z';
+const LATER = '2026-01-01T00:00:00.000Z';
 const RECORDS = {
   meters: [buildMeter()],
   courses: DEMO_COURSES,
@@ -37,7 +38,8 @@ test('a first course', async ({ account, captureScreen, page, t }) => {
   await pressButton(page, t('common.done'));
 
   await pressButton(page, t('courses.locate.button'));
-  await page.getByRole('alert').waitFor();
+  // A trial click waits for the end of the toast's animation.
+  await page.getByRole('button', { name: t('common.openSettings') }).click({ trial: true });
   await captureScreen('courses-editor-no-location');
 });
 
@@ -84,6 +86,25 @@ test('the course editor', async ({ account, captureScreen, page, t }) => {
   await pressButton(page, t('courses.publish'));
   await page.getByText(t('courses.full.message')).waitFor();
   await captureScreen('courses-editor-meter-full');
+});
+
+test('changes on another phone', async ({ account, captureScreen, page, t }) => {
+  const transfers = [buildCourseTransfer(NORTH_BUOYS, { recordUpdatedAt: EARLIER })];
+  await account.pushRecords({ ...RECORDS, transfers });
+  await account.openApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.Courses') }).click();
+  await page.getByText(t('courses.active.outdated')).waitFor();
+  await captureScreen('courses-list-outdated');
+
+  await pressButton(page, /^North buoys/);
+  await page.getByRole('img', { name: t('courses.editor.map') }).click();
+  await account.pushRecords({ courses: [{ ...NORTH_BUOYS, name: 'Harbour', updatedAt: LATER }] });
+  await page.getByText(t('courses.notices.conflict.title')).waitFor();
+  await captureScreen('courses-editor-conflict');
+
+  await account.pushRecords({ courses: [{ ...NORTH_BUOYS, deleted: true, updatedAt: LATER }] });
+  await page.getByText(t('courses.notices.deleted.title')).waitFor();
+  await captureScreen('courses-editor-deleted');
 });
 
 test('a pool-only meter', async ({ account, captureScreen, page, t }) => {

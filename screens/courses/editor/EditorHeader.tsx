@@ -34,7 +34,9 @@ export function EditorHeader({ draft, publishing, onDeleted }: EditorHeaderProps
   ];
 
   return (
-    <StackHeader title={draft.isStored ? t('courses.editor.title') : t('courses.create')}>
+    <StackHeader
+      title={draft.recordState === 'new' ? t('courses.create') : t('courses.editor.title')}
+    >
       <CourseMenu
         name={draft.name}
         publishing={publishing}

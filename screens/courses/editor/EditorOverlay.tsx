@@ -1,8 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../../../components/Dialog';
-import { applyWaypointEdit, type WaypointEdit } from '../../../domain/courses/waypointEdits';
+import {
+  applyWaypointEdit,
+  findCurrentIndex,
+  type WaypointEdit,
+} from '../../../domain/courses/waypointEdits';
 import type { Coordinate } from '../../../domain/entities';
 import { PlanNameSheet } from '../../plans/PlanNameSheet';
 
@@ -29,13 +33,23 @@ export function EditorOverlay({
   onClose,
 }: EditorOverlayProps): ReactNode {
   const { t } = useTranslation();
+  // `request.index` refers to these. Another phone can change the draft's while the overlay is open.
+  const [openedWaypoints] = useState(draft.waypoints);
 
   function applyTypedEdit(edit: WaypointEdit): void {
     draft.editWaypoints(edit);
     onTypedChange(applyWaypointEdit(draft.waypoints, edit));
   }
 
-  function deleteWaypoint(index: number): void {
+  function moveWaypoint(openedIndex: number, coordinate: Coordinate): void {
+    const index = findCurrentIndex(draft.waypoints, openedWaypoints, openedIndex);
+    applyTypedEdit(
+      index === -1 ? { kind: 'add', coordinate } : { kind: 'move', index, coordinate },
+    );
+  }
+
+  function deleteWaypoint(openedIndex: number): void {
+    const index = findCurrentIndex(draft.waypoints, openedWaypoints, openedIndex);
     draft.editWaypoints({ kind: 'delete', index });
     onClose();
   }
@@ -62,10 +76,8 @@ export function EditorOverlay({
       return (
         <WaypointSheet
           number={request.index + 1}
-          coordinate={draft.waypoints[request.index]}
-          onChange={(coordinate) =>
-            applyTypedEdit({ kind: 'move', index: request.index, coordinate })
-          }
+          coordinate={openedWaypoints[request.index]}
+          onChange={(coordinate) => moveWaypoint(request.index, coordinate)}
           onDelete={() => deleteWaypoint(request.index)}
           onClose={onClose}
         />

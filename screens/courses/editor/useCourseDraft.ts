@@ -1,70 +1,49 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useShallow } from 'zustand/react/shallow';
-
-import { useGuardedAction } from '../../../components/useGuardedAction';
-import { useAccount, useAccountData } from '../../../context/AccountContext';
-import { useServices } from '../../../context/ServicesContext';
+import { type CourseContent, isSameCourseContent } from '../../../domain/courses/content';
 import { applyWaypointEdit, type WaypointEdit } from '../../../domain/courses/waypointEdits';
 import type { Coordinate } from '../../../domain/entities';
 import { findUnusedName } from '../../../domain/plans';
 import { saveCourse, selectCourses } from '../../../stores/courses';
+import { type PlanAdapter, type PlanDraft, usePlanDraft } from '../../plans/usePlanDraft';
 
-export interface CourseDraft {
-  id: string;
-  name: string;
-  waypoints: Coordinate[];
-  isStored: boolean;
-  hasUnsavedChanges: boolean;
+export interface CourseDraft extends PlanDraft, CourseContent {
   canUndo: boolean;
   renameCourse: (name: string) => void;
   editWaypoints: (edit: WaypointEdit) => void;
   undoEdit: () => void;
-  /** Resolves to true once the stored course matches the draft. */
-  saveDraft: () => Promise<boolean>;
 }
 
-/** Holds only the user's changes, so a field that they have not touched follows the stored course. */
+interface CourseChanges {
+  name: string;
+  /** The waypoints after each unsaved edit. */
+  undoStack: Coordinate[][];
+}
+
+const COURSE_ADAPTER: PlanAdapter<CourseContent, CourseChanges> = {
+  selectPlan: (data, id) => data.courses[id],
+  createBlankContent: (data, t) => ({
+    name: findUnusedName(selectCourses(data), (number) => t('courses.defaultName', { number })),
+    waypoints: [],
+  }),
+  applyChanges: (base, changes) => ({
+    name: changes.name ?? base.name,
+    waypoints: changes.undoStack?.at(-1) ?? base.waypoints,
+  }),
+  isSameContent: isSameCourseContent,
+  saveContent: saveCourse,
+};
+
 export function useCourseDraft(openedId: string | undefined): CourseDraft {
-  const { t } = useTranslation();
-  const { database } = useAccount();
-  const runAction = useGuardedAction();
-  const courses = useAccountData(useShallow(selectCourses));
-  // Also used if another phone deletes the opened course, so that the changes can still be saved.
-  const [newId] = useState(useServices().generateId);
-  const [editedName, setEditedName] = useState<string | null>(null);
-  const [undoStack, setUndoStack] = useState<Coordinate[][]>([]);
-
-  const stored = useAccountData((data) => data.courses[newId] ?? data.courses[openedId ?? newId]);
-  const isStored = stored?.deleted === false;
-  const id = isStored ? stored.id : newId;
-  const name =
-    editedName ??
-    stored?.name ??
-    findUnusedName(courses, (number) => t('courses.defaultName', { number }));
-  const waypoints = undoStack.at(-1) ?? stored?.waypoints ?? [];
-  const hasUnsavedChanges = editedName !== null || undoStack.length > 0;
-
-  async function saveDraft(): Promise<boolean> {
-    if (isStored && !hasUnsavedChanges) return true;
-    if (!(await runAction(() => saveCourse(database, { id, name, waypoints })))) return false;
-    setEditedName(null);
-    // An edit made during the write stays unsaved.
-    setUndoStack((stack) => stack.slice(undoStack.length));
-    return true;
-  }
+  const { changes, updateChanges, ...draft } = usePlanDraft(COURSE_ADAPTER, openedId);
 
   return {
-    id,
-    name,
-    waypoints,
-    isStored,
-    hasUnsavedChanges,
-    canUndo: undoStack.length > 0,
-    renameCourse: setEditedName,
+    ...draft,
+    ...draft.content,
+    canUndo: Boolean(changes.undoStack?.length),
+    renameCourse: (name) => updateChanges(() => ({ name })),
     editWaypoints: (edit) =>
-      setUndoStack((stack) => [...stack, applyWaypointEdit(stack.at(-1) ?? waypoints, edit)]),
-    undoEdit: () => setUndoStack((stack) => stack.slice(0, -1)),
-    saveDraft,
+      updateChanges(({ undoStack = [] }, base) => ({
+        undoStack: [...undoStack, applyWaypointEdit(undoStack.at(-1) ?? base.waypoints, edit)],
+      })),
+    undoEdit: () => updateChanges(({ undoStack = [] }) => ({ undoStack: undoStack.slice(0, -1) })),
   };
 }

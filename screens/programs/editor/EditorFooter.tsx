@@ -24,12 +24,12 @@ export function EditorFooter({ draft, onAddStep }: EditorFooterProps): ReactNode
   }
   return (
     <>
-      {draft.hasUnsavedChanges || draft.isDeleted ? (
+      {draft.hasUnsavedChanges || draft.recordState === 'deleted' ? (
         <View style={styles.status}>
           <DotLabel dotColor="warning" label={t('programs.status.unsaved')} />
         </View>
       ) : (
-        !draft.isNew && <TransferStatusLabel kind="program" recordId={draft.id} />
+        draft.recordState === 'live' && <TransferStatusLabel kind="program" recordId={draft.id} />
       )}
       <SaveAndSendButtons
         kind="programs"

@@ -28,7 +28,9 @@ export function EditorHeader({ draft, onRename, onDeleted }: EditorHeaderProps):
   ];
 
   return (
-    <StackHeader title={draft.isNew ? t('programs.create') : t('programs.editor.title')}>
+    <StackHeader
+      title={draft.recordState === 'new' ? t('programs.create') : t('programs.editor.title')}
+    >
       <ProgramMenu id={draft.id} name={name} actions={actions} onDeleted={onDeleted} />
     </StackHeader>
   );

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { useToast } from '../../../components/useToast';
+import { useServices } from '../../../context/ServicesContext';
 import { MAX_STEP_COUNT } from '../../../domain/programs/limits';
 import type { StepEntry } from '../../../domain/programs/stepEdits';
 
@@ -26,6 +27,7 @@ export function StepActions({
   onDeleted,
 }: StepActionsProps): ReactNode {
   const { t } = useTranslation();
+  const { generateId } = useServices();
   const showToast = useToast();
   const stepCount = draft.entries.length;
 
@@ -37,6 +39,8 @@ export function StepActions({
   }
 
   function deleteStep(): void {
+    // A save before Undo can give the old key to an equal step.
+    const restoredEntry = { key: generateId(), step: entry.step };
     draft.editSteps({ kind: 'delete', key: entry.key });
     onDeleted();
     showToast({
@@ -44,7 +48,7 @@ export function StepActions({
       title: t('programs.toasts.stepDeleted', { number: index + 1 }),
       action: {
         label: t('common.undo'),
-        onPress: () => draft.editSteps({ kind: 'upsert', entry, index }),
+        onPress: () => draft.editSteps({ kind: 'upsert', entry: restoredEntry, index }),
       },
     });
   }

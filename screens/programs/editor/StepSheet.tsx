@@ -36,7 +36,9 @@ export function StepSheet({ draft, entry, onClose }: StepSheetProps): ReactNode 
   const isNew = index === -1;
 
   function applyStep(step: Step): void {
-    draft.editSteps({ kind: 'upsert', entry: { key: entry.key, step }, index: stepCount });
+    if (isNew || formState.isDirty) {
+      draft.editSteps({ kind: 'upsert', entry: { key: entry.key, step }, index: stepCount });
+    }
     onClose();
   }
 

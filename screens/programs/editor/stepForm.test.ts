@@ -42,7 +42,7 @@ it.each([
   ['pace', '1.35', 'It must be from 0:20.0 to 20:00.0.'],
   ['pace', '1:75', 'Enter minutes and seconds, like 1:35, or just seconds.'],
   ['rest', '3601', 'It must be from 0:00 to 1:00:00.'],
-])('refuses %s "%s" at its field', (fieldName, text, message) => {
+])('rejects %s "%s" at its field', (fieldName, text, message) => {
   expect(parseForm({ [fieldName]: text }).error.issues).toMatchObject([
     { path: [fieldName], message },
   ]);

@@ -4,13 +4,8 @@ import type { Program } from '../../../domain/entities';
 import { buildStep } from '../../../test/builders';
 import { setOnline } from '../../../test/createTestServices';
 import type { FakeAccount } from '../../../test/fakeApi/FakeAccount';
-import {
-  BACKUP_DURATION_MS,
-  editStep,
-  getStepTitles,
-  renderProgramEditor,
-  saveAndBackUp,
-} from '../../../test/programActions';
+import { BACKUP_DURATION_MS, saveAndBackUp } from '../../../test/planActions';
+import { editStep, getStepTitles, renderProgramEditor } from '../../../test/programActions';
 import { buildThresholdProgram } from '../../../test/programBuilders';
 import { advanceTime, fillField, pressButton } from '../../../test/renderApp';
 
@@ -102,7 +97,17 @@ describe('a change on another phone', () => {
     expect(getStepTitles()).toEqual(['50 m butterfly']);
   });
 
-  it('is announced, and leaves unsaved changes in place', async () => {
+  it('appears after a step was submitted unchanged', async () => {
+    const { serverAccount } = await renderProgramEditor();
+    await pressButton('400 m freestyle');
+    await pressButton('Done');
+
+    await editOnOtherPhone(serverAccount, { steps: REMOTE_STEPS });
+
+    expect(getStepTitles()).toEqual(['50 m butterfly']);
+  });
+
+  it('is announced, and keeps unsaved changes', async () => {
     const { serverAccount } = await renderProgramEditor();
     await extendWarmUp();
 
@@ -122,7 +127,7 @@ describe('a change on another phone', () => {
     expect(getStepTitles()).toEqual(['50 m butterfly']);
   });
 
-  it('survives a save of another field', async () => {
+  it('is kept by a save of another field', async () => {
     const { serverAccount } = await renderProgramEditor();
     await extendWarmUp();
     await editOnOtherPhone(serverAccount, { name: 'Monday' });

@@ -9,31 +9,12 @@ import { selectConfiguredPool } from '../../../stores/programs';
 
 import type { ProgramDraft } from './useProgramDraft';
 
-/** The most urgent warning about the program as a whole, if there is one. */
-export function EditorNotice({ draft }: { draft: ProgramDraft }): ReactNode {
+/** Warns that the program and the configured pool have different units. */
+export function PoolUnitBanner({ draft }: { draft: ProgramDraft }): ReactNode {
   const { t } = useTranslation();
   const { quantities } = useFormatters();
   const pool = useAccountData(useShallow(selectConfiguredPool));
 
-  if (draft.isDeleted) {
-    return (
-      <Banner
-        icon="trash"
-        title={t('programs.notices.deleted.title')}
-        message={t('programs.notices.deleted.message')}
-      />
-    );
-  }
-  if (draft.hasConflict) {
-    return (
-      <Banner
-        icon="phone-portrait"
-        title={t('programs.notices.conflict.title')}
-        message={t('programs.notices.conflict.message')}
-        action={{ label: t('programs.notices.conflict.action'), onPress: draft.discardChanges }}
-      />
-    );
-  }
   if (!pool || pool.poolUnit === draft.content.distanceUnit) return null;
   return (
     <Banner
