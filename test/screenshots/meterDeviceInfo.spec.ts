@@ -3,14 +3,13 @@ import { buildConfig, buildMeter } from '../builders';
 
 import { test } from './fixtures';
 
+const METERS = [
+  buildMeter({ lastSyncAt: new Date().toISOString() }),
+  buildMeter({ serial: 'LC-009C07', name: 'Meter 9C07', model: 'pool_only' }),
+];
+
 test.beforeEach(async ({ page, account, t }) => {
-  await account.pushRecords({
-    meters: [
-      buildMeter({ lastSyncAt: new Date().toISOString() }),
-      buildMeter({ serial: 'LC-009C07', name: 'Meter 9C07', model: 'pool_only' }),
-    ],
-    configs: [buildConfig({ tempoBpm: 60 })],
-  });
+  await account.pushRecords({ meters: METERS, configs: [buildConfig({ tempoBpm: 60 })] });
   await account.openApp(page);
   await page.getByRole('button', { name: 'Meter 4F21' }).click();
   await page.getByText(t('meter.clear.hint.new', { count: 3 })).waitFor();
@@ -39,7 +38,7 @@ test('device info', async ({ page, t, captureScreen }) => {
   await captureScreen('device-home-low-battery');
 });
 
-test('clear flash', async ({ page, t, captureScreen }) => {
+test('clear flash', async ({ page, account, t, captureScreen }) => {
   await corruptOpenWaterSwim(page);
   await setLinkState(page, { bytesPerSecond: 400 });
   await page.getByRole('button', { name: t('meter.clear.action') }).click();
@@ -57,4 +56,12 @@ test('clear flash', async ({ page, t, captureScreen }) => {
   await page.getByRole('button', { name: t('meter.clear.loss.confirm') }).click();
   await page.getByText(t('meter.clear.done')).waitFor();
   await captureScreen('device-cleared');
+
+  await page.getByText(t('meter.clear.done')).waitFor({ state: 'hidden' });
+  const updatedAt = new Date().toISOString();
+  await account.pushRecords({
+    meters: METERS.map((meter) => ({ ...meter, paired: false, updatedAt })),
+  });
+  await page.getByText(t('meter.failures.no_meter.title')).waitFor();
+  await captureScreen('device-no-meter');
 });

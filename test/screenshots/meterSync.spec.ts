@@ -63,8 +63,12 @@ test('sync failures', async ({ page, t, captureScreen }) => {
 
   await corruptOpenWaterSwim(page);
   await setLinkState(page, { bluetoothState: 'ready' });
-  await page.getByText(t('sync.unreadable.title', { count: 1 })).waitFor();
+  await page.getByText(t('sync.unreadable.note')).waitFor();
   await captureScreen('sync-unreadable');
+
+  await page.getByRole('button', { name: t('common.done'), exact: true }).click();
+  await page.getByRole('button', { name: 'Meter 4F21' }).waitFor();
+  await captureScreen('sync-home-unreadable');
 });
 
 test('sync offline', async ({ page, t, captureScreen }) => {

@@ -51,7 +51,7 @@ export function SyncList(): ReactNode {
         </View>
       }
       ListEmptyComponent={isRunning ? <Skeleton heights={SKELETON_HEIGHTS} /> : null}
-      ListFooterComponent={hasNote ? <SyncNote isRunning={isRunning} /> : null}
+      ListFooterComponent={hasNote ? <SyncNote outcome={outcome} /> : null}
       contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );

@@ -5,16 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { SIZES } from '../../../context/theme';
+import type { SyncOutcome } from '../../../stores/meter/syncStore';
 
 /** Says what happens to the listed swims if the sync does not complete. */
-export function SyncNote({ isRunning }: { isRunning: boolean }): ReactNode {
+export function SyncNote({ outcome }: { outcome: SyncOutcome | null }): ReactNode {
   const { t } = useTranslation();
+
+  function getNote(): string {
+    if (outcome === null) return t('sync.dropNote');
+    return outcome === 'unreadable' ? t('sync.unreadable.note') : t('sync.remainderNote');
+  }
 
   return (
     <View style={styles.note}>
       <Icon name="shield-checkmark-outline" size={22} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.text}>
-        {isRunning ? t('sync.dropNote') : t('sync.remainderNote')}
+        {getNote()}
       </Text>
     </View>
   );
