@@ -41,8 +41,6 @@ export interface Trend {
   slots: DayRange[];
   /** One for each slot that has swims of the category. */
   points: TrendPoint[];
-  /** The first point's value minus the last point's. Null with fewer than two points. */
-  improvement: number | null;
 }
 
 interface TrendOptions {
@@ -67,12 +65,13 @@ export function calculateTrend(summaries: WorkoutSummary[], options: TrendOption
     const value = calculateTrendValue(group.summaries, options);
     return value === null ? [] : { ...group.range, slotIndex, value };
   });
-  return { unit, slots, points, improvement: calculateImprovement(points) };
+  return { unit, slots, points };
 }
 
-function calculateImprovement([firstPoint, ...laterPoints]: TrendPoint[]): number | null {
-  const lastPoint = laterPoints.at(-1);
-  return firstPoint && lastPoint ? roundHalfUp(firstPoint.value - lastPoint.value, 1) : null;
+/** The first point's value minus that of `point`. Null for the first point itself. */
+export function calculateImprovement(trend: Trend, point: TrendPoint): number | null {
+  const [firstPoint = point] = trend.points;
+  return point === firstPoint ? null : roundHalfUp(firstPoint.value - point.value, 1);
 }
 
 /** Progress takes longer than a week or a month to show, so a trend starts before its period. */

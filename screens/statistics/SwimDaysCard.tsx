@@ -31,7 +31,7 @@ export function SwimDaysCard({ summaries, lastDay, mode }: SwimDaysCardProps): R
   const { firstWeekday } = useSettings();
   const today = useToday();
   const [width, setWidth] = useState(0);
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const [selectedEpochDay, setSelectedEpochDay] = useState<EpochDay>();
   const weekCount = calculateWeekCount(width);
 
   const days = useMemo(
@@ -42,7 +42,7 @@ export function SwimDaysCard({ summaries, lastDay, mode }: SwimDaysCardProps): R
     () => calculateWeeklyStreaks(summaries, today, firstWeekday),
     [firstWeekday, summaries, today],
   );
-  const selectedDay = selectedIndex === null ? undefined : days[selectedIndex];
+  const selectedDay = days.find(({ startDay }) => startDay === selectedEpochDay);
   const distanceText = selectedDay && quantities.formatTotalDistance(selectedDay.distanceM);
 
   return (
@@ -66,8 +66,10 @@ export function SwimDaysCard({ summaries, lastDay, mode }: SwimDaysCardProps): R
             weekCount,
           })}
           selectionText={selectedDay && `${dates.formatDay(selectedDay.startDay)}: ${distanceText}`}
-          selectedIndex={selectedIndex}
-          onSelect={setSelectedIndex}
+          selectedIndex={selectedDay ? days.indexOf(selectedDay) : null}
+          onSelect={(index) =>
+            setSelectedEpochDay(index === null ? undefined : days[index]?.startDay)
+          }
         />
       </View>
       {selectedDay ? (

@@ -7,7 +7,12 @@ import { Quantity } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../context/FormatterContext';
 import type { Category } from '../../domain/statistics/categories';
-import type { Trend, TrendMeasure, TrendPoint } from '../../domain/statistics/trends';
+import {
+  calculateImprovement,
+  type Trend,
+  type TrendMeasure,
+  type TrendPoint,
+} from '../../domain/statistics/trends';
 
 import { formatRangeTitle, formatTrendLabel } from './rangeLabels';
 import { useTrendFormat } from './useTrendFormat';
@@ -20,17 +25,19 @@ interface TrendChartProps {
   measure: TrendMeasure;
 }
 
-/** The latest or the selected value and the change since the first value, over the line. */
+/** The latest or the selected value and its change since the first value, over the line. */
 export function TrendChart({ trend, category, measure }: TrendChartProps): ReactNode {
   const { t } = useTranslation();
   const { dates, quantities } = useFormatters();
-  const { changeText, formatParts, valueAxis } = useTrendFormat(trend, measure, category.venue);
+  const { describeChange, formatParts, valueAxis } = useTrendFormat(trend, measure, category.venue);
   const [selectedPoint, setSelectedPoint] = useState<TrendPoint>();
   // The index is -1, which selects the latest point, once `trend` has changed.
   const selectedIndex = trend.points.findIndex((point) => point === selectedPoint);
   const point = trend.points.at(selectedIndex);
   const pointTitle = point && formatRangeTitle(point, dates);
-  const isImproving = trend.improvement !== null && trend.improvement > 0;
+  const improvement = point ? calculateImprovement(trend, point) : null;
+  const isImproving = improvement !== null && improvement > 0;
+  const changeText = describeChange(improvement);
 
   return (
     <>

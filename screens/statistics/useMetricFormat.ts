@@ -13,7 +13,7 @@ import {
 } from '../../domain/units';
 import type { QuantityPart } from '../../utils/QuantityFormatter';
 
-/** About one swim, so that a chart without bars still has a believable axis. */
+/** About one swim, for the axis of a chart without bars. */
 const EMPTY_AXIS_MAX: Record<Metric, number> = { distanceM: 1800, durationS: 3600, calories: 600 };
 const MAX_MINUTE_AXIS_S = 2 * SECONDS_PER_HOUR;
 const MIN_LONG_DURATION_S = 100 * SECONDS_PER_HOUR;

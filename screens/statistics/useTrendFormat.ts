@@ -7,14 +7,14 @@ import type { Venue } from '../../domain/statistics/categories';
 import { getPaceUnit, type Trend, type TrendMeasure } from '../../domain/statistics/trends';
 import type { QuantityFormatter, QuantityPart } from '../../utils/QuantityFormatter';
 
-/** Typical values, so that a chart without points still has a believable axis. */
+/** Typical values, for the axis of a chart without points. */
 const EMPTY_AXIS_VALUES = { pace: [95, 145], swolf: [36, 49] };
 /** Keeps points off the edges of the plot, and a change of a few tenths from filling it. */
 const AXIS_PADDING = 1;
 
 interface TrendFormat {
   /** "6.3 s per 100 m faster since January 2026", or why there is no change to report. */
-  changeText: string;
+  describeChange: (improvement: number | null) => string;
   valueAxis: ValueAxis;
   formatParts: (value: number) => QuantityPart[];
 }
@@ -24,13 +24,11 @@ export function useTrendFormat(trend: Trend, measure: TrendMeasure, venue: Venue
   const { dates, quantities } = useFormatters();
   const unit = getPaceUnit(venue, useSettings().units);
 
-  function describeChange(): string {
-    const {
-      improvement,
-      points: [firstPoint],
-    } = trend;
+  function describeChange(improvement: number | null): string {
+    const [firstPoint] = trend.points;
     if (!firstPoint) return t('statistics.trend.noPoints');
-    if (improvement === null) return t('statistics.trend.onePoint');
+    if (trend.points.length === 1) return t('statistics.trend.onePoint');
+    if (improvement === null) return t('statistics.trend.firstPoint');
 
     const start =
       trend.unit === 'month'
@@ -46,7 +44,7 @@ export function useTrendFormat(trend: Trend, measure: TrendMeasure, venue: Venue
   }
 
   return {
-    changeText: describeChange(),
+    describeChange,
     valueAxis: createTrendAxis(trend, measure, quantities),
     formatParts: (value) => [
       measure === 'pace'
