@@ -57,7 +57,8 @@ export function ChartTouchArea({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS derives no trait from `role="slider"`, so VoiceOver would not offer the actions.
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuemin={0}
         aria-valuemax={itemCount}

@@ -29,7 +29,9 @@ describe('Statistics of a period', () => {
 
     await pressButton('Previous period');
 
-    expect(screen.getByRole('slider', { name: 'Distance by day, 500 m in all' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('adjustable', { name: 'Distance by day, 500 m in all' }),
+    ).toBeOnTheScreen();
   });
 
   it.each(['Previous period', 'Next period'])(
@@ -57,7 +59,7 @@ describe('Statistics of a period', () => {
     await pressElement('radio', 'Calories');
 
     expect(
-      screen.getByRole('slider', { name: 'Calories by day, 83 kcal in all' }),
+      screen.getByRole('adjustable', { name: 'Calories by day, 83 kcal in all' }),
     ).toBeOnTheScreen();
   });
 
@@ -68,7 +70,7 @@ describe('Statistics of a period', () => {
     await pressElement('radio', 'Open water');
 
     expect(
-      screen.getByRole('slider', { name: 'Distance by day, 1.0 km in all' }),
+      screen.getByRole('adjustable', { name: 'Distance by day, 1.0 km in all' }),
     ).toBeOnTheScreen();
   });
 
@@ -116,10 +118,20 @@ describe('Statistics of progress', () => {
   const FASTER_SWIM = buildDatedWorkout(TODAY, buildLaps(4, { durationS: 28.5, strokes: 15 }));
   const SLOWER_SWIM = buildDatedWorkout('2026-09-04', buildLaps(4));
 
-  it('says how much faster the swimmer has become', async () => {
+  it('states the change in pace since the first point', async () => {
     await openStatistics([FASTER_SWIM, SLOWER_SWIM]);
 
     expect(screen.getByText('6.0 s per 100 m faster since Sep 4')).toBeOnTheScreen();
+  });
+
+  it('states the change up to the selected point', async () => {
+    const middleSwim = buildDatedWorkout('2026-09-08', buildLaps(4, { durationS: 29.5 }));
+    await openStatistics([FASTER_SWIM, middleSwim, SLOWER_SWIM]);
+    await selectPreviousChartItem(/^Pace/);
+
+    await selectPreviousChartItem(/^Pace/);
+
+    expect(screen.getByText('2.0 s per 100 m faster since Sep 4')).toBeOnTheScreen();
   });
 
   it('switches the trend to SWOLF', async () => {

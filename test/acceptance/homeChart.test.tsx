@@ -13,7 +13,7 @@ function renderHome({ homeChart }) {
 it('shows no chart on Home while the setting is off', async () => {
   await renderHome({ homeChart: false });
 
-  expect(screen.queryByRole('slider', { name: CHART_NAME })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('adjustable', { name: CHART_NAME })).not.toBeOnTheScreen();
 });
 
 it('shows the weekly distance chart on Home once the setting is turned on', async () => {
@@ -23,7 +23,7 @@ it('shows the weekly distance chart on Home once the setting is turned on', asyn
   await pressElement('switch', 'Chart on Home');
   await openTab('Home');
 
-  expect(screen.getByRole('slider', { name: CHART_NAME })).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { name: CHART_NAME })).toBeOnTheScreen();
 });
 
 it("leads from a bar of the chart to that week's swims", async () => {

@@ -28,7 +28,9 @@ it('counts 200 m in Statistics once a false turn in 9 × 25 m is fixed', async (
   await applySuggestedFix();
   await openStatistics();
 
-  expect(screen.getByRole('slider', { name: 'Distance by day, 200 m in all' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('adjustable', { name: 'Distance by day, 200 m in all' }),
+  ).toBeOnTheScreen();
 });
 
 it('shows no best 200 m while the false turn remains', async () => {

@@ -19,7 +19,7 @@ function listLapRows() {
 }
 
 function selectFirstLap() {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 }
@@ -84,7 +84,7 @@ describe('the lap chart', () => {
 
     await pressElement('radio', 'SWOLF');
 
-    expect(screen.getByRole('slider')).toHaveAccessibleName(/from SWOLF 46 to SWOLF 48/);
+    expect(screen.getByRole('adjustable')).toHaveAccessibleName(/from SWOLF 46 to SWOLF 48/);
   });
 
   it('steps from the selected lap to the next', async () => {
