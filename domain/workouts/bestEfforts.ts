@@ -26,6 +26,7 @@ export interface BestEffort {
 interface LapSequence {
   style: Style;
   laps: Lap[];
+  lengthCount: number;
 }
 
 /** An effort starts and ends on a lap boundary, so its time is measured and never interpolated. */
@@ -37,7 +38,9 @@ export function findBestEfforts(workout: PoolWorkout): BestEffort[] {
     const lengthCount = roundHalfUp(distance / workout.poolLength, FRACTION_DIGITS);
     return styles.flatMap((style) => {
       const durationS = min(
-        sequences.filter((sequence) => sequence.style === style),
+        sequences.filter(
+          (sequence) => sequence.style === style && sequence.lengthCount >= lengthCount,
+        ),
         ({ laps }) => findMinDurationS(laps, lengthCount),
       );
       return durationS === undefined
@@ -77,8 +80,9 @@ function listLapSequences(segments: Segment[]): LapSequence[] {
         sequence = undefined;
       } else if (sequence?.style === lap.style) {
         sequence.laps.push(lap);
+        sequence.lengthCount += lap.lengths;
       } else {
-        sequence = { style: lap.style, laps: [lap] };
+        sequence = { style: lap.style, laps: [lap], lengthCount: lap.lengths };
         sequences.push(sequence);
       }
       lapIndex += 1;
