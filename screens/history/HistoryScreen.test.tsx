@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 
 import { buildLaps, buildPoolWorkout, buildSet, START_TS } from '../../test/builders';
+import { setOnline } from '../../test/createTestServices';
 import { openTab, pressButton, pressElement, renderSignedInApp } from '../../test/renderApp';
+import { chooseLapAction, renderWorkoutDetail } from '../../test/workoutActions';
 import { buildFixes, buildWorkoutFromFixes } from '../../test/workoutBuilders';
 
 const buildWorkoutDaysAgo = (dayCount, overrides = {}) =>
@@ -56,6 +58,17 @@ it('marks only the swim that holds a personal best', async () => {
   await renderHistory({ workouts: [buildWorkoutDaysAgo(0), slowerWorkout] });
 
   expect(screen.getByRole('button', { name: 'Personal best' })).toHaveTextContent(/500 m/);
+});
+
+it('marks a swim whose edit is not backed up', async () => {
+  const { services } = await renderWorkoutDetail(buildWorkoutDaysAgo(0));
+  await act(async () => setOnline(services, false));
+  await chooseLapAction(1, 'Merge with next');
+  await pressButton('Merge laps');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Not backed up yet' })).toHaveTextContent(/500 m/);
 });
 
 it('filters by mode', async () => {

@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
@@ -80,16 +80,23 @@ function FilterBar({ modeFilter, onChange }: FilterBarProps): ReactNode {
 
   return (
     <View style={styles.filterBar}>
-      <ChipGroup label={t('history.filter')}>
-        {MODE_FILTERS.map((filter) => (
-          <Chip
-            key={filter}
-            label={t(`common.modes.${filter}`)}
-            isSelected={filter === modeFilter}
-            onPress={() => onChange(filter)}
-          />
-        ))}
-      </ChipGroup>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        <ChipGroup label={t('history.filter')}>
+          {MODE_FILTERS.map((filter) => (
+            <Chip
+              key={filter}
+              label={t(`common.modes.${filter}`)}
+              isSelected={filter === modeFilter}
+              onPress={() => onChange(filter)}
+            />
+          ))}
+        </ChipGroup>
+      </ScrollView>
       <IconButton
         isFilled
         icon="stats-chart"
@@ -105,7 +112,9 @@ const styles = StyleSheet.create({
     ...CONTENT_COLUMN_STYLE,
     alignItems: 'center',
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    gap: 4,
     paddingVertical: 4,
   },
+  // Room for the touch targets, which are taller than the chips.
+  chips: { paddingVertical: 4 },
 });

@@ -74,6 +74,7 @@ export function OpenWaterBody({ workout }: { workout: Workout }): ReactNode {
             onSelect={setSelectedIndex}
           />
         )}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
     </>

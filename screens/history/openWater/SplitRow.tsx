@@ -12,6 +12,8 @@ import type { DistanceUnit } from '../../../domain/entities';
 import type { SplitBar } from '../../../domain/tracks/splitBars';
 import { convertFromMetres } from '../../../domain/units';
 
+export const NUMBER_COLUMN_WIDTH = 24;
+
 interface SplitRowProps {
   bar: SplitBar;
   index: number;
@@ -45,6 +47,9 @@ export const SplitRow = memo(function SplitRow({
         onPress={() => onSelect(isSelected ? null : index)}
         style={[styles.row, isSelected && { backgroundColor: colors.background }]}
       >
+        <Text variant="captionStrong" isTabular style={styles.number}>
+          {index + 1}
+        </Text>
         <Text variant="caption" color="textSecondary" isTabular style={styles.distance}>
           {quantities.formatNumber(convertFromMetres(split.endDistanceM, unit))}
         </Text>
@@ -90,6 +95,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     paddingHorizontal: 8,
   },
+  number: { minWidth: NUMBER_COLUMN_WIDTH },
   distance: { minWidth: 52 },
   barArea: { flex: 1 },
   bar: { borderRadius: 5, height: 18 },

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RowGroupItem } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Text } from '../../../components/Text';
 import { SIZES } from '../../../context/theme';
 import type { DistanceUnit } from '../../../domain/entities';
 import { SPLIT_DISTANCES } from '../../../domain/tracks/splits';
+
+import { NUMBER_COLUMN_WIDTH } from './SplitRow';
 
 interface SplitsHeaderProps {
   splitDistance: number;
@@ -29,6 +32,17 @@ export function SplitsHeader({ splitDistance, unit, onChange }: SplitsHeaderProp
           style={styles.control}
         />
       </SectionHeader>
+      <View aria-hidden style={styles.columnTitles}>
+        <Text variant="small" color="textSecondary" style={styles.numberTitle}>
+          {t('workout.columns.number')}
+        </Text>
+        <Text variant="small" color="textSecondary" style={styles.distanceTitle}>
+          {t('common.figures.distance')}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {t('common.figures.pacePer100', { unit })}
+        </Text>
+      </View>
     </RowGroupItem>
   );
 }
@@ -36,4 +50,7 @@ export function SplitsHeader({ splitDistance, unit, onChange }: SplitsHeaderProp
 const styles = StyleSheet.create({
   header: { columnGap: 20, paddingBottom: 4, paddingTop: SIZES.gap, rowGap: 8 },
   control: { flexGrow: 1 },
+  columnTitles: { flexDirection: 'row', gap: 4, paddingTop: 8 },
+  numberTitle: { minWidth: NUMBER_COLUMN_WIDTH },
+  distanceTitle: { flex: 1 },
 });

@@ -44,6 +44,9 @@ export function LapEditSheet({
 
   return (
     <EditSheet {...sheetProps}>
+      {edited.distanceM !== workout.distanceM && (
+        <TotalsPreview before={workout} after={edited} figureNames={['distance', 'pace']} />
+      )}
       <RowGroup>
         <LapTableHeader />
         <PreviewSection
@@ -59,9 +62,6 @@ export function LapEditSheet({
           color="accent"
         />
       </RowGroup>
-      {edited.distanceM !== workout.distanceM && (
-        <TotalsPreview before={workout} after={edited} figureNames={['distance', 'pace']} />
-      )}
     </EditSheet>
   );
 }

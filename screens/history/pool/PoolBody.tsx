@@ -10,12 +10,12 @@ import { WorkoutOverview } from '../workout/WorkoutOverview';
 
 import { LapChartCard } from './LapChartCard';
 import { LapTableLayout } from './LapTableLayout';
-import { PersonalBestsCard } from './PersonalBestsCard';
 import { ProgramCard } from './ProgramCard';
 import { RepairSheet } from './RepairSheet';
 import { SetList } from './SetList';
 import type { SheetRequest } from './SheetRequest';
 import { TurnErrorBanner } from './TurnErrorBanner';
+import { WorkoutBestsCard } from './WorkoutBestsCard';
 
 export function PoolBody({ workout }: { workout: PoolWorkout }): ReactNode {
   const { t } = useTranslation();
@@ -57,7 +57,7 @@ export function PoolBody({ workout }: { workout: PoolWorkout }): ReactNode {
         onReview={(turnError) => setSheetRequest({ kind: 'turnError', workout, turnError })}
       />
       <WorkoutNotices workout={workout} />
-      <PersonalBestsCard workout={workout} />
+      <WorkoutBestsCard workout={workout} />
       {programId !== null && <ProgramCard programId={programId} sets={analysis.sets} />}
     </>
   );

@@ -15,7 +15,7 @@ import { findPoolBests } from '../../../domain/statistics/personalBests';
 import { convertToMetres } from '../../../domain/units';
 
 /** The best times that this workout still holds, in its own pool. */
-export function PersonalBestsCard({ workout }: { workout: PoolWorkout }): ReactNode {
+export function WorkoutBestsCard({ workout }: { workout: PoolWorkout }): ReactNode {
   const { t } = useTranslation();
   const { quantities } = useFormatters();
   const summaries = useAccountData((data) => data.summaries);
