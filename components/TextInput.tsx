@@ -10,14 +10,14 @@ import { FONT_FAMILY, MAX_FONT_SCALE, MOTION_DURATION_MS } from '../context/them
 import { useTheme } from '../context/ThemeContext';
 
 interface TextInputProps extends NativeTextInputProps {
-  ref: Ref<NativeTextInput | null>;
+  ref: Ref<Pick<NativeTextInput, 'focus'>>;
 }
 
 /** The themed input of a `TextField`. */
 export function TextInput({ ref, autoFocus, style, ...inputProps }: TextInputProps): ReactNode {
   const { colors } = useTheme();
   const inputRef = useRef<NativeTextInput>(null);
-  useImperativeHandle(ref, () => inputRef.current);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
   // Android shows no keyboard for an input that is focused before the window of its sheet is.
   const isFocusDelayed = autoFocus && Platform.OS === 'android';
