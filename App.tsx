@@ -15,7 +15,8 @@ import type { Services } from './services/Services';
 import { createSessionStore, selectAccount } from './stores/sessionStore';
 import { createI18n } from './utils/i18n';
 
-// Fast Refresh runs the cleanup below, so it must also discard the session store: @refresh reset
+// Fast Refresh runs the cleanup below, so it must also discard the session store.
+// @refresh reset
 export function App({ services }: { services: Services }): ReactNode {
   const [i18n] = useState(() => createI18n(services.getRegionalSettings().language));
   const [sessionStore] = useState(() => createSessionStore(services));

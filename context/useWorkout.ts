@@ -28,8 +28,8 @@ export function useWorkout(workoutId: string): WorkoutResult {
       },
       (error: unknown) => {
         crashReporter.recordError(error);
-        if (isCurrent)
-          setResult({ kind: 'failed', retryLoad: () => setRetryCount(retryCount + 1) });
+        const retryLoad = (): void => setRetryCount(retryCount + 1);
+        if (isCurrent) setResult({ kind: 'failed', retryLoad });
       },
     );
     return () => {

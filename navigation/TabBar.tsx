@@ -64,7 +64,14 @@ function Tab({ name, isSelected, onPress }: TabProps): ReactNode {
         size={24}
         color={color}
       />
-      <Text variant="small" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="small"
+        color={color}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
         {t(`common.tabs.${name}`)}
       </Text>
       <View
@@ -85,6 +92,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     width: '100%',
   },
-  tab: { alignItems: 'center', flex: 1, gap: 3, paddingBottom: 4, paddingTop: 8 },
+  tab: {
+    alignItems: 'center',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 3,
+    paddingBottom: 4,
+    paddingTop: 8,
+  },
+  // Tabs have equal widths, unless a label is wider than this.
+  label: { minWidth: 52 },
   underline: { borderRadius: 1, height: 2, width: 28 },
 });

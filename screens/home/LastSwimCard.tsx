@@ -31,6 +31,7 @@ export function LastSwimCard({ summary }: { summary: WorkoutSummary }): ReactNod
     poolLength === null
       ? t('common.modes.open_water')
       : t('common.poolName', { length: quantities.formatPoolLength(poolLength, unit) });
+  const subtitle = `${dates.formatDayAndTime(getStartTime(summary))} · ${venue}`;
   const stats = [
     { label: t('common.figures.swimTime'), value: quantities.formatClockTime(durationS) },
     {
@@ -49,10 +50,9 @@ export function LastSwimCard({ summary }: { summary: WorkoutSummary }): ReactNod
         <View>
           <View style={styles.header}>
             <Text variant="label">{t('home.lastSwim')}</Text>
-            <Text
-              variant="caption"
-              color="textSecondary"
-            >{`${dates.formatDayAndTime(getStartTime(summary))} · ${venue}`}</Text>
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
           </View>
           <View style={styles.distanceRow}>
             <Quantity variant="display" value={quantities.formatDistanceParts(distanceM, unit)} />

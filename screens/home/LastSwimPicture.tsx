@@ -29,5 +29,5 @@ export function LastSwimTrack({ workoutId }: { workoutId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   laps: { height: LAP_BARS_HEIGHT },
-  track: { height: 76, width: 96 },
+  track: { height: 70, marginTop: 6, width: 96 },
 });

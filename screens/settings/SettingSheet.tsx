@@ -14,7 +14,7 @@ import { useUpdateSettings } from './useUpdateSettings';
 interface SettingSheetProps {
   title: string;
   initialText: string;
-  /** From the typed text to the changes that it stands for. */
+  /** Parses the typed text into changes of the settings record. */
   schema: z.ZodType<Partial<RecordDraft<'settings'>>, string>;
   field: Omit<TextFieldProps<never, never>, 'control' | 'name'>;
   onClose: () => void;

@@ -18,6 +18,17 @@ test('Settings', async ({ captureScreen, page, t }) => {
   await captureScreen('settings-scrolled');
 });
 
+test('a display name of the maximum length', async ({ captureScreen, page, t }) => {
+  const name = 'Lakeside Masters, early squad, lane four';
+  await page.getByText(t('settings.name.prompt')).click();
+  await page.getByRole('textbox').fill(name);
+  await captureScreen('settings-name');
+
+  await page.getByRole('button', { name: t('common.save') }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await captureScreen('settings-long-name');
+});
+
 test('the weight sheet with an error', async ({ captureScreen, page, t }) => {
   await page.getByRole('button', { name: t('settings.weight.title') }).click();
   await page.getByLabel(t('settings.weight.label')).fill('7');
