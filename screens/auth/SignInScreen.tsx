@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { LanguagePicker } from '../../components/LanguagePicker';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -40,6 +41,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
 
   return (
     <Screen>
+      <LanguagePicker />
       <View style={styles.brand}>
         <Logo size={76} />
         <Text role="heading" variant="display" style={styles.wordmark}>
