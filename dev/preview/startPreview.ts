@@ -1,5 +1,5 @@
 import { systemClock } from '../../services/clock';
-import type { Services } from '../../services/Services';
+import type { Browser, Services } from '../../services/Services';
 import type { FakeMeterLink } from '../meter/FakeMeterLink';
 import { createDemoMeterLink } from '../simulator/createDemoMeterLink';
 import { mountControlPanel } from '../simulator/panel/mountControlPanel';
@@ -18,6 +18,7 @@ import './preview.css';
 declare global {
   var meterLink: FakeMeterLink;
   var phoneFaultStore: PhoneFaultStore;
+  var previewBrowser: Browser;
 }
 
 /** Prepares the page for the browser preview, and returns the services that it runs on. */
@@ -29,6 +30,7 @@ export async function startPreview(): Promise<Services> {
 
   globalThis.meterLink = link;
   globalThis.phoneFaultStore = createPhoneFaultStore();
+  globalThis.previewBrowser = services.browser;
   mountControlPanel({ link, phoneFaultStore, clock: systemClock });
   return applyPhoneFaults(services, phoneFaultStore);
 }

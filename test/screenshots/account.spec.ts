@@ -69,4 +69,8 @@ test('restore', async ({ account, page, t, captureScreen }) => {
   await pendingRoute.abort();
   await page.getByText(t('backup.restore.paused')).waitFor();
   await captureScreen('account-restore-paused');
+
+  await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
+  await page.getByText(t('exports.history.restoring')).scrollIntoViewIfNeeded();
+  await captureScreen('exports-settings-restoring');
 });

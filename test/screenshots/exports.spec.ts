@@ -2,12 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { generatePoolSwim } from '../../dev/demo/poolSwim';
-import {
-  authorizeAthlete,
-  createAthlete,
-  openConsentPage,
-  waitForExports,
-} from '../browser/exportActions';
+import { API_URL } from '../browser/environment';
+import { createAthlete, waitForExports } from '../browser/exportActions';
 import { buildMeter, buildPoolWorkout, START_TS } from '../builders';
 import { buildLakeWorkout } from '../courseBuilders';
 import { buildWorkoutFromFixes } from '../workoutBuilders';
@@ -15,6 +11,11 @@ import { buildWorkoutFromFixes } from '../workoutBuilders';
 import { test } from './fixtures';
 
 const POOL_WORKOUT = buildPoolWorkout(generatePoolSwim({ seed: 6, startTs: START_TS }));
+const LINK_FAILURE_STATUSES = [
+  ['consent_expired', 400],
+  ['missing_scope', 403],
+  ['unavailable', 502],
+] as const;
 
 function clickButton(page: Page, name: string) {
   return page.getByRole('button', { name }).last().click();
@@ -29,11 +30,27 @@ async function openExportSettings(page: Page, t: TFunction) {
   await scrollToCenter(page.getByText(t('exports.history.action')));
 }
 
+async function changeStyle(page: Page, t: TFunction) {
+  await clickButton(page, t('common.moreOptions'));
+  await clickButton(page, t('workout.style.action'));
+  await page.getByRole('radio', { name: t('common.styles.breast') }).click();
+  await clickButton(page, t('common.save'));
+  await page.getByRole('button', { name: t('common.save') }).waitFor({ state: 'hidden' });
+}
+
+/** Skips the consent pop-up, which would load the app again. Without `query` it stays open. */
+function stubConsentPage(page: Page, query?: string) {
+  return page.evaluate((redirectQuery) => {
+    previewBrowser.openAuthorizationPage = () =>
+      new Promise((resolve) => {
+        if (redirectQuery) resolve(`${previewBrowser.returnUrl}?${redirectQuery}`);
+      });
+  }, query);
+}
+
 test.beforeEach(({ account }) => account.pushSettings({ weightKg: 68 }));
 
 test('connecting and disconnecting', async ({ account, captureScreen, page, t }) => {
-  // Each return from the consent page loads the app again, in the pop-up.
-  test.slow();
   await account.pushRecords({ workouts: [POOL_WORKOUT] });
   await createAthlete().linkAccount(account.http, 'intervals_icu');
   await account.openApp(page);
@@ -44,29 +61,33 @@ test('connecting and disconnecting', async ({ account, captureScreen, page, t })
   await clickButton(page, 'Strava');
   await captureScreen('exports-sheet-disconnected');
 
-  const consentPage = await openConsentPage(page, t('exports.link.connect'));
+  await stubConsentPage(page);
+  await clickButton(page, t('exports.link.connect'));
   await captureScreen('exports-connecting');
 
-  await consentPage.getByLabel('Upload activities').uncheck();
-  await authorizeAthlete(consentPage, createAthlete());
-  await page.getByText(t('exports.link.failures.missing_scope.title')).waitFor();
-  await captureScreen('exports-missing-scope');
-
-  await clickButton(await openConsentPage(page, t('common.retry')), 'Cancel');
-  await page.getByText(t('exports.link.failures.declined.message')).waitFor();
-  await captureScreen('exports-declined');
-
-  await page.route('**/exports/links/strava', (route) => route.fulfill({ status: 502 }));
-  await authorizeAthlete(await openConsentPage(page, t('common.retry')), createAthlete());
-  await page.getByText(t('exports.link.failures.unavailable.message')).waitFor();
-  await captureScreen('exports-platform-unavailable');
-
-  await clickButton(page, t('exports.link.notNow'));
   await clickButton(page, 'intervals.icu');
   await captureScreen('exports-sheet-connected');
 
   await clickButton(page, t('exports.disconnect.action'));
   await captureScreen('exports-disconnect');
+});
+
+test('connection failures', async ({ account, captureScreen, page, t }) => {
+  await account.openApp(page);
+  await openExportSettings(page, t);
+  await stubConsentPage(page, 'state=1');
+  await clickButton(page, 'Strava');
+  await clickButton(page, t('exports.link.connect'));
+  await page.getByText(t('exports.link.failures.declined.message')).waitFor();
+  await captureScreen('exports-failure-declined');
+
+  await stubConsentPage(page, 'code=1&state=1');
+  for (const [failure, status] of LINK_FAILURE_STATUSES) {
+    await page.route('**/exports/links/strava', (route) => route.fulfill({ status }));
+    await clickButton(page, t('common.retry'));
+    await page.getByText(t(`exports.link.failures.${failure}.title`, { name: 'Strava' })).waitFor();
+    await captureScreen(`exports-failure-${failure}`);
+  }
 });
 
 test('the platform list without platforms', async ({ account, captureScreen, page, t }) => {
@@ -126,6 +147,28 @@ test('a failed and an outdated export', async ({ account, captureScreen, page, t
   await captureScreen('exports-share-pool');
 });
 
+test('an unavailable platform, and a rejected backup', async ({
+  account,
+  captureScreen,
+  page,
+  t,
+}) => {
+  const athlete = createAthlete();
+  await athlete.linkAccount(account.http);
+  await athlete.setBehavior('unavailable');
+  await account.pushRecords({ workouts: [POOL_WORKOUT] });
+  await account.openApp(page);
+  await clickButton(page, t('home.lastSwim'));
+  await scrollToCenter(page.getByRole('button', { name: t('common.retry') }));
+  await captureScreen('exports-workout-unavailable');
+
+  await page.route(`${API_URL}/sync`, (route) => route.fulfill({ status: 422 }));
+  await changeStyle(page, t);
+  await clickButton(page, t('common.retry'));
+  await page.getByText(t('exports.backupRejected.title')).hover();
+  await captureScreen('exports-backup-rejected');
+});
+
 test('an earlier open water swim', async ({ account, captureScreen, page, t }) => {
   const athlete = createAthlete();
   await account.pushRecords({ workouts: [buildLakeWorkout()] });
@@ -143,10 +186,7 @@ test('an earlier open water swim', async ({ account, captureScreen, page, t }) =
 
   await clickButton(page, t('common.close'));
   await page.evaluate(() => phoneFaultStore.setState({ isOffline: true }));
-  await clickButton(page, t('common.moreOptions'));
-  await clickButton(page, t('workout.style.action'));
-  await page.getByRole('radio', { name: t('common.styles.breast') }).click();
-  await clickButton(page, t('common.save'));
+  await changeStyle(page, t);
   await page.getByText(t('exports.states.not_backed_up.message')).waitFor();
   await captureScreen('exports-workout-not-backed-up');
 });
@@ -157,4 +197,8 @@ test('sharing a swim without a GPS fix', async ({ account, captureScreen, page, 
   await clickButton(page, t('home.lastSwim'));
   await clickButton(page, t('exports.share.title'));
   await captureScreen('exports-share-no-track');
+
+  await page.route('**/fit', () => undefined);
+  await clickButton(page, t('exports.share.fit.label'));
+  await captureScreen('exports-share-downloading');
 });
