@@ -11,6 +11,9 @@ import { createI18n } from '../../utils/i18n';
 
 import { API_URL } from './environment';
 
+/** Enough for ten years of swims on a slow machine. */
+const RESTORE_TIMEOUT_MS = 90_000;
+
 export function createCredentials() {
   return { email: `swimmer-${randomUUID().slice(0, 8)}@example.com`, password: 'tumble-turn-25' };
 }
@@ -63,6 +66,6 @@ export class TestAccount {
     const { t } = createI18n(this.session.settings.language);
     await page
       .getByRole('progressbar', { name: t('backup.restore.title') })
-      .waitFor({ state: 'hidden' });
+      .waitFor({ state: 'hidden', timeout: RESTORE_TIMEOUT_MS });
   }
 }

@@ -28,10 +28,13 @@ export const test = browserTest.extend<ScreenshotFixtures>({
   t: async ({ settings }, provideFixture) =>
     provideFixture(createI18n(settings.language ?? 'en').t),
 
-  captureScreen: async ({ page, fontScale, scansAccessibility }, provideFixture, { project }) => {
+  page: async ({ page }, provideFixture) => {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    await provideFixture(page);
+  },
 
+  captureScreen: async ({ page, fontScale, scansAccessibility }, provideFixture, { project }) => {
     await provideFixture(async (name) => {
       if (fontScale !== 1) await page.evaluate(scaleText, fontScale);
       await page.screenshot({
