@@ -49,6 +49,18 @@ describe('unsaved changes', () => {
     expect(serverAccount.listRecords('programs')[0].updatedAt).toBe('2026-09-01T12:00:00.000Z');
   });
 
+  it('cause no conflict when Undo follows a save', async () => {
+    await renderProgramEditor();
+    await pressButton('400 m freestyle');
+    await pressButton('Delete step');
+    await pressButton('Save');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+    expect(screen.queryByText('Changed on another device')).not.toBeOnTheScreen();
+  });
+
   it('are kept when storage is full', async () => {
     const { services } = await renderProgramEditor();
     await extendWarmUp();
