@@ -43,7 +43,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
     <Screen>
       <LanguagePicker />
       <View style={styles.brand}>
-        <Logo size={76} />
+        <Logo size={68} />
         <Text role="heading" variant="display" style={styles.wordmark}>
           {t('common.appName')}
         </Text>
@@ -90,8 +90,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'flex-end',
     maxHeight: 250,
-    paddingBottom: 22,
+    paddingBottom: 10,
   },
-  wordmark: { fontSize: 40, lineHeight: 46, marginTop: 14 },
+  wordmark: { fontSize: 40, lineHeight: 46, marginTop: 8 },
   bottomButton: { marginTop: 'auto' },
 });
