@@ -33,7 +33,7 @@ async function openExportSettings(page: Page, t: TFunction) {
 async function changeStyle(page: Page, t: TFunction) {
   await clickButton(page, t('common.moreOptions'));
   await clickButton(page, t('workout.style.action'));
-  await page.getByRole('radio', { name: t('common.styles.breast') }).click();
+  await page.getByRole('radio', { name: t('common.styles.breast'), exact: true }).click();
   await clickButton(page, t('common.save'));
   await page.getByRole('button', { name: t('common.save') }).waitFor({ state: 'hidden' });
 }
