@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { SIZES } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
@@ -7,6 +7,9 @@ import { useTheme } from '../context/ThemeContext';
 import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** At a font scale of 1. */
+const MIN_CONTENT_WIDTH = 170;
 
 interface BannerProps {
   icon: IconName;
@@ -19,10 +22,11 @@ interface BannerProps {
 /** A notice inside a screen. Its button moves under the text when the two do not fit in a row. */
 export function Banner({ icon, title, message, tone = 'warning', action }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const flexBasis = MIN_CONTENT_WIDTH * PixelRatio.getFontScale();
 
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[`${tone}Surface`] }]}>
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis }]}>
         <Icon name={icon} size={22} color={tone} />
         <View accessible style={styles.texts}>
           <Text variant="label">{title}</Text>
@@ -49,6 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SIZES.gap,
   },
-  content: { alignItems: 'center', flexBasis: 170, flexDirection: 'row', flexGrow: 1, gap: 10 },
+  content: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: 10 },
   texts: { flex: 1 },
 });

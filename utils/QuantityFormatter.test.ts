@@ -57,9 +57,9 @@ it.each([
 });
 
 it.each([
-  [25, 'yd', '25 yd'],
-  [100 / 3, 'm', '33⅓ m'],
-  [16.67, 'm', '16.67 m'],
+  [25, 'yd', '25\u00a0yd'],
+  [100 / 3, 'm', '33⅓\u00a0m'],
+  [16.67, 'm', '16.67\u00a0m'],
 ])('formats a pool of %d %s as %s', (poolLength, unit, expected) => {
   expect(createFormatter().formatPoolLength(poolLength, unit)).toBe(expected);
 });

@@ -85,9 +85,9 @@ export class QuantityFormatter {
     return poolLength === THIRD_OF_100 ? '33⅓' : this.formatPlainNumber(poolLength, 2);
   }
 
-  /** "25 yd", "33⅓ m" */
+  /** "25 yd", "33⅓ m". The space is non-breaking, because the text appears in sentences. */
   formatPoolLength(poolLength: number, unit: DistanceUnit): string {
-    return this.joinParts([{ value: this.formatPoolLengthValue(poolLength), unit }]);
+    return `${this.formatPoolLengthValue(poolLength)}\u00a0${unit}`;
   }
 
   formatWeight(weightKg: number, unit: WeightUnit): string {
