@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../context/AccountContext';
 import { useFormatters } from '../context/FormatterContext';
 import { SIZES } from '../context/theme';
+import type { EpochDay } from '../domain/calendar';
 import { getWorkoutUnit } from '../domain/units';
 import type { WorkoutSummary } from '../domain/workouts/summary';
 
@@ -20,14 +21,17 @@ import { Touchable } from './Touchable';
 interface WorkoutRowProps {
   summary: WorkoutSummary;
   hasPersonalBest?: boolean;
+  /** A date in the row's section header, whose year the row need not repeat. */
+  sectionDay?: EpochDay;
 }
 
 /** A swim in a list. A tap opens its detail. */
-export function WorkoutRow({ summary, hasPersonalBest }: WorkoutRowProps): ReactNode {
+export function WorkoutRow({ summary, hasPersonalBest, sectionDay }: WorkoutRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dates, quantities } = useFormatters();
   const { units } = useSettings();
+  const date = dates.formatRelativeDay(summary.localDay, 'medium', sectionDay);
 
   return (
     <Touchable
@@ -52,7 +56,7 @@ export function WorkoutRow({ summary, hasPersonalBest }: WorkoutRowProps): React
         </View>
         <View style={styles.line}>
           <Text variant="caption" color="textSecondary" style={styles.fill}>
-            {`${dates.formatRelativeDay(summary.localDay)} · ${t(`common.modes.${summary.mode}`)}`}
+            {`${date} · ${t(`common.modes.${summary.mode}`)}`}
           </Text>
           <DotLabel dotColor={summary.style} label={t(`common.stylesShort.${summary.style}`)} />
         </View>

@@ -39,19 +39,19 @@ export class DateFormatter {
     return this.formatUtcDate(convertDayToUtcDate(day), fields);
   }
 
-  /** Adds the year when it is not the current one. */
-  formatDay(day: EpochDay, style: DateStyle = 'medium'): string {
-    const isCurrentYear = getYear(day) === getYear(this.options.today);
+  /** Adds the year when it is not that of `contextDay`, a date that the reader already knows. */
+  formatDay(day: EpochDay, style: DateStyle = 'medium', contextDay = this.options.today): string {
+    const isYearKnown = getYear(day) === getYear(contextDay);
     const fields = DATE_STYLES[style];
-    return this.formatDayFields(day, isCurrentYear ? fields : { ...fields, year: 'numeric' });
+    return this.formatDayFields(day, isYearKnown ? fields : { ...fields, year: 'numeric' });
   }
 
   /** "Today", "Yesterday", or the date. */
-  formatRelativeDay(day: EpochDay, style: DateStyle = 'medium'): string {
+  formatRelativeDay(day: EpochDay, style: DateStyle = 'medium', contextDay?: EpochDay): string {
     const { t, today } = this.options;
     if (day === today) return t('common.today');
     if (day === today - 1) return t('common.yesterday');
-    return this.formatDay(day, style);
+    return this.formatDay(day, style, contextDay);
   }
 
   /** "Aug 31 – Sep 6", with the year once for a range inside another year. */

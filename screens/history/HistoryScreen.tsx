@@ -49,7 +49,11 @@ export function HistoryScreen(): ReactNode {
         renderSectionHeader={({ section }) => <WeekHeader week={section} />}
         renderItem={({ item, index, section }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <WorkoutRow summary={item} hasPersonalBest={personalBestIds.has(item.id)} />
+            <WorkoutRow
+              sectionDay={section.startDay}
+              summary={item}
+              hasPersonalBest={personalBestIds.has(item.id)}
+            />
           </RowGroupItem>
         )}
         ListEmptyComponent={
