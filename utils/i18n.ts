@@ -4,9 +4,9 @@ import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import type { Language } from '../domain/entities';
-import en from '../locales/en/translation';
-import es from '../locales/es/translation';
-import ja from '../locales/ja/translation';
+import en from '../locales/en/translation.json';
+import es from '../locales/es/translation.json';
+import ja from '../locales/ja/translation.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

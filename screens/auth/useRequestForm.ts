@@ -12,7 +12,7 @@ import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
 import { useServices } from '../../context/ServicesContext';
-import type authStrings from '../../locales/en/auth.json';
+import type translation from '../../locales/en/translation.json';
 import { hasHttpStatus } from '../../services/api/ApiError';
 import { classifyError, type ErrorKind } from '../../utils/classifyError';
 
@@ -24,7 +24,7 @@ interface RequestFormOptions<Values extends FieldValues> {
   fieldErrors: {
     status: number;
     name: FieldPath<Values>;
-    messageKey: keyof typeof authStrings.errors;
+    messageKey: keyof typeof translation.auth.errors;
   }[];
 }
 
