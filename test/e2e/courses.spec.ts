@@ -136,3 +136,29 @@ test('deleting a published course from a full meter retries', async ({ page }) =
 
   await expect.poll(() => readMeterCourseIds(page)).toEqual(['demo-course-north-buoys']);
 });
+
+test.describe('beside the control panel', () => {
+  test.use({ viewport: { width: 1280, height: 900 } });
+
+  test.beforeEach(async ({ page }) => {
+    await getButton(page, 'Publish to meter').click();
+  });
+
+  test('swimming a course shows its cues', async ({ page }) => {
+    await getButton(page, 'Swim course').click();
+
+    await expect(page.getByText(/^Start\. Waypoint 2 in 458 metres/)).toBeVisible();
+  });
+
+  test('a synced swim is drawn over its course', async ({ page }) => {
+    await getButton(page, 'Swim course').click();
+    await getButton(page, 'Back').click();
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await getButton(page, 'Sync').click();
+    await getButton(page, 'Done').click();
+
+    await page.getByRole('button', { name: 'Last swim' }).click();
+
+    await expect(page.getByRole('img', { name: /over the course North buoys$/ })).toBeVisible();
+  });
+});
