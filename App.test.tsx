@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProgram } from './test/builders';
+import { buildProgram } from './test/builders/recordBuilders';
 import { createTestServices } from './test/createTestServices';
 import { advanceTime, pressButton, renderApp, renderSignedInApp } from './test/renderApp';
 

@@ -1,8 +1,8 @@
 import { StorageWriteError } from '../services/storage/UserStorage';
-import { buildProgram } from '../test/builders';
+import { listQueuedIds, saveProgram } from '../test/actions/syncActions';
+import { buildProgram } from '../test/builders/recordBuilders';
 import { createTestDependencies } from '../test/createTestDependencies';
 import { setOnline } from '../test/createTestServices';
-import { listQueuedIds, saveProgram } from '../test/syncActions';
 
 import { createBackupStore } from './backupStore';
 

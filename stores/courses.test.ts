@@ -1,6 +1,6 @@
-import { buildWaypoints } from '../test/courseBuilders';
+import { buildWaypoints } from '../test/builders/courseBuilders';
+import { buildFixes, buildWorkoutFromFixes } from '../test/builders/workoutBuilders';
 import { createTestDependencies } from '../test/createTestDependencies';
-import { buildFixes, buildWorkoutFromFixes } from '../test/workoutBuilders';
 
 import { readRecentCoordinates, saveCourse, selectCourses } from './courses';
 import { deletePlan } from './plans';

@@ -1,9 +1,9 @@
 import { createWorkoutTombstone } from '../domain/workouts/tombstone';
-import { buildPoolWorkout } from '../test/builders';
+import { editDistance } from '../test/actions/syncActions';
+import { buildLink } from '../test/builders/exportBuilders';
+import { buildPoolWorkout } from '../test/builders/recordBuilders';
 import { createTestDependencies } from '../test/createTestDependencies';
-import { buildLink } from '../test/exportBuilders';
 import { mockConsentPage } from '../test/mockConsentPage';
-import { editDistance } from '../test/syncActions';
 
 import { createBackupStore } from './backupStore';
 import { connectPlatform, disconnectPlatform, downloadFitFile, sendWorkout } from './exports';

@@ -1,10 +1,10 @@
-import { buildPoolWorkout } from '../test/builders';
+import { listSummaryDistances, saveProgram } from '../test/actions/syncActions';
+import { buildPoolWorkout } from '../test/builders/recordBuilders';
 import { createTestServices, setOnline, type TestServices } from '../test/createTestServices';
 import { RESET_CODE } from '../test/fakeApi/authRoutes';
 import { CREDENTIALS } from '../test/FakeApiServer';
 import { MemoryKeyValueStore } from '../test/MemoryKeyValueStore';
 import { getSignedInAccount, startPhone } from '../test/startPhone';
-import { listSummaryDistances, saveProgram } from '../test/syncActions';
 
 import { createSessionStore } from './sessionStore';
 

@@ -1,6 +1,6 @@
 import { changeWorkoutStyle } from '../domain/workouts/workoutEdits';
 import { RecordDeletedError } from '../services/storage/LocalDatabase';
-import { buildPoolWorkout } from '../test/builders';
+import { buildPoolWorkout } from '../test/builders/recordBuilders';
 import { createTestDependencies } from '../test/createTestDependencies';
 
 import { deleteWorkout, editWorkoutVersion, WorkoutConflictError } from './workouts';

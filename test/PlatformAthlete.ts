@@ -17,7 +17,7 @@ export function parseQuery(url: string) {
   return Object.fromEntries(new URL(url).searchParams);
 }
 
-/** One athlete on the development stand-in for the platforms. Its switches affect no other test. */
+/** One athlete on the fake platforms. Its switches affect no other test. */
 export class PlatformAthlete {
   readonly name = `athlete-${randomUUID()}`;
   private readonly http: AxiosInstance;

@@ -1,5 +1,10 @@
 import { analyzePoolWorkout } from '../../domain/laps/poolAnalysis';
-import { buildLap, buildLaps, buildPoolWorkout, buildSet } from '../../test/builders';
+import {
+  buildLap,
+  buildLaps,
+  buildPoolWorkout,
+  buildSet,
+} from '../../test/builders/recordBuilders';
 
 import { getValueRange, layOutLapBars } from './lapBarLayout';
 

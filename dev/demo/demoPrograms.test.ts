@@ -1,4 +1,4 @@
-import { buildPoolRecording } from '../../test/builders';
+import { buildPoolRecording } from '../../test/builders/recordBuilders';
 
 import { applyDemoPrograms } from './demoPrograms';
 

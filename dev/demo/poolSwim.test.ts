@@ -1,5 +1,5 @@
 import { detectTurnErrors } from '../../domain/laps/turnErrors';
-import { START_TS } from '../../test/builders';
+import { START_TS } from '../../test/builders/recordBuilders';
 
 import { generatePoolSwim } from './poolSwim';
 

@@ -1,5 +1,5 @@
 import { createRestStep } from '../../domain/programs/steps';
-import { buildProgram, buildStep } from '../../test/builders';
+import { buildProgram, buildStep } from '../../test/builders/recordBuilders';
 
 import { generateProgramSwim } from './programSwim';
 

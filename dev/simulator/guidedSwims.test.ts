@@ -1,4 +1,4 @@
-import { buildConfig, buildProgram, buildStep, SERIAL } from '../../test/builders';
+import { buildConfig, buildProgram, buildStep, SERIAL } from '../../test/builders/recordBuilders';
 import { createTestServices } from '../../test/createTestServices';
 import { FakeMeter, type FakeMeterState } from '../meter/FakeMeter';
 

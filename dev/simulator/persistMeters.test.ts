@@ -1,4 +1,4 @@
-import { buildPoolRecording, SERIAL } from '../../test/builders';
+import { buildPoolRecording, SERIAL } from '../../test/builders/recordBuilders';
 import { MemoryKeyValueStore } from '../../test/MemoryKeyValueStore';
 import { FakeMeter } from '../meter/FakeMeter';
 

@@ -1,4 +1,4 @@
-import { buildAntimeridianWaypoints, buildWaypoints } from '../../test/courseBuilders';
+import { buildAntimeridianWaypoints, buildWaypoints } from '../../test/builders/courseBuilders';
 
 import {
   calculateCourseDistanceM,

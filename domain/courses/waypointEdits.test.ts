@@ -1,4 +1,4 @@
-import { buildWaypoints } from '../../test/courseBuilders';
+import { buildWaypoints } from '../../test/builders/courseBuilders';
 
 import { applyWaypointEdit, canCloseLoop, findCurrentIndex } from './waypointEdits';
 

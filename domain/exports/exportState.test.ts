@@ -1,5 +1,5 @@
-import { buildPoolWorkout } from '../../test/builders';
-import { addExport, buildLink } from '../../test/exportBuilders';
+import { addExport, buildLink } from '../../test/builders/exportBuilders';
+import { buildPoolWorkout } from '../../test/builders/recordBuilders';
 
 import { getExportState, listPlatforms } from './exportState';
 

@@ -1,4 +1,4 @@
-import { buildPoolWorkout } from '../../test/builders';
+import { buildPoolWorkout } from '../../test/builders/recordBuilders';
 
 import { getWorkoutFileMetadata } from './fileMetadata';
 

@@ -1,3 +1,4 @@
+import { buildWorkouts } from '../../test/actions/syncActions';
 import {
   buildCourse,
   buildLap,
@@ -6,14 +7,13 @@ import {
   buildProgram,
   buildRest,
   buildSet,
-} from '../../test/builders';
-import { buildCsvLocale, parseCsvRows } from '../../test/csvHelpers';
-import { buildWorkouts } from '../../test/syncActions';
+} from '../../test/builders/recordBuilders';
 import {
   buildFixes,
   buildWorkoutFromFixes,
   buildWorkoutFromLaps,
-} from '../../test/workoutBuilders';
+} from '../../test/builders/workoutBuilders';
+import { buildCsvLocale, parseCsvRows } from '../../test/csvHelpers';
 import type { Workout } from '../entities';
 import { summarizeWorkout } from '../workouts/summary';
 

@@ -1,10 +1,15 @@
-import { buildLap, buildPoolWorkout, buildRest, buildSet } from '../../test/builders';
-import { buildCsvLocale, parseCsvRows } from '../../test/csvHelpers';
+import {
+  buildLap,
+  buildPoolWorkout,
+  buildRest,
+  buildSet,
+} from '../../test/builders/recordBuilders';
 import {
   buildFixes,
   buildWorkoutFromFixes,
   buildWorkoutFromLaps,
-} from '../../test/workoutBuilders';
+} from '../../test/builders/workoutBuilders';
+import { buildCsvLocale, parseCsvRows } from '../../test/csvHelpers';
 
 import { buildWorkoutCsv } from './workoutCsv';
 

@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 
-import { buildLap, buildLaps, buildPoolWorkout, buildRest, buildSet } from '../../test/builders';
-import { buildWorkoutFromLaps, poolWorkoutArbitrary } from '../../test/workoutBuilders';
+import {
+  buildLap,
+  buildLaps,
+  buildPoolWorkout,
+  buildRest,
+  buildSet,
+} from '../../test/builders/recordBuilders';
+import { buildWorkoutFromLaps, poolWorkoutArbitrary } from '../../test/builders/workoutBuilders';
 
 import {
   applySuggestedFix,

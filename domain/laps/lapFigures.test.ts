@@ -1,4 +1,4 @@
-import { buildLap } from '../../test/builders';
+import { buildLap } from '../../test/builders/recordBuilders';
 
 import { calculateLapPace, calculateSwolf } from './lapFigures';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { buildLap, buildLaps, buildRest, buildSet } from '../../test/builders';
-import { buildWorkoutFromLaps, poolWorkoutArbitrary } from '../../test/workoutBuilders';
+import { buildLap, buildLaps, buildRest, buildSet } from '../../test/builders/recordBuilders';
+import { buildWorkoutFromLaps, poolWorkoutArbitrary } from '../../test/builders/workoutBuilders';
 
 import { applySuggestedFix, correctLengths, dismissTurnError } from './lapEdits';
 import { detectTurnErrors } from './turnErrors';

@@ -1,4 +1,4 @@
-import { buildConfig } from '../../test/builders';
+import { buildConfig } from '../../test/builders/recordBuilders';
 
 import { createSampleFigures, getAnnounceInterval } from './announcement';
 

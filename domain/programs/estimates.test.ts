@@ -1,4 +1,9 @@
-import { buildLaps, buildPoolWorkout, buildSet, buildStep } from '../../test/builders';
+import {
+  buildLaps,
+  buildPoolWorkout,
+  buildSet,
+  buildStep,
+} from '../../test/builders/recordBuilders';
 import type { DistanceUnit, Lap, Step } from '../entities';
 import { summarizeWorkout } from '../workouts/summary';
 

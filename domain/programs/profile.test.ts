@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 
-import { buildStep } from '../../test/builders';
+import { buildStep } from '../../test/builders/recordBuilders';
 import type { Step } from '../entities';
 
 import { DEFAULT_PACES } from './estimates';

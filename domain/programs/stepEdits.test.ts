@@ -1,4 +1,4 @@
-import { buildStep } from '../../test/builders';
+import { buildStep } from '../../test/builders/recordBuilders';
 
 import { applyStepEdit, createStepEntries } from './stepEdits';
 

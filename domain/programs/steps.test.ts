@@ -1,4 +1,4 @@
-import { buildProgram, buildStep } from '../../test/builders';
+import { buildProgram, buildStep } from '../../test/builders/recordBuilders';
 
 import { isSameProgramContent, roundToWholeLengths } from './steps';
 

@@ -1,5 +1,5 @@
-import { buildLap } from '../../test/builders';
-import { buildPoolSummary, FREE_25_M, parseDay } from '../../test/statisticsBuilders';
+import { buildLap } from '../../test/builders/recordBuilders';
+import { buildPoolSummary, FREE_25_M, parseDay } from '../../test/builders/statisticsBuilders';
 
 import { calculateCriticalSwimSpeed } from './criticalSwimSpeed';
 

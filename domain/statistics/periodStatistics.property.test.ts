@@ -5,8 +5,8 @@ import {
   buildDatedOpenWaterWorkout,
   parseDay,
   STATISTICS_SETTINGS,
-} from '../../test/statisticsBuilders';
-import { poolWorkoutArbitrary } from '../../test/workoutBuilders';
+} from '../../test/builders/statisticsBuilders';
+import { poolWorkoutArbitrary } from '../../test/builders/workoutBuilders';
 import { STYLES } from '../entities';
 import { calculateCalories } from '../workouts/calories';
 import { summarizeWorkout } from '../workouts/summary';

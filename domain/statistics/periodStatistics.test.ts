@@ -1,11 +1,11 @@
-import { buildLap, buildLaps, buildPoolWorkout } from '../../test/builders';
+import { buildLap, buildLaps, buildPoolWorkout } from '../../test/builders/recordBuilders';
 import {
   buildOpenWaterSummary,
   buildPoolSummary,
   parseDay,
   parseRange,
   STATISTICS_SETTINGS,
-} from '../../test/statisticsBuilders';
+} from '../../test/builders/statisticsBuilders';
 import { summarizeWorkout } from '../workouts/summary';
 
 import { getPeriod } from './periods';

@@ -1,4 +1,4 @@
-import { buildPoolSummary, parseDay, parseRange } from '../../test/statisticsBuilders';
+import { buildPoolSummary, parseDay, parseRange } from '../../test/builders/statisticsBuilders';
 
 import { getComparisonRange, getHistoryRange, getPeriod } from './periods';
 

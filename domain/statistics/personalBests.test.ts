@@ -1,5 +1,9 @@
-import { buildLaps } from '../../test/builders';
-import { buildOpenWaterSummary, buildPoolSummary, FREE_25_M } from '../../test/statisticsBuilders';
+import { buildLaps } from '../../test/builders/recordBuilders';
+import {
+  buildOpenWaterSummary,
+  buildPoolSummary,
+  FREE_25_M,
+} from '../../test/builders/statisticsBuilders';
 
 import { findLongestSwims, findPersonalBests, findPersonalBestWorkoutIds } from './personalBests';
 

@@ -1,11 +1,11 @@
-import { buildLaps } from '../../test/builders';
+import { buildLaps } from '../../test/builders/recordBuilders';
 import {
   buildOpenWaterSummary,
   buildPoolSummary,
   FREE_25_M,
   parseRange,
   STATISTICS_SETTINGS,
-} from '../../test/statisticsBuilders';
+} from '../../test/builders/statisticsBuilders';
 
 import { calculateImprovement, calculateTrend } from './trends';
 

@@ -1,4 +1,4 @@
-import { buildPoolSummary, parseDay } from '../../test/statisticsBuilders';
+import { buildPoolSummary, parseDay } from '../../test/builders/statisticsBuilders';
 
 import { calculateWeeklyDistances } from './weeklyDistances';
 

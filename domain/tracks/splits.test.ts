@@ -1,7 +1,11 @@
 import { cumsum, sum } from 'd3-array';
 import fc from 'fast-check';
 
-import { buildFixes, buildWorkoutFromFixes, METRES_PER_DEGREE } from '../../test/workoutBuilders';
+import {
+  buildFixes,
+  buildWorkoutFromFixes,
+  METRES_PER_DEGREE,
+} from '../../test/builders/workoutBuilders';
 
 import { calculateSplits, SPLIT_DISTANCES } from './splits';
 

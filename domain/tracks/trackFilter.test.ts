@@ -1,5 +1,5 @@
-import { START_TS } from '../../test/builders';
-import { buildFixes, METRES_PER_DEGREE } from '../../test/workoutBuilders';
+import { START_TS } from '../../test/builders/recordBuilders';
+import { buildFixes, METRES_PER_DEGREE } from '../../test/builders/workoutBuilders';
 
 import { buildTrack } from './trackFilter';
 

@@ -1,5 +1,5 @@
-import { buildLakeWorkout } from '../../test/courseBuilders';
-import { buildFixes, buildWorkoutFromFixes } from '../../test/workoutBuilders';
+import { buildLakeWorkout } from '../../test/builders/courseBuilders';
+import { buildFixes, buildWorkoutFromFixes } from '../../test/builders/workoutBuilders';
 import type { Workout } from '../entities';
 
 import { calculateSplits } from './splits';

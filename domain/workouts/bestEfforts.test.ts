@@ -1,4 +1,10 @@
-import { buildLap, buildLaps, buildPoolWorkout, buildRest, buildSet } from '../../test/builders';
+import {
+  buildLap,
+  buildLaps,
+  buildPoolWorkout,
+  buildRest,
+  buildSet,
+} from '../../test/builders/recordBuilders';
 import { THIRD_OF_100 } from '../pool';
 
 import { findBestEfforts } from './bestEfforts';

@@ -7,12 +7,12 @@ import {
   buildSet,
   SERIAL,
   START_TS,
-} from '../../test/builders';
+} from '../../test/builders/recordBuilders';
 import {
   buildFixes,
   buildWorkoutFromFixes,
   buildWorkoutFromLaps,
-} from '../../test/workoutBuilders';
+} from '../../test/builders/workoutBuilders';
 
 import { importWorkout } from './importWorkout';
 

@@ -1,4 +1,9 @@
-import { buildLap, buildLaps, buildPoolWorkout, buildSet } from '../../test/builders';
+import {
+  buildLap,
+  buildLaps,
+  buildPoolWorkout,
+  buildSet,
+} from '../../test/builders/recordBuilders';
 import { convertUtcDateToDay } from '../calendar';
 
 import { summarizeWorkout } from './summary';

@@ -1,5 +1,5 @@
-import { buildPoolWorkout } from '../../test/builders';
-import { buildFixes, buildWorkoutFromFixes } from '../../test/workoutBuilders';
+import { buildPoolWorkout } from '../../test/builders/recordBuilders';
+import { buildFixes, buildWorkoutFromFixes } from '../../test/builders/workoutBuilders';
 
 import { createWorkoutTombstone } from './tombstone';
 import { changeWorkoutStyle } from './workoutEdits';

@@ -1,9 +1,9 @@
-import { buildLaps, buildPoolWorkout, buildSet } from '../../test/builders';
+import { buildLaps, buildPoolWorkout, buildSet } from '../../test/builders/recordBuilders';
 import {
   buildFixes,
   buildWorkoutFromFixes,
   buildWorkoutFromLaps,
-} from '../../test/workoutBuilders';
+} from '../../test/builders/workoutBuilders';
 import { correctLengths, mergeLaps } from '../laps/lapEdits';
 
 import { changePool, changeWorkoutStyle, restoreOriginal, revertWorkout } from './workoutEdits';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { submitSignIn } from '../../test/actions/submitSignIn';
 import { CREDENTIALS } from '../../test/FakeApiServer';
 import { advanceTime, pressButton, renderApp, renderSignedInApp } from '../../test/renderApp';
-import { submitSignIn } from '../../test/submitSignIn';
 
 async function renderSignIn() {
   const services = await renderApp();

@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCourse, buildMeter } from '../../test/builders';
-import { chooseCourseAction, renderCourseEditor, renderCourses } from '../../test/courseActions';
-import { buildAntimeridianWaypoints } from '../../test/courseBuilders';
-import { getMapProps, pressMap } from '../../test/mapActions';
-import { saveAndBackUp } from '../../test/planActions';
+import {
+  chooseCourseAction,
+  renderCourseEditor,
+  renderCourses,
+} from '../../test/actions/courseActions';
+import { getMapProps, pressMap } from '../../test/actions/mapActions';
+import { saveAndBackUp } from '../../test/actions/planActions';
+import { buildAntimeridianWaypoints } from '../../test/builders/courseBuilders';
+import { buildCourse, buildMeter } from '../../test/builders/recordBuilders';
 import { fillField, pressButton } from '../../test/renderApp';
 
 const FOURTH_WAYPOINT = { lat: 45.005, lon: 7 };

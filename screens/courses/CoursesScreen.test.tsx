@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildCourse, buildMeter } from '../../test/builders';
-import { chooseCourseAction, renderCourses } from '../../test/courseActions';
-import { buildCourseTransfer } from '../../test/courseBuilders';
+import { chooseCourseAction, renderCourses } from '../../test/actions/courseActions';
+import { buildCourseTransfer } from '../../test/builders/courseBuilders';
+import { buildCourse, buildMeter } from '../../test/builders/recordBuilders';
 import { pressButton } from '../../test/renderApp';
 
 const HARBOUR = buildCourse({ id: 'course-2', name: 'Harbour' });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildLink } from '../../test/builders/exportBuilders';
 import { setOnline } from '../../test/createTestServices';
-import { buildLink } from '../../test/exportBuilders';
 import { mockConsentPage } from '../../test/mockConsentPage';
 import { advanceTime, openTab, pressButton, renderSignedInApp } from '../../test/renderApp';
 

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { submitSignIn } from '../../test/actions/submitSignIn';
+import { buildWorkouts } from '../../test/actions/syncActions';
 import { setOnline } from '../../test/createTestServices';
 import {
   advanceTime,
@@ -8,8 +10,6 @@ import {
   renderApp,
   renderSignedInApp,
 } from '../../test/renderApp';
-import { submitSignIn } from '../../test/submitSignIn';
-import { buildWorkouts } from '../../test/syncActions';
 
 it('shares the history as CSV while offline', async () => {
   const { services } = await renderSignedInApp({ workouts: buildWorkouts(1) });

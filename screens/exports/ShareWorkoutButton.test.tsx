@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCourse, buildLap } from '../../test/builders';
-import { setOnline } from '../../test/createTestServices';
-import { pressButton } from '../../test/renderApp';
-import { renderWorkoutDetail } from '../../test/workoutActions';
+import { renderWorkoutDetail } from '../../test/actions/workoutActions';
+import { buildCourse, buildLap } from '../../test/builders/recordBuilders';
 import {
   buildFixes,
   buildWorkoutFromFixes,
   buildWorkoutFromLaps,
-} from '../../test/workoutBuilders';
+} from '../../test/builders/workoutBuilders';
+import { setOnline } from '../../test/createTestServices';
+import { pressButton } from '../../test/renderApp';
 
 const POOL_WORKOUT = buildWorkoutFromLaps([buildLap()]);
 

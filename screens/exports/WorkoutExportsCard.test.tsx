@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Workout } from '../../domain/entities';
-import { buildLap } from '../../test/builders';
-import { setOnline } from '../../test/createTestServices';
-import { addExport, buildLink } from '../../test/exportBuilders';
-import { mockConsentPage } from '../../test/mockConsentPage';
-import { advanceTime, pressButton, pressElement } from '../../test/renderApp';
-import { chooseWorkoutAction, renderWorkoutDetail } from '../../test/workoutActions';
+import { chooseWorkoutAction, renderWorkoutDetail } from '../../test/actions/workoutActions';
+import { addExport, buildLink } from '../../test/builders/exportBuilders';
+import { buildLap } from '../../test/builders/recordBuilders';
 import {
   buildFixes,
   buildWorkoutFromFixes,
   buildWorkoutFromLaps,
-} from '../../test/workoutBuilders';
+} from '../../test/builders/workoutBuilders';
+import { setOnline } from '../../test/createTestServices';
+import { mockConsentPage } from '../../test/mockConsentPage';
+import { advanceTime, pressButton, pressElement } from '../../test/renderApp';
 
 const POOL_WORKOUT = buildWorkoutFromLaps([buildLap()]);
 

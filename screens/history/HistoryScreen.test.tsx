@@ -1,11 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 
-import { buildLaps, buildPoolWorkout, buildSet, START_TS } from '../../test/builders';
+import { chooseLapAction, renderWorkoutDetail } from '../../test/actions/workoutActions';
+import {
+  buildLaps,
+  buildPoolWorkout,
+  buildSet,
+  START_TS,
+} from '../../test/builders/recordBuilders';
+import { buildFixes, buildWorkoutFromFixes } from '../../test/builders/workoutBuilders';
 import { setOnline } from '../../test/createTestServices';
 import { openTab, pressButton, pressElement, renderSignedInApp } from '../../test/renderApp';
-import { chooseLapAction, renderWorkoutDetail } from '../../test/workoutActions';
-import { buildFixes, buildWorkoutFromFixes } from '../../test/workoutBuilders';
 
 const buildWorkoutDaysAgo = (dayCount, overrides = {}) =>
   buildPoolWorkout({ startTs: START_TS - dayCount * 86_400, ...overrides });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPoolWorkout, START_TS } from '../../test/builders';
+import { buildPoolWorkout, START_TS } from '../../test/builders/recordBuilders';
 import { renderSignedInApp } from '../../test/renderApp';
 
 const DAY_S = 86_400;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { submitSignIn } from '../../test/actions/submitSignIn';
+import { buildWorkouts } from '../../test/actions/syncActions';
 import { advanceTime, pressButton, renderApp } from '../../test/renderApp';
-import { submitSignIn } from '../../test/submitSignIn';
-import { buildWorkouts } from '../../test/syncActions';
 
 const RESPONSE_DELAY_MS = 2000;
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 
-import { buildProgram } from '../../test/builders';
+import { buildProgram } from '../../test/builders/recordBuilders';
 import { advanceTime, renderSignedInApp } from '../../test/renderApp';
 
 /** Long enough for several retries. */

@@ -1,5 +1,5 @@
-import { buildConfig } from '../../test/builders';
-import { renderProgramEditor } from '../../test/programActions';
+import { renderProgramEditor } from '../../test/actions/programActions';
+import { buildConfig } from '../../test/builders/recordBuilders';
 import { pressButton } from '../../test/renderApp';
 
 it('speaks the cue of each step in order', async () => {

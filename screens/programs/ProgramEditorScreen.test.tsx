@@ -1,13 +1,13 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { buildConfig, buildProgram, buildStep } from '../../test/builders';
-import { saveAndBackUp } from '../../test/planActions';
+import { saveAndBackUp } from '../../test/actions/planActions';
 import {
   editStep,
   getStepTitles,
   renderProgramEditor,
   renderPrograms,
-} from '../../test/programActions';
+} from '../../test/actions/programActions';
+import { buildConfig, buildProgram, buildStep } from '../../test/builders/recordBuilders';
 import { fillField, pickOption, pressButton, pressElement } from '../../test/renderApp';
 
 const WARM_UP = '400 m freestyle';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildConfig, buildProgram } from '../../test/builders';
-import { BACKUP_DURATION_MS } from '../../test/planActions';
-import { renderPrograms } from '../../test/programActions';
-import { buildProgramTransfer, buildThresholdProgram } from '../../test/programBuilders';
+import { BACKUP_DURATION_MS } from '../../test/actions/planActions';
+import { renderPrograms } from '../../test/actions/programActions';
+import { buildProgramTransfer, buildThresholdProgram } from '../../test/builders/programBuilders';
+import { buildConfig, buildProgram } from '../../test/builders/recordBuilders';
 import { advanceTime, pressButton } from '../../test/renderApp';
 
 const PROGRAM = buildThresholdProgram();

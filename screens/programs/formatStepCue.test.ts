@@ -1,6 +1,6 @@
 import type { Language } from '../../domain/entities';
 import { createRestStep } from '../../domain/programs/steps';
-import { buildStep } from '../../test/builders';
+import { buildStep } from '../../test/builders/recordBuilders';
 import { createI18n } from '../../utils/i18n';
 import { QuantityFormatter } from '../../utils/QuantityFormatter';
 

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 
-import { buildProgram, buildStep } from '../../test/builders';
+import { editStep, renderProgramEditor, renderPrograms } from '../../test/actions/programActions';
+import { buildProgram, buildStep } from '../../test/builders/recordBuilders';
 import { setOnline } from '../../test/createTestServices';
-import { editStep, renderProgramEditor, renderPrograms } from '../../test/programActions';
 import { advanceTime, pressButton } from '../../test/renderApp';
 
 /** Covers the three attempts at a command that gets no reply. */

@@ -1,9 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildLap, buildLaps } from '../../test/builders';
-import { selectPreviousChartItem } from '../../test/chartActions';
+import { selectPreviousChartItem } from '../../test/actions/chartActions';
+import { buildLap, buildLaps } from '../../test/builders/recordBuilders';
+import {
+  buildDatedOpenWaterWorkout,
+  buildDatedWorkout,
+} from '../../test/builders/statisticsBuilders';
 import { pressButton, pressElement, renderSignedInApp } from '../../test/renderApp';
-import { buildDatedOpenWaterWorkout, buildDatedWorkout } from '../../test/statisticsBuilders';
 
 /** The test clock's date, a Friday. */
 const TODAY = '2026-09-11';

@@ -1,6 +1,6 @@
 import { createFakeClient } from '../../dev/meter/createFakeClient';
 import { FakeMeterLink } from '../../dev/meter/FakeMeterLink';
-import { buildProgram, SERIAL } from '../../test/builders';
+import { buildProgram, SERIAL } from '../../test/builders/recordBuilders';
 import {
   buildOpenWaterRecording,
   createMeter,

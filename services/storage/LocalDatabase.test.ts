@@ -1,5 +1,3 @@
-import { buildPoolWorkout, buildProgram } from '../../test/builders';
-import { createTestDependencies } from '../../test/createTestDependencies';
 import {
   buildWorkouts,
   deleteWorkout,
@@ -8,7 +6,9 @@ import {
   listSummaryDistances,
   pushAndPull,
   saveProgram,
-} from '../../test/syncActions';
+} from '../../test/actions/syncActions';
+import { buildPoolWorkout, buildProgram } from '../../test/builders/recordBuilders';
+import { createTestDependencies } from '../../test/createTestDependencies';
 
 import { DatabaseClosedError, LocalDatabase, RecordDeletedError } from './LocalDatabase';
 import { StorageWriteError, UserStorage } from './UserStorage';

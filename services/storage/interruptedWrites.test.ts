@@ -1,6 +1,4 @@
 import { createWorkoutTombstone } from '../../domain/workouts/tombstone';
-import { buildProgram } from '../../test/builders';
-import { createTestDependencies, type TestDependencies } from '../../test/createTestDependencies';
 import {
   buildWorkouts,
   deleteWorkout,
@@ -9,7 +7,9 @@ import {
   listSummaryDistances,
   pushAndPull,
   saveProgram,
-} from '../../test/syncActions';
+} from '../../test/actions/syncActions';
+import { buildProgram } from '../../test/builders/recordBuilders';
+import { createTestDependencies, type TestDependencies } from '../../test/createTestDependencies';
 import { pullChanges } from '../sync/pullChanges';
 import { pushChanges } from '../sync/pushChanges';
 

@@ -4,11 +4,16 @@ import fc from 'fast-check';
 import type { Workout } from '../../domain/entities';
 import { SETTINGS_ID } from '../../domain/records';
 import { createBackupStore } from '../../stores/backupStore';
-import { buildProgram } from '../../test/builders';
+import {
+  buildWorkouts,
+  deleteWorkout,
+  editDistance,
+  saveProgram,
+} from '../../test/actions/syncActions';
+import { buildProgram } from '../../test/builders/recordBuilders';
 import { createTestDependencies } from '../../test/createTestDependencies';
 import { createTestServices, setOnline, type TestServices } from '../../test/createTestServices';
 import { FakeApiServer } from '../../test/FakeApiServer';
-import { buildWorkouts, deleteWorkout, editDistance, saveProgram } from '../../test/syncActions';
 
 const SEED = 20_260_911;
 const RUN_COUNT = 100;

@@ -1,4 +1,4 @@
-import { buildProgram } from '../../test/builders';
+import { buildProgram } from '../../test/builders/recordBuilders';
 import { createTestServices, setOnline } from '../../test/createTestServices';
 
 import { startLiveUpdates } from './liveUpdates';

@@ -1,13 +1,13 @@
 import { createWorkoutTombstone } from '../../domain/workouts/tombstone';
-import { buildPoolWorkout } from '../../test/builders';
-import { createTestDependencies } from '../../test/createTestDependencies';
 import {
   buildWorkouts,
   deleteWorkout,
   editDistance,
   listQueuedIds,
   listSummaryDistances,
-} from '../../test/syncActions';
+} from '../../test/actions/syncActions';
+import { buildPoolWorkout } from '../../test/builders/recordBuilders';
+import { createTestDependencies } from '../../test/createTestDependencies';
 import { ApiError } from '../api/ApiError';
 
 import { pullChanges } from './pullChanges';

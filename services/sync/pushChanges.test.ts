@@ -1,7 +1,12 @@
 import { SETTINGS_ID } from '../../domain/records';
-import { buildLaps, buildPoolWorkout, buildSet, START_TS } from '../../test/builders';
+import { editDistance, insertWorkouts, listQueuedIds } from '../../test/actions/syncActions';
+import {
+  buildLaps,
+  buildPoolWorkout,
+  buildSet,
+  START_TS,
+} from '../../test/builders/recordBuilders';
 import { createTestDependencies } from '../../test/createTestDependencies';
-import { editDistance, insertWorkouts, listQueuedIds } from '../../test/syncActions';
 import { ApiError } from '../api/ApiError';
 
 import { pushChanges } from './pushChanges';

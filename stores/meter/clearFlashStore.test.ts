@@ -1,4 +1,5 @@
-import { buildCourse, buildPoolRecording } from '../../test/builders';
+import { saveProgram } from '../../test/actions/syncActions';
+import { buildCourse, buildPoolRecording } from '../../test/builders/recordBuilders';
 import {
   createMeter,
   listCommandNames,
@@ -8,7 +9,6 @@ import {
   runWithTimers,
   startPairedPhone,
 } from '../../test/meter/meterHarness';
-import { saveProgram } from '../../test/syncActions';
 
 import { selectActiveMeter, selectPublishedCourses, selectTransferStatus } from './selectors';
 

@@ -1,4 +1,5 @@
 import { FakeMeterLink } from '../../dev/meter/FakeMeterLink';
+import { listQueuedIds, pushAndPull } from '../../test/actions/syncActions';
 import {
   createMeter,
   flushPromises,
@@ -12,7 +13,6 @@ import {
   startPairedPhone,
   startSecondPhone,
 } from '../../test/meter/meterHarness';
-import { listQueuedIds, pushAndPull } from '../../test/syncActions';
 
 import { selectActiveMeter } from './selectors';
 

@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 
 import { FakeMeter } from '../../dev/meter/FakeMeter';
-import { buildCourse, SERIAL } from '../../test/builders';
+import { buildCourse, SERIAL } from '../../test/builders/recordBuilders';
 import {
   flushPromises,
   listCommandNames,

@@ -1,3 +1,4 @@
+import { deleteWorkout, pushAndPull } from '../../test/actions/syncActions';
 import {
   EXPECTED_WORKOUTS,
   listCommandNames,
@@ -8,7 +9,6 @@ import {
   runWithTimers,
   startPairedPhone,
 } from '../../test/meter/meterHarness';
-import { deleteWorkout, pushAndPull } from '../../test/syncActions';
 import { updateSettings } from '../settings';
 
 import { selectActiveMeter, selectNotBackedUpIds } from './selectors';

@@ -1,6 +1,7 @@
 import { range } from 'd3-array';
 
-import { buildProgram, buildStep, SERIAL } from '../../test/builders';
+import { pushAndPull, saveProgram } from '../../test/actions/syncActions';
+import { buildProgram, buildStep, SERIAL } from '../../test/builders/recordBuilders';
 import {
   createMeter,
   createPhoneServices,
@@ -8,7 +9,6 @@ import {
   startMeterPhone,
   startPairedPhone,
 } from '../../test/meter/meterHarness';
-import { pushAndPull, saveProgram } from '../../test/syncActions';
 import { updateSettings } from '../settings';
 
 import { selectConfig, selectTransferStatus } from './selectors';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLaps } from '../builders';
+import { renderWorkoutDetail } from '../actions/workoutActions';
+import { buildLaps } from '../builders/recordBuilders';
+import { buildWorkoutFromLaps } from '../builders/workoutBuilders';
 import { pressButton, pressElement } from '../renderApp';
-import { renderWorkoutDetail } from '../workoutActions';
-import { buildWorkoutFromLaps } from '../workoutBuilders';
 
 const WORKOUT = buildWorkoutFromLaps(buildLaps(20, { durationS: 45 }));
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPoolWorkout } from '../builders';
-import { selectPreviousChartItem } from '../chartActions';
+import { selectPreviousChartItem } from '../actions/chartActions';
+import { buildPoolWorkout } from '../builders/recordBuilders';
 import { openTab, pressButton, pressElement, renderSignedInApp } from '../renderApp';
 
 const CHART_NAME = '500 m in the last 8 weeks';

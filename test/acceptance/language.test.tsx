@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMeter, buildPoolWorkout } from '../builders';
+import { buildMeter, buildPoolWorkout } from '../builders/recordBuilders';
 import { openTab, pickOption, renderSignedInApp } from '../renderApp';
 
 /** The product's name, the meter's own name and unit symbols are the same in every language. */

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLap } from '../builders';
+import { chooseLapAction, renderWorkoutDetail } from '../actions/workoutActions';
+import { buildLap } from '../builders/recordBuilders';
+import { buildWorkoutFromLaps } from '../builders/workoutBuilders';
 import { advanceTime, pressButton } from '../renderApp';
-import { chooseLapAction, renderWorkoutDetail } from '../workoutActions';
-import { buildWorkoutFromLaps } from '../workoutBuilders';
 
 const WORKOUT = buildWorkoutFromLaps([buildLap({ durationS: 30 }), buildLap({ durationS: 32 })]);
 

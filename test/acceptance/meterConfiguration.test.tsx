@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildConfig } from '../builders';
+import { buildConfig } from '../builders/recordBuilders';
 import { createPoolOnlyMeter, renderPairedApp } from '../meter/renderMeterApp';
 import { pressButton } from '../renderApp';
 

@@ -3,11 +3,16 @@ import { RefreshControl, SectionList } from 'react-native';
 
 import { FakeMeter } from '../../dev/meter/FakeMeter';
 import { FakeMeterLink } from '../../dev/meter/FakeMeterLink';
-import { buildMeter, buildPoolRecording, buildPoolWorkout, SERIAL } from '../builders';
+import { deleteWorkout } from '../actions/syncActions';
+import {
+  buildMeter,
+  buildPoolRecording,
+  buildPoolWorkout,
+  SERIAL,
+} from '../builders/recordBuilders';
 import { createTestServices } from '../createTestServices';
 import { advanceTime, openTab, renderSignedInApp } from '../renderApp';
 import { startPhone } from '../startPhone';
-import { deleteWorkout } from '../syncActions';
 
 const WORKOUT_ROW = { name: /500 m/ };
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveAndBackUp } from '../planActions';
-import { editStep, renderProgramEditor } from '../programActions';
+import { saveAndBackUp } from '../actions/planActions';
+import { editStep, renderProgramEditor } from '../actions/programActions';
 
 it.each([
   ['95.25', 95.3],

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseCourseAction, renderCourses } from '../courseActions';
+import { chooseCourseAction, renderCourses } from '../actions/courseActions';
 import { pressButton } from '../renderApp';
 
 it('marks a course with 3 waypoints as published once the meter has it', async () => {

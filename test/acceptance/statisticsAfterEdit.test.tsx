@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLaps } from '../builders';
+import { renderWorkoutDetail } from '../actions/workoutActions';
+import { buildLaps } from '../builders/recordBuilders';
+import { buildWorkoutFromLaps } from '../builders/workoutBuilders';
 import { pressButton } from '../renderApp';
-import { renderWorkoutDetail } from '../workoutActions';
-import { buildWorkoutFromLaps } from '../workoutBuilders';
 
 /** 200 m in 4:00, which the meter counted as nine lengths. */
 const FALSE_TURN_WORKOUT = buildWorkoutFromLaps([

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { test } from '../browser/fixtures';
-import { buildMeter } from '../builders';
+import { buildMeter } from '../builders/recordBuilders';
 
 test.use({ viewport: { width: 900, height: 900 } });
 

@@ -9,8 +9,8 @@ import {
   LONG_PRESS_DURATION_MS,
   longPressElement,
 } from '../browser/previewMap';
-import { buildMeter } from '../builders';
-import { buildCourseTransfer } from '../courseBuilders';
+import { buildCourseTransfer } from '../builders/courseBuilders';
+import { buildMeter } from '../builders/recordBuilders';
 
 const getMap = (page: Page) => page.getByRole('img', { name: 'Course map' });
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });

@@ -11,7 +11,7 @@ import {
 } from '../browser/exportActions';
 import { test } from '../browser/fixtures';
 import { setLinkState } from '../browser/simulator';
-import { buildMeter, buildPoolWorkout } from '../builders';
+import { buildMeter, buildPoolWorkout } from '../builders/recordBuilders';
 
 const WORKOUT = buildPoolWorkout();
 

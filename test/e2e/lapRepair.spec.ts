@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../browser/fixtures';
-import { buildLap } from '../builders';
-import { buildWorkoutFromLaps } from '../workoutBuilders';
+import { buildLap } from '../builders/recordBuilders';
+import { buildWorkoutFromLaps } from '../builders/workoutBuilders';
 
 test.beforeEach(async ({ account, page }) => {
   const laps = [buildLap(), buildLap({ durationS: 60, strokes: 32 }), buildLap()];

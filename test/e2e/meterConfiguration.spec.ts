@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../browser/fixtures';
-import { buildMeter } from '../builders';
+import { buildMeter } from '../builders/recordBuilders';
 
 test('an edited configuration reaches the meter and the server', async ({ page, account }) => {
   await account.pushRecords({ meters: [buildMeter()] });

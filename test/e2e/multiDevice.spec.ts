@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { test } from '../browser/fixtures';
-import { buildMeter, buildPoolWorkout } from '../builders';
+import { buildMeter, buildPoolWorkout } from '../builders/recordBuilders';
 
 function getWorkoutRows(page: Page) {
   return page.getByRole('button', { name: /· (Pool|Open water)/ });

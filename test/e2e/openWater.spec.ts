@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../browser/fixtures';
-import { buildCourse } from '../builders';
-import { buildFixes, buildWorkoutFromFixes } from '../workoutBuilders';
+import { buildCourse } from '../builders/recordBuilders';
+import { buildFixes, buildWorkoutFromFixes } from '../builders/workoutBuilders';
 
 test('a swim that followed a course shows planned against actual', async ({ account, page }) => {
   const workout = buildWorkoutFromFixes(buildFixes(480), { courseId: 'course-1' });

@@ -3,8 +3,8 @@ import { range } from 'd3-array';
 
 import { test } from '../browser/fixtures';
 import { dragStep } from '../browser/stepList';
-import { buildMeter, buildStep } from '../builders';
-import { buildThresholdProgram } from '../programBuilders';
+import { buildThresholdProgram } from '../builders/programBuilders';
+import { buildMeter, buildStep } from '../builders/recordBuilders';
 
 const STEP_TITLE_PATTERN = / m [a-z]+$/;
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../browser/fixtures';
-import { buildDatedWorkout } from '../statisticsBuilders';
+import { buildDatedWorkout } from '../builders/statisticsBuilders';
 
 const FIRST_BAR = { x: 4, y: 80 };
 

@@ -2,7 +2,7 @@ import { HttpStatusCode } from 'axios';
 
 import type { ExportLink, ExportPlatform, Workout } from '../../domain/entities';
 import type { LinkRequest } from '../../services/api/exportsApi';
-import { addExport, buildLink } from '../exportBuilders';
+import { addExport, buildLink } from '../builders/exportBuilders';
 
 import type { FakeAccount } from './FakeAccount';
 import { type AccountContext, type FakeResponse, requireAccount, type Route } from './Route';

@@ -9,7 +9,7 @@ import {
   postLink,
 } from '../../services/api/exportsApi';
 import { fetchChangePage, postChangeSet } from '../../services/api/syncApi';
-import { buildPoolWorkout } from '../builders';
+import { buildPoolWorkout } from '../builders/recordBuilders';
 import { answerFakeConsent } from '../fakeApi/exportRoutes';
 import { parseQuery, PlatformAthlete, RETURN_URL } from '../PlatformAthlete';
 

@@ -7,8 +7,14 @@ import { THIRD_OF_100 } from '../../domain/pool';
 import { recalculateTotals } from '../../domain/workouts/totals';
 import { changePool } from '../../domain/workouts/workoutEdits';
 import { postChangeSet } from '../../services/api/syncApi';
-import { buildLap, buildLaps, buildPoolWorkout, buildRest, buildSet } from '../builders';
-import { buildWorkoutFromFixes, buildWorkoutFromLaps } from '../workoutBuilders';
+import {
+  buildLap,
+  buildLaps,
+  buildPoolWorkout,
+  buildRest,
+  buildSet,
+} from '../builders/recordBuilders';
+import { buildWorkoutFromFixes, buildWorkoutFromLaps } from '../builders/workoutBuilders';
 
 import { CONTRACT_SERVERS, signUpUser } from './contractServers';
 

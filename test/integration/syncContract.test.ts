@@ -14,7 +14,7 @@ import {
   buildProgram,
   SERIAL,
   START_TS,
-} from '../builders';
+} from '../builders/recordBuilders';
 import { createTestServices } from '../createTestServices';
 
 import { CONTRACT_SERVERS, createClient, INVALID_RECORD_ID, signUpUser } from './contractServers';

@@ -5,11 +5,17 @@ import { importWorkout } from '../../domain/workouts/importWorkout';
 import type { OpenWaterRecording } from '../../domain/workouts/recording';
 import type { LocalDatabase } from '../../services/storage/LocalDatabase';
 import { createMeterStores } from '../../stores/meter/meterStores';
-import { buildLaps, buildPoolRecording, buildRest, buildSet, SERIAL } from '../builders';
+import { pushAndPull } from '../actions/syncActions';
+import {
+  buildLaps,
+  buildPoolRecording,
+  buildRest,
+  buildSet,
+  SERIAL,
+} from '../builders/recordBuilders';
+import { buildFixes } from '../builders/workoutBuilders';
 import { createTestDependencies } from '../createTestDependencies';
 import { createTestServices } from '../createTestServices';
-import { pushAndPull } from '../syncActions';
-import { buildFixes } from '../workoutBuilders';
 
 export function buildOpenWaterRecording(startTs: number, durationS: number): OpenWaterRecording {
   return {

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import type { FakeMeter } from '../../dev/meter/FakeMeter';
-import { buildMeter } from '../builders';
+import { buildMeter } from '../builders/recordBuilders';
 import { advanceTime, renderSignedInApp } from '../renderApp';
 
 import { createMeter, createPhoneServices } from './meterHarness';

@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import fc from 'fast-check';
 
 import { FRAME_FAULT_KINDS } from '../../dev/meter/linkFaults';
-import { pushAndPull } from '../syncActions';
+import { pushAndPull } from '../actions/syncActions';
 
 import {
   EXPECTED_WORKOUTS,

@@ -1,8 +1,8 @@
 import type { Route } from '@playwright/test';
 
+import { buildWorkouts } from '../actions/syncActions';
 import { API_URL } from '../browser/environment';
-import { buildCourse, buildMeter, buildProgram } from '../builders';
-import { buildWorkouts } from '../syncActions';
+import { buildCourse, buildMeter, buildProgram } from '../builders/recordBuilders';
 
 import { test } from './fixtures';
 

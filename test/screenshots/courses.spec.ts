@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { DEMO_COURSES } from '../../dev/demo/demoCourses';
 import { longPressElement, removeMap } from '../browser/previewMap';
-import { buildMeter } from '../builders';
-import { buildCourseTransfer } from '../courseBuilders';
+import { buildCourseTransfer } from '../builders/courseBuilders';
+import { buildMeter } from '../builders/recordBuilders';
 
 import { test } from './fixtures';
 

@@ -4,9 +4,9 @@ import type { TFunction } from 'i18next';
 import { generatePoolSwim } from '../../dev/demo/poolSwim';
 import { API_URL } from '../browser/environment';
 import { createAthlete, waitForExports } from '../browser/exportActions';
-import { buildMeter, buildPoolWorkout, START_TS } from '../builders';
-import { buildLakeWorkout } from '../courseBuilders';
-import { buildWorkoutFromFixes } from '../workoutBuilders';
+import { buildLakeWorkout } from '../builders/courseBuilders';
+import { buildMeter, buildPoolWorkout, START_TS } from '../builders/recordBuilders';
+import { buildWorkoutFromFixes } from '../builders/workoutBuilders';
 
 import { test } from './fixtures';
 

@@ -1,5 +1,5 @@
 import { generateDemoWorkouts } from '../../dev/demo/demoAccount';
-import { buildPoolWorkout } from '../builders';
+import { buildPoolWorkout } from '../builders/recordBuilders';
 
 import { test } from './fixtures';
 

@@ -1,5 +1,5 @@
 import { generateDemoWorkouts } from '../../dev/demo/demoAccount';
-import { buildMeter } from '../builders';
+import { buildMeter } from '../builders/recordBuilders';
 
 import { test } from './fixtures';
 

@@ -1,5 +1,5 @@
 import { corruptOpenWaterSwim, setLinkState, setMeterState } from '../browser/simulator';
-import { buildConfig, buildMeter } from '../builders';
+import { buildConfig, buildMeter } from '../builders/recordBuilders';
 
 import { test } from './fixtures';
 

@@ -1,5 +1,5 @@
 import { corruptOpenWaterSwim, setLinkState, setMeterState } from '../browser/simulator';
-import { buildMeter } from '../builders';
+import { buildMeter } from '../builders/recordBuilders';
 
 import { test } from './fixtures';
 

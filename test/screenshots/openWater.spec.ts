@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 
 import { FOLLOWED_DEMO_COURSE, LAKE_START } from '../../dev/demo/demoCourses';
 import { removeMap } from '../browser/previewMap';
-import { buildLakeWorkout } from '../courseBuilders';
-import { buildWorkoutFromFixes } from '../workoutBuilders';
+import { buildLakeWorkout } from '../builders/courseBuilders';
+import { buildWorkoutFromFixes } from '../builders/workoutBuilders';
 
 import { test } from './fixtures';
 

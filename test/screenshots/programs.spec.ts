@@ -4,8 +4,8 @@ import { DEMO_PROGRAMS } from '../../dev/demo/demoPrograms';
 import type { ChangeSet } from '../../services/api/syncApi';
 import { setLinkState, setMeterState } from '../browser/simulator';
 import { dragStep } from '../browser/stepList';
-import { buildMeter, buildProgram, buildStep } from '../builders';
-import { buildProgramTransfer } from '../programBuilders';
+import { buildProgramTransfer } from '../builders/programBuilders';
+import { buildMeter, buildProgram, buildStep } from '../builders/recordBuilders';
 
 import { test as screenshotTest } from './fixtures';
 

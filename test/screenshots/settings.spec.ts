@@ -1,4 +1,4 @@
-import { buildMeter } from '../builders';
+import { buildMeter } from '../builders/recordBuilders';
 
 import { test } from './fixtures';
 

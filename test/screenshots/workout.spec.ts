@@ -11,8 +11,8 @@ import {
   buildRest,
   buildSet,
   START_TS,
-} from '../builders';
-import { buildWorkoutFromLaps } from '../workoutBuilders';
+} from '../builders/recordBuilders';
+import { buildWorkoutFromLaps } from '../builders/workoutBuilders';
 
 import { test as screenshotTest } from './fixtures';
 

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCourse } from '../../../test/builders';
-import { chooseCourseAction, renderCourseEditor } from '../../../test/courseActions';
-import { buildWaypoints } from '../../../test/courseBuilders';
+import { chooseCourseAction, renderCourseEditor } from '../../../test/actions/courseActions';
 import {
   dragMarker,
   getMapProps,
   longPressMarker,
   pressMap,
   pressMarker,
-} from '../../../test/mapActions';
+} from '../../../test/actions/mapActions';
+import { buildWaypoints } from '../../../test/builders/courseBuilders';
+import { buildCourse } from '../../../test/builders/recordBuilders';
 import { pressButton } from '../../../test/renderApp';
 
 describe('gestures', () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderCourseEditor, renderCourses } from '../../../test/courseActions';
+import { renderCourseEditor, renderCourses } from '../../../test/actions/courseActions';
 import { fillField, pressButton } from '../../../test/renderApp';
 
 const WITHOUT_MAP = { MapView: null };

@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Course } from '../../../domain/entities';
-import { buildCourse } from '../../../test/builders';
-import { renderCourseEditor, renderCourses } from '../../../test/courseActions';
+import { renderCourseEditor, renderCourses } from '../../../test/actions/courseActions';
+import {
+  getMapProps,
+  longPressMarker,
+  pressMap,
+  pressMarker,
+} from '../../../test/actions/mapActions';
+import { BACKUP_DURATION_MS, saveAndBackUp } from '../../../test/actions/planActions';
+import { buildCourse } from '../../../test/builders/recordBuilders';
 import type { FakeAccount } from '../../../test/fakeApi/FakeAccount';
-import { getMapProps, longPressMarker, pressMap, pressMarker } from '../../../test/mapActions';
-import { BACKUP_DURATION_MS, saveAndBackUp } from '../../../test/planActions';
 import { advanceTime, fillField, pressButton } from '../../../test/renderApp';
 
 const FOURTH_WAYPOINT = { lat: 45.005, lon: 7 };

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCourse } from '../../../test/builders';
+import { getMapProps } from '../../../test/actions/mapActions';
+import { renderWorkoutDetail } from '../../../test/actions/workoutActions';
+import { buildCourse } from '../../../test/builders/recordBuilders';
+import { buildFixes, buildWorkoutFromFixes } from '../../../test/builders/workoutBuilders';
 import { createTestServices } from '../../../test/createTestServices';
-import { getMapProps } from '../../../test/mapActions';
 import { pressElement } from '../../../test/renderApp';
-import { renderWorkoutDetail } from '../../../test/workoutActions';
-import { buildFixes, buildWorkoutFromFixes } from '../../../test/workoutBuilders';
 
 /** 480 m due north from (45, 7), at 1 m/s. */
 const WORKOUT = buildWorkoutFromFixes(buildFixes(480));

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { renderWorkoutDetail } from '../../../test/actions/workoutActions';
 import {
   buildLap,
   buildLaps,
@@ -7,10 +8,9 @@ import {
   buildProgram,
   buildRest,
   buildSet,
-} from '../../../test/builders';
+} from '../../../test/builders/recordBuilders';
+import { buildWorkoutFromLaps } from '../../../test/builders/workoutBuilders';
 import { pressButton, pressElement } from '../../../test/renderApp';
-import { renderWorkoutDetail } from '../../../test/workoutActions';
-import { buildWorkoutFromLaps } from '../../../test/workoutBuilders';
 
 const TWO_LAP_WORKOUT = buildWorkoutFromLaps([buildLap(), buildLap({ durationS: 32 })]);
 

@@ -1,10 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { mergeLaps } from '../../../domain/laps/lapEdits';
-import { buildLap, buildLaps, buildPoolWorkout, buildRest, buildSet } from '../../../test/builders';
+import { chooseLapAction, renderWorkoutDetail } from '../../../test/actions/workoutActions';
+import {
+  buildLap,
+  buildLaps,
+  buildPoolWorkout,
+  buildRest,
+  buildSet,
+} from '../../../test/builders/recordBuilders';
+import { buildWorkoutFromLaps } from '../../../test/builders/workoutBuilders';
 import { advanceTime, fillField, pressButton, pressElement } from '../../../test/renderApp';
-import { chooseLapAction, renderWorkoutDetail } from '../../../test/workoutActions';
-import { buildWorkoutFromLaps } from '../../../test/workoutBuilders';
 
 const THREE_LAP_WORKOUT = buildWorkoutFromLaps(buildLaps(3));
 const MISSED_TURN_WORKOUT = buildWorkoutFromLaps([

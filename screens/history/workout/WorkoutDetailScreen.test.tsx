@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { correctLengths } from '../../../domain/laps/lapEdits';
 import { createWorkoutTombstone } from '../../../domain/workouts/tombstone';
-import { buildLap } from '../../../test/builders';
+import { chooseWorkoutAction, renderWorkoutDetail } from '../../../test/actions/workoutActions';
+import { buildLap } from '../../../test/builders/recordBuilders';
+import {
+  buildFixes,
+  buildWorkoutFromFixes,
+  buildWorkoutFromLaps,
+} from '../../../test/builders/workoutBuilders';
 import {
   advanceTime,
   fillField,
@@ -11,12 +17,6 @@ import {
   pressElement,
   renderSignedInApp,
 } from '../../../test/renderApp';
-import { chooseWorkoutAction, renderWorkoutDetail } from '../../../test/workoutActions';
-import {
-  buildFixes,
-  buildWorkoutFromFixes,
-  buildWorkoutFromLaps,
-} from '../../../test/workoutBuilders';
 
 const POOL_WORKOUT = buildWorkoutFromLaps([buildLap({ durationS: 600, lengths: 24 })]);
 

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { DeviceConfig } from '../../../domain/entities';
-import { buildConfig, SERIAL } from '../../../test/builders';
+import { buildConfig, SERIAL } from '../../../test/builders/recordBuilders';
 import { changeFakeState, renderPairedApp } from '../../../test/meter/renderMeterApp';
 import {
   advanceTime,

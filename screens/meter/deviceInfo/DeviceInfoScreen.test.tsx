@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPoolRecording } from '../../../test/builders';
+import { buildPoolRecording } from '../../../test/builders/recordBuilders';
 import {
   changeFakeState,
   createPoolOnlyMeter,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMeter } from '../../../test/builders';
+import { buildMeter } from '../../../test/builders/recordBuilders';
 import { renderPairedApp } from '../../../test/meter/renderMeterApp';
 import { advanceTime, pressButton } from '../../../test/renderApp';
 

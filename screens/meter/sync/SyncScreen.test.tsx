@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPoolRecording } from '../../../test/builders';
+import { buildPoolRecording } from '../../../test/builders/recordBuilders';
 import { EXPECTED_WORKOUTS } from '../../../test/meter/meterHarness';
 import { changeFakeState, renderPairedApp } from '../../../test/meter/renderMeterApp';
 import { advanceTime, pressButton } from '../../../test/renderApp';

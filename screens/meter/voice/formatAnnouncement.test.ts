@@ -1,5 +1,5 @@
 import type { Language } from '../../../domain/entities';
-import { buildConfig } from '../../../test/builders';
+import { buildConfig } from '../../../test/builders/recordBuilders';
 import { createI18n } from '../../../utils/i18n';
 import { QuantityFormatter } from '../../../utils/QuantityFormatter';
 

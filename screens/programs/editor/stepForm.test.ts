@@ -1,5 +1,5 @@
 import { createRestStep } from '../../../domain/programs/steps';
-import { buildStep } from '../../../test/builders';
+import { buildStep } from '../../../test/builders/recordBuilders';
 import { createI18n } from '../../../utils/i18n';
 import { InputSchemas } from '../../../utils/InputSchemas';
 import { QuantityFormatter } from '../../../utils/QuantityFormatter';

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { Program } from '../../../domain/entities';
-import { buildStep } from '../../../test/builders';
+import { BACKUP_DURATION_MS, saveAndBackUp } from '../../../test/actions/planActions';
+import { editStep, getStepTitles, renderProgramEditor } from '../../../test/actions/programActions';
+import { buildThresholdProgram } from '../../../test/builders/programBuilders';
+import { buildStep } from '../../../test/builders/recordBuilders';
 import { setOnline } from '../../../test/createTestServices';
 import type { FakeAccount } from '../../../test/fakeApi/FakeAccount';
-import { BACKUP_DURATION_MS, saveAndBackUp } from '../../../test/planActions';
-import { editStep, getStepTitles, renderProgramEditor } from '../../../test/programActions';
-import { buildThresholdProgram } from '../../../test/programBuilders';
 import { advanceTime, fillField, pressButton } from '../../../test/renderApp';
 
 const REMOTE_STEPS = [buildStep({ value: 50, style: 'fly' })];

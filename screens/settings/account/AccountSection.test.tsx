@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildWorkouts } from '../../../test/actions/syncActions';
 import { setOnline } from '../../../test/createTestServices';
 import { CREDENTIALS } from '../../../test/FakeApiServer';
 import {
@@ -9,7 +10,6 @@ import {
   pressElement,
   renderSignedInApp,
 } from '../../../test/renderApp';
-import { buildWorkouts } from '../../../test/syncActions';
 
 async function openSettings() {
   const phone = await renderSignedInApp({ workouts: buildWorkouts(3) });

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildProgram } from '../../../test/builders';
+import { insertWorkouts, saveProgram } from '../../../test/actions/syncActions';
+import { buildProgram } from '../../../test/builders/recordBuilders';
 import { createTestDependencies } from '../../../test/createTestDependencies';
 import { createTestServices, setOnline, type TestServices } from '../../../test/createTestServices';
 import { advanceTime, openTab, pressButton, renderApp } from '../../../test/renderApp';
 import { signInOnce } from '../../../test/startPhone';
-import { insertWorkouts, saveProgram } from '../../../test/syncActions';
 
 /** A signed-in phone with two workouts and a program in its queue. */
 async function createPhoneWithQueue() {

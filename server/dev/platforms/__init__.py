@@ -1,1 +1,1 @@
-"""A stand-in for Strava and intervals.icu, written from their documented behaviour."""
+"""A fake server for Strava and intervals.icu, written from their documented behaviour."""

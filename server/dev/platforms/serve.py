@@ -1,4 +1,4 @@
-"""Serve the stand-in on loopback: `python -m dev.platforms.serve`."""
+"""Serve the fake server on loopback: `python -m dev.platforms.serve`."""
 
 import argparse
 
@@ -11,7 +11,7 @@ from dev.platforms.store import PlatformStore
 
 
 def create_platforms_app(store: PlatformStore) -> FastAPI:
-    app = FastAPI(title="Export platform stand-in")
+    app = FastAPI(title="Fake export platforms")
     app.state.store = store
     for router in (consent.router, control.router, intervals_icu.router, strava.router):
         app.include_router(router)

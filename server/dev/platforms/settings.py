@@ -10,7 +10,7 @@ RETURN_URL_PATTERN = r"lanecall://exports|http://(localhost|127\.0\.0\.1):[0-9]+
 
 
 def build_export_settings(platforms_port: int) -> ExportSettings:
-    """Point both platforms' clients at the stand-in on loopback."""
+    """Point both platforms' clients at the fake server on loopback."""
     base_url = f"http://127.0.0.1:{platforms_port}"
     return ExportSettings(
         strava_client_id=CLIENT_ID,

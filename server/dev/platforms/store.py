@@ -1,4 +1,4 @@
-"""The stand-in's athletes and activities, in memory."""
+"""The fake server's athletes and activities, in memory."""
 
 from dataclasses import dataclass, field
 from datetime import UTC, datetime

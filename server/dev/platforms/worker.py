@@ -1,4 +1,4 @@
-"""Run the export worker against the stand-in: `python -m dev.platforms.worker`."""
+"""Run the export worker against the fake server: `python -m dev.platforms.worker`."""
 
 import argparse
 from datetime import timedelta

@@ -25,15 +25,15 @@ def platforms_app():
 
 
 @pytest.fixture
-def stand_in(platforms_app, platform_store):
-    """An HTTP client that reaches the platform stand-in without a socket."""
+def fake_server(platforms_app, platform_store):
+    """An HTTP client that reaches the fake platforms without a socket."""
     platforms_app.state.store = platform_store
     return TestClient(platforms_app, follow_redirects=False)
 
 
 @pytest.fixture
-def platform_clients(settings, stand_in):
-    return create_platform_clients(settings.exports, stand_in)
+def platform_clients(settings, fake_server):
+    return create_platform_clients(settings.exports, fake_server)
 
 
 @pytest.fixture
@@ -43,11 +43,11 @@ def app(app, platform_clients):
 
 
 @pytest.fixture
-def connect_platform(owner, stand_in, platform_store):
-    """A function that links the owner to a platform and returns the stand-in's athlete."""
+def connect_platform(owner, fake_server, platform_store):
+    """A function that links the owner to a platform and returns the fake server's athlete."""
 
     def connect_platform(platform):
-        link_platform(owner, stand_in, platform, athlete_name="owner")
+        link_platform(owner, fake_server, platform, athlete_name="owner")
         return platform_store.find_athlete(platform, "name", "owner")
 
     return connect_platform

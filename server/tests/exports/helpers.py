@@ -23,10 +23,10 @@ def post_authorization(client, platform, return_url=RETURN_URL):
     return client.post(f"/exports/links/{platform}/authorization", json={"returnUrl": return_url})
 
 
-def grant_consent(client, stand_in, platform, **form_overrides):
+def grant_consent(client, fake_server, platform, **form_overrides):
     """Act as the in-app browser, and return the parameters that reach the app's return URL."""
     authorization_url = post_authorization(client, platform).json()["authorizationUrl"]
-    stand_in.get(authorization_url).raise_for_status()
+    fake_server.get(authorization_url).raise_for_status()
     form = {
         **parse_query(authorization_url),
         "platform": platform,
@@ -34,12 +34,12 @@ def grant_consent(client, stand_in, platform, **form_overrides):
         "decision": "authorize",
         **form_overrides,
     }
-    callback_url = stand_in.post("/consent", data=form).headers["Location"]
+    callback_url = fake_server.post("/consent", data=form).headers["Location"]
     return parse_query(client.get(callback_url, follow_redirects=False).headers["Location"])
 
 
-def link_platform(client, stand_in, platform, athlete_name):
-    parameters = grant_consent(client, stand_in, platform, athlete_name=athlete_name)
+def link_platform(client, fake_server, platform, athlete_name):
+    parameters = grant_consent(client, fake_server, platform, athlete_name=athlete_name)
     client.post(f"/exports/links/{platform}", json=parameters).raise_for_status()
 
 

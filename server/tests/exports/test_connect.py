@@ -18,9 +18,9 @@ def test_lists_the_configured_platforms(owner):
     assert owner.get("/exports/platforms").json() == ["strava", "intervals_icu"]
 
 
-def test_omits_a_platform_without_a_client_secret(app, owner, settings, stand_in):
+def test_omits_a_platform_without_a_client_secret(app, owner, settings, fake_server):
     export_settings = settings.exports.model_copy(update={"strava_client_secret": None})
-    app.state.platform_clients = create_platform_clients(export_settings, stand_in)
+    app.state.platform_clients = create_platform_clients(export_settings, fake_server)
 
     assert owner.get("/exports/platforms").json() == ["intervals_icu"]
 
@@ -83,14 +83,14 @@ def test_callback_returns_an_expired_state_to_the_app(owner, client, time_machin
     assert response.status_code == 303
 
 
-def test_callback_alone_links_nothing(owner, stand_in, platform):
-    grant_consent(owner, stand_in, platform)
+def test_callback_alone_links_nothing(owner, fake_server, platform):
+    grant_consent(owner, fake_server, platform)
 
     assert pull_link_statuses(owner) == {}
 
 
-def test_declined_consent_returns_to_the_app_without_a_code(owner, stand_in, platform):
-    parameters = grant_consent(owner, stand_in, platform, decision="cancel")
+def test_declined_consent_returns_to_the_app_without_a_code(owner, fake_server, platform):
+    parameters = grant_consent(owner, fake_server, platform, decision="cancel")
 
     assert list(parameters) == ["state"]
 
@@ -117,35 +117,35 @@ def test_link_is_invisible_to_another_user(other_user, connect_platform):
     assert pull_link_statuses(other_user) == {}
 
 
-def test_another_user_cannot_complete_the_link(owner, other_user, stand_in, platform):
-    parameters = grant_consent(owner, stand_in, platform)
+def test_another_user_cannot_complete_the_link(owner, other_user, fake_server, platform):
+    parameters = grant_consent(owner, fake_server, platform)
 
     assert other_user.post(f"/exports/links/{platform}", json=parameters).status_code == 400
 
 
-def test_refuses_a_state_from_another_platform(owner, stand_in):
-    parameters = grant_consent(owner, stand_in, "intervals_icu")
+def test_refuses_a_state_from_another_platform(owner, fake_server):
+    parameters = grant_consent(owner, fake_server, "intervals_icu")
     parameters["state"] = start_strava_link(owner)["state"]
 
     assert owner.post("/exports/links/intervals_icu", json=parameters).status_code == 400
 
 
-def test_refuses_a_state_older_than_30_minutes(owner, stand_in, time_machine):
-    parameters = grant_consent(owner, stand_in, "strava")
+def test_refuses_a_state_older_than_30_minutes(owner, fake_server, time_machine):
+    parameters = grant_consent(owner, fake_server, "strava")
     time_machine.move_to(datetime.now(UTC) + timedelta(minutes=31))
 
     assert owner.post("/exports/links/strava", json=parameters).status_code == 400
 
 
-def test_refuses_a_code_that_was_already_used(owner, stand_in, platform):
-    parameters = grant_consent(owner, stand_in, platform)
+def test_refuses_a_code_that_was_already_used(owner, fake_server, platform):
+    parameters = grant_consent(owner, fake_server, platform)
     owner.post(f"/exports/links/{platform}", json=parameters)
 
     assert owner.post(f"/exports/links/{platform}", json=parameters).status_code == 400
 
 
-def test_refuses_a_consent_without_the_upload_scope(owner, stand_in, platform):
-    parameters = grant_consent(owner, stand_in, platform, scope="")
+def test_refuses_a_consent_without_the_upload_scope(owner, fake_server, platform):
+    parameters = grant_consent(owner, fake_server, platform, scope="")
 
     response = owner.post(f"/exports/links/{platform}", json=parameters)
 
@@ -153,8 +153,8 @@ def test_refuses_a_consent_without_the_upload_scope(owner, stand_in, platform):
     assert pull_link_statuses(owner) == {}
 
 
-def test_response_holds_no_token(owner, stand_in):
-    parameters = grant_consent(owner, stand_in, "strava")
+def test_response_holds_no_token(owner, fake_server):
+    parameters = grant_consent(owner, fake_server, "strava")
 
     response = owner.post("/exports/links/strava", json=parameters)
 

@@ -26,15 +26,15 @@ def athlete(owner, connect_platform, platform):
 
 
 @pytest.fixture
-def interrupt_attempt(processor, stand_in):
+def interrupt_attempt(processor, fake_server):
     """A function that makes one attempt, and calls `callback` when the platform has responded."""
 
     def interrupt_attempt(callback):
         def handle_response(_response):
-            stand_in.event_hooks = {}
+            fake_server.event_hooks = {}
             callback()
 
-        stand_in.event_hooks = {"response": [handle_response]}
+        fake_server.event_hooks = {"response": [handle_response]}
         processor.process_next_export()
 
     return interrupt_attempt

@@ -1,4 +1,4 @@
-"""Responses that the stand-in never gives."""
+"""Responses that the fake server never gives."""
 
 from datetime import UTC, datetime
 
@@ -50,8 +50,8 @@ def test_timeout_means_unavailable(create_clients, platform):
         client.send_upload(TOKENS, UPLOAD)
 
 
-def test_timeout_while_linking_responds_with_502(app, owner, stand_in, create_clients, platform):
-    parameters = grant_consent(owner, stand_in, platform)
+def test_timeout_while_linking_responds_with_502(app, owner, fake_server, create_clients, platform):
+    parameters = grant_consent(owner, fake_server, platform)
     app.state.platform_clients = create_clients(raise_timeout)
 
     assert owner.post(f"/exports/links/{platform}", json=parameters).status_code == 502

@@ -96,10 +96,10 @@ def test_workout_that_first_arrives_as_a_tombstone_is_not_queued(owner, connect_
 
 
 def test_workout_goes_only_to_its_owners_athlete(
-    other_user, connect_platform, stand_in, platform_store, processor
+    other_user, connect_platform, fake_server, platform_store, processor
 ):
     connect_platform("strava")
-    link_platform(other_user, stand_in, "strava", athlete_name="other")
+    link_platform(other_user, fake_server, "strava", athlete_name="other")
     push_changes(other_user, workouts=[build_workout()])
 
     drain_queue(processor)

@@ -1,4 +1,4 @@
-"""Real worker processes against the stand-in on a loopback socket."""
+"""Real worker processes against the fake server on a loopback socket."""
 
 import multiprocessing
 import time
@@ -22,26 +22,28 @@ RETRY_POLICY = RetryPolicy(first_retry_delay=timedelta(0), lease_duration=timede
 
 
 @pytest.fixture
-def stand_in_port(platforms_app, platform_store):
+def fake_server_port(platforms_app, platform_store):
     platforms_app.state.store = platform_store
     with run_server(platforms_app) as port:
         yield port
 
 
 @pytest.fixture
-def stand_in(stand_in_port):
-    with httpx2.Client(base_url=f"http://127.0.0.1:{stand_in_port}") as http_client:
+def fake_server(fake_server_port):
+    with httpx2.Client(base_url=f"http://127.0.0.1:{fake_server_port}") as http_client:
         yield http_client
 
 
 @pytest.fixture
-def platform_clients(stand_in, stand_in_port):
-    return create_platform_clients(build_export_settings(stand_in_port), stand_in)
+def platform_clients(fake_server, fake_server_port):
+    return create_platform_clients(build_export_settings(fake_server_port), fake_server)
 
 
 @pytest.fixture
-def start_worker(settings, stand_in_port):
-    worker_settings = settings.model_copy(update={"exports": build_export_settings(stand_in_port)})
+def start_worker(settings, fake_server_port):
+    worker_settings = settings.model_copy(
+        update={"exports": build_export_settings(fake_server_port)}
+    )
     workers = []
 
     def start_worker():

@@ -42,7 +42,7 @@
   <body>
     <main>
       <header>
-        <span class="badge">Development stand-in</span>
+        <span class="badge">Development fake</span>
         <h1>{{ self.title() }}</h1>
         <p>{% block subtitle %}{% endblock %}</p>
       </header>

@@ -1,10 +1,9 @@
-import { createWorkoutTombstone } from '../domain/workouts/tombstone';
-import type { LocalDatabase } from '../services/storage/LocalDatabase';
-import { pullChanges } from '../services/sync/pullChanges';
-import { pushChanges } from '../services/sync/pushChanges';
-import type { AccountDependencies } from '../stores/AccountDependencies';
-
-import { buildPoolWorkout, buildProgram, START_TS } from './builders';
+import { createWorkoutTombstone } from '../../domain/workouts/tombstone';
+import type { LocalDatabase } from '../../services/storage/LocalDatabase';
+import { pullChanges } from '../../services/sync/pullChanges';
+import { pushChanges } from '../../services/sync/pushChanges';
+import type { AccountDependencies } from '../../stores/AccountDependencies';
+import { buildPoolWorkout, buildProgram, START_TS } from '../builders/recordBuilders';
 
 const SECONDS_PER_DAY = 86_400;
 

@@ -1,4 +1,4 @@
-import type { ExportLink, ExportPlatform, Workout } from '../domain/entities';
+import type { ExportLink, ExportPlatform, Workout } from '../../domain/entities';
 
 type ExportResult = 'pending' | 'done' | 'link_expired' | 'rejected' | 'unavailable';
 

@@ -8,9 +8,9 @@ import type {
   SetSegment,
   Step,
   Workout,
-} from '../domain/entities';
-import { importWorkout } from '../domain/workouts/importWorkout';
-import type { PoolRecording } from '../domain/workouts/recording';
+} from '../../domain/entities';
+import { importWorkout } from '../../domain/workouts/importWorkout';
+import type { PoolRecording } from '../../domain/workouts/recording';
 
 export const SERIAL = 'LC-004F21';
 /** Friday 2026-09-11, 07:05 UTC. */

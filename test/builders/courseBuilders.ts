@@ -1,11 +1,11 @@
 import { range } from 'd3-array';
 
-import { FOLLOWED_DEMO_COURSE } from '../dev/demo/demoCourses';
-import { generateOpenWaterSwim, type OpenWaterSwimOptions } from '../dev/demo/openWaterSwim';
-import type { Coordinate, Course, Transfer, Workout } from '../domain/entities';
-import { importWorkout } from '../domain/workouts/importWorkout';
+import { FOLLOWED_DEMO_COURSE } from '../../dev/demo/demoCourses';
+import { generateOpenWaterSwim, type OpenWaterSwimOptions } from '../../dev/demo/openWaterSwim';
+import type { Coordinate, Course, Transfer, Workout } from '../../domain/entities';
+import { importWorkout } from '../../domain/workouts/importWorkout';
 
-import { SERIAL, START_TS } from './builders';
+import { SERIAL, START_TS } from './recordBuilders';
 
 /** Due north from (45, 7), 111.2 m apart. */
 export function buildWaypoints(waypointCount: number): Coordinate[] {

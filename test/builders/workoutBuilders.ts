@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { type Lap, STYLES, type Workout } from '../domain/entities';
-import { POOL_LENGTH_PRESETS } from '../domain/pool';
-import { encodeTrack, type Fix } from '../domain/tracks/trackEncoding';
-import { importWorkout } from '../domain/workouts/importWorkout';
-import type { OpenWaterRecording } from '../domain/workouts/recording';
+import { type Lap, STYLES, type Workout } from '../../domain/entities';
+import { POOL_LENGTH_PRESETS } from '../../domain/pool';
+import { encodeTrack, type Fix } from '../../domain/tracks/trackEncoding';
+import { importWorkout } from '../../domain/workouts/importWorkout';
+import type { OpenWaterRecording } from '../../domain/workouts/recording';
 
-import { buildPoolWorkout, buildRest, buildSet, SERIAL, START_TS } from './builders';
+import { buildPoolWorkout, buildRest, buildSet, SERIAL, START_TS } from './recordBuilders';
 
 export const METRES_PER_DEGREE = 111_194.93;
 

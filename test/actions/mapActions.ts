@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import type { Coordinate } from '../domain/entities';
-import type { MapViewProps } from '../services/map';
-
-import { FakeMapView } from './FakeMapView';
+import type { Coordinate } from '../../domain/entities';
+import type { MapViewProps } from '../../services/map';
+import { FakeMapView } from '../FakeMapView';
 
 export function getMapProps(): MapViewProps {
   return screen.UNSAFE_getByType(FakeMapView).props;

@@ -1,10 +1,9 @@
-import { FakeMeter } from '../dev/meter/FakeMeter';
-import { FakeMeterLink } from '../dev/meter/FakeMeterLink';
-import type { Services } from '../services/Services';
-
-import { buildCourse, buildMeter, SERIAL } from './builders';
-import { createTestServices } from './createTestServices';
-import { openTab, pressButton, renderSignedInApp } from './renderApp';
+import { FakeMeter } from '../../dev/meter/FakeMeter';
+import { FakeMeterLink } from '../../dev/meter/FakeMeterLink';
+import type { Services } from '../../services/Services';
+import { buildCourse, buildMeter, SERIAL } from '../builders/recordBuilders';
+import { createTestServices } from '../createTestServices';
+import { openTab, pressButton, renderSignedInApp } from '../renderApp';
 
 type Records = Parameters<typeof renderSignedInApp>[0];
 

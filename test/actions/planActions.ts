@@ -1,4 +1,4 @@
-import { advanceTime, pressButton } from './renderApp';
+import { advanceTime, pressButton } from '../renderApp';
 
 /** Long enough for a change to reach the server, or to arrive from it. */
 export const BACKUP_DURATION_MS = 2000;

@@ -8,9 +8,9 @@ from tests.exports.helpers import drain_queue, link_platform, pull_failure_reaso
 
 
 @pytest.fixture(autouse=True)
-def queue_export_for_both_users(owner, other_user, stand_in):
+def queue_export_for_both_users(owner, other_user, fake_server):
     for client, athlete_name in [(owner, "owner"), (other_user, "other")]:
-        link_platform(client, stand_in, "strava", athlete_name)
+        link_platform(client, fake_server, "strava", athlete_name)
         push_changes(client, workouts=[build_workout()])
 
 
@@ -24,9 +24,9 @@ def queue_export_for_both_users(owner, other_user, stand_in):
     ],
 )
 def test_switch_applies_to_one_athlete_or_to_all(
-    owner, other_user, stand_in, processor, path, body, expected_reasons
+    owner, other_user, fake_server, processor, path, body, expected_reasons
 ):
-    stand_in.post(path, json=body).raise_for_status()
+    fake_server.post(path, json=body).raise_for_status()
 
     drain_queue(processor)
 
@@ -34,15 +34,15 @@ def test_switch_applies_to_one_athlete_or_to_all(
     assert reasons == expected_reasons
 
 
-def test_lists_the_activities_of_one_athlete(stand_in, processor):
+def test_lists_the_activities_of_one_athlete(fake_server, processor):
     drain_queue(processor)
 
-    [athlete] = stand_in.get("/control/athletes", params={"athlete": "owner"}).json()
+    [athlete] = fake_server.get("/control/athletes", params={"athlete": "owner"}).json()
 
     assert [activity["externalId"] for activity in athlete["activities"]] == [WORKOUT_ID]
 
 
-def test_page_shows_the_received_activities(stand_in, processor):
+def test_page_shows_the_received_activities(fake_server, processor):
     drain_queue(processor)
 
-    assert WORKOUT_ID in stand_in.get("/").text
+    assert WORKOUT_ID in fake_server.get("/").text

@@ -1,9 +1,9 @@
-import { convertUtcDateToDay } from '../domain/calendar';
-import type { Lap, Workout } from '../domain/entities';
-import type { PoolRecording } from '../domain/workouts/recording';
-import { summarizeWorkout } from '../domain/workouts/summary';
+import { convertUtcDateToDay } from '../../domain/calendar';
+import type { Lap, Workout } from '../../domain/entities';
+import type { PoolRecording } from '../../domain/workouts/recording';
+import { summarizeWorkout } from '../../domain/workouts/summary';
 
-import { buildLaps, buildPoolWorkout, buildSet } from './builders';
+import { buildLaps, buildPoolWorkout, buildSet } from './recordBuilders';
 import { buildWorkoutFromFixes } from './workoutBuilders';
 
 export const STATISTICS_SETTINGS = { firstWeekday: 1, units: 'metric', weightKg: null } as const;

@@ -1,5 +1,5 @@
-import { CREDENTIALS } from './FakeApiServer';
-import { fillField, pressButton } from './renderApp';
+import { CREDENTIALS } from '../FakeApiServer';
+import { fillField, pressButton } from '../renderApp';
 
 /** Fills in and submits the rendered Sign in screen. */
 export async function submitSignIn({ email, password } = CREDENTIALS) {

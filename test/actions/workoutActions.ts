@@ -1,6 +1,5 @@
-import type { Workout } from '../domain/entities';
-
-import { openTab, pressButton, renderSignedInApp } from './renderApp';
+import type { Workout } from '../../domain/entities';
+import { openTab, pressButton, renderSignedInApp } from '../renderApp';
 
 /** Launches the app with `workout` as the account's only one, and opens it from History. */
 export async function renderWorkoutDetail(

@@ -1,6 +1,6 @@
-import type { Program, Transfer } from '../domain/entities';
+import type { Program, Transfer } from '../../domain/entities';
 
-import { buildProgram, buildStep, SERIAL } from './builders';
+import { buildProgram, buildStep, SERIAL } from './recordBuilders';
 
 /** 1,600 m: a warm-up, 10 × 100 against a target pace, and a cooldown. */
 export function buildThresholdProgram(overrides: Partial<Program> = {}): Program {

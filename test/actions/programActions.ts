@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { FakeMeter } from '../dev/meter/FakeMeter';
-import { FakeMeterLink } from '../dev/meter/FakeMeterLink';
-
-import { buildMeter, SERIAL } from './builders';
-import { createTestServices } from './createTestServices';
-import { buildThresholdProgram } from './programBuilders';
-import { fillField, openTab, pressButton, renderSignedInApp } from './renderApp';
+import { FakeMeter } from '../../dev/meter/FakeMeter';
+import { FakeMeterLink } from '../../dev/meter/FakeMeterLink';
+import { buildThresholdProgram } from '../builders/programBuilders';
+import { buildMeter, SERIAL } from '../builders/recordBuilders';
+import { createTestServices } from '../createTestServices';
+import { fillField, openTab, pressButton, renderSignedInApp } from '../renderApp';
 
 type Records = Omit<Parameters<typeof renderSignedInApp>[0], 'services'>;
 
