@@ -70,7 +70,7 @@ function buildRow(
 ): CsvRow<HistoryColumn> {
   const { date, time } = formatIsoParts(getWallClockDate(getStartTime(summary)));
   const unit = getWorkoutUnit(summary, settings.units);
-  const swolf = calculateSwolf(summary.fullStrokeTotals);
+  const swolf = calculateSwolf(Object.values(summary.fullStrokeTotals));
   const program = summary.programId ? programs[summary.programId] : undefined;
   const course = summary.courseId ? courses[summary.courseId] : undefined;
 

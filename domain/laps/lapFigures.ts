@@ -17,13 +17,12 @@ export function listLaps(segments: Segment[]): Lap[] {
 }
 
 export function sumLaps(laps: LapTotals[]): LapTotals {
-  const totals = { durationS: 0, strokes: 0, lengths: 0 };
-  for (const lap of laps) {
-    totals.durationS += lap.durationS;
-    totals.strokes += lap.strokes;
-    totals.lengths += lap.lengths;
-  }
-  return { ...totals, durationS: roundHalfUp(totals.durationS, DURATION_FRACTION_DIGITS) };
+  const durationS = laps.reduce((total, lap) => total + lap.durationS, 0);
+  return {
+    durationS: roundHalfUp(durationS, DURATION_FRACTION_DIGITS),
+    strokes: laps.reduce((total, lap) => total + lap.strokes, 0),
+    lengths: laps.reduce((total, lap) => total + lap.lengths, 0),
+  };
 }
 
 export function calculatePoolDistanceM(lengthCount: number, pool: Pool): number {

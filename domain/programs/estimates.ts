@@ -39,13 +39,12 @@ export function calculateRecentPaces(summaries: WorkoutSummary[]): PacesByStyle 
   const recentTotals = summaries
     .filter(({ mode }) => mode === 'pool')
     .slice(0, RECENT_SWIM_COUNT)
-    .flatMap(({ styleTotals }) => styleTotals);
+    .map(({ styleTotals }) => styleTotals);
 
   const paces = { ...DEFAULT_PACES };
   for (const style of STYLES) {
-    const styleTotals = recentTotals.filter((totals) => totals.style === style);
-    const distanceM = sum(styleTotals, (totals) => totals.distanceM);
-    const durationS = sum(styleTotals, (totals) => totals.durationS);
+    const distanceM = sum(recentTotals, (totals) => totals.distanceM[style]);
+    const durationS = sum(recentTotals, (totals) => totals.durationS[style]);
     const paceS100 = calculatePace(durationS, distanceM, 'm');
     if (paceS100 && distanceM >= MIN_SAMPLE_DISTANCE_M) paces[style] = paceS100;
   }

@@ -55,9 +55,7 @@ export function listVenues(summaries: WorkoutSummary[]): Venue[] {
 export function listStyles(summaries: WorkoutSummary[]): Style[] {
   return STYLES.filter((style) =>
     summaries.some((summary) =>
-      summary.mode === 'pool'
-        ? summary.fullStrokeTotals.some((totals) => totals.style === style)
-        : summary.style === style,
+      summary.mode === 'pool' ? style in summary.fullStrokeTotals : summary.style === style,
     ),
   );
 }

@@ -95,9 +95,9 @@ export function groupByRange(summaries: WorkoutSummary[], ranges: DayRange[]): R
     const { range } = group;
     groupsByDayOffset.fill(group, range.startDay - startDay, range.endDay - startDay + 1);
   }
-  for (const summary of summaries) {
+  summaries.forEach((summary) => {
     const dayOffset = summary.localDay - startDay;
     if (dayOffset >= 0) groupsByDayOffset[dayOffset]?.summaries.push(summary);
-  }
+  });
   return groups;
 }

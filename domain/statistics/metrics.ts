@@ -2,13 +2,13 @@ import { sort } from 'd3-array';
 
 import { apportionInteger } from '../apportion';
 import { type Style, STYLES } from '../entities';
-import { calculateCalories } from '../workouts/calories';
+import { SECONDS_PER_HOUR } from '../units';
+import { sumValuesByStyle, type ValuesByStyle } from '../valuesByStyle';
+import { calculateCaloriesPerHour } from '../workouts/calories';
 import type { WorkoutSummary } from '../workouts/summary';
 
 export const METRICS = ['distanceM', 'durationS', 'calories'] as const;
 export type Metric = (typeof METRICS)[number];
-
-export type ValuesByStyle = Record<Style, number>;
 
 export interface StyleShare {
   style: Style;
@@ -17,32 +17,20 @@ export interface StyleShare {
   percent: number;
 }
 
-export function createValuesByStyle(getValue: (style: Style) => number): ValuesByStyle {
-  return {
-    free: getValue('free'),
-    back: getValue('back'),
-    breast: getValue('breast'),
-    fly: getValue('fly'),
-    mixed: getValue('mixed'),
-  };
-}
-
 /** A workout's calories follow from its own style, so its lap styles share them by time. */
 export function sumMetricByStyle(
   summaries: WorkoutSummary[],
   metric: Metric,
   currentWeightKg: number | null,
 ): ValuesByStyle {
-  const values = createValuesByStyle(() => 0);
-  for (const summary of summaries) {
-    const caloriesPerS =
-      summary.durationS > 0 ? calculateCalories(summary, currentWeightKg) / summary.durationS : 0;
-    summary.styleTotals.forEach((totals) => {
-      values[totals.style] +=
-        metric === 'calories' ? totals.durationS * caloriesPerS : totals[metric];
-    });
+  if (metric !== 'calories') {
+    return sumValuesByStyle(summaries, (summary) => summary.styleTotals[metric]);
   }
-  return values;
+  return sumValuesByStyle(
+    summaries,
+    (summary) => summary.styleTotals.durationS,
+    (summary) => calculateCaloriesPerHour(summary, currentWeightKg) / SECONDS_PER_HOUR,
+  );
 }
 
 /** The styles that were swum, largest first. */

@@ -3,18 +3,12 @@ import { sum } from 'd3-array';
 import type { EpochDay } from '../calendar';
 import type { Settings } from '../entities';
 import { getDistanceUnit } from '../units';
+import { createValuesByStyle, type ValuesByStyle } from '../valuesByStyle';
 import type { WorkoutSummary } from '../workouts/summary';
 
 import { type DayRange, groupByRange, splitRange } from './dayRanges';
 import { filterByRange } from './filters';
-import {
-  createValuesByStyle,
-  listStyleShares,
-  type Metric,
-  type StyleShare,
-  sumMetricByStyle,
-  type ValuesByStyle,
-} from './metrics';
+import { listStyleShares, type Metric, type StyleShare, sumMetricByStyle } from './metrics';
 import { BUCKET_UNITS, getComparisonRange, type Period } from './periods';
 import { calculateAveragePace, calculateTotals, type Totals } from './totals';
 

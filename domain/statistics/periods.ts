@@ -28,12 +28,8 @@ export interface Period extends DayRange {
 
 /** From the first swim to `today`, or to the last swim if its time zone is already a day ahead. */
 export function getHistoryRange(summaries: WorkoutSummary[], today: EpochDay): DayRange {
-  const range = { startDay: today, endDay: today };
-  for (const { localDay } of summaries) {
-    if (localDay < range.startDay) range.startDay = localDay;
-    if (localDay > range.endDay) range.endDay = localDay;
-  }
-  return range;
+  const days = summaries.map((summary) => summary.localDay);
+  return { startDay: Math.min(today, ...days), endDay: Math.max(today, ...days) };
 }
 
 /** The period that holds `day`. All time is the whole years that `historyRange` touches. */

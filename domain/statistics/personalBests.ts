@@ -1,10 +1,17 @@
 import { flatGroup } from 'd3-array';
 
 import { type Mode, type Style, STYLES } from '../entities';
-import type { BestEffort } from '../workouts/bestEfforts';
+import { BEST_EFFORT_DISTANCES } from '../workouts/bestEfforts';
 import type { WorkoutSummary } from '../workouts/summary';
 
 import { type Category, filterByVenue } from './categories';
+
+interface BestEffort {
+  style: Style;
+  /** In the workout's `poolUnit`. */
+  distance: number;
+  durationS: number;
+}
 
 export interface PersonalBest {
   effort: BestEffort;
@@ -13,8 +20,7 @@ export interface PersonalBest {
 
 /** The fastest effort of `category` at each distance, shortest distance first. */
 export function findPersonalBests(summaries: WorkoutSummary[], category: Category): PersonalBest[] {
-  const bests = findPoolBests(filterByVenue(summaries, category.venue), [category.style]);
-  return bests.sort((left, right) => left.effort.distance - right.effort.distance);
+  return findStyleBests(filterByVenue(summaries, category.venue), category.style);
 }
 
 /** The longest pool swim and the longest open water swim, as far as they exist. */
@@ -40,23 +46,26 @@ export function findPersonalBestWorkoutIds(summaries: WorkoutSummary[]): Set<str
   return new Set(bestSummaries.map(({ id }) => id));
 }
 
-/** The bests of `styles`, from `summaries` of one pool. */
-export function findPoolBests(
-  summaries: WorkoutSummary[],
-  styles: readonly Style[] = STYLES,
-): PersonalBest[] {
-  const bestsByStyle = new Map(styles.map((style) => [style, new Map<number, PersonalBest>()]));
-  for (const summary of listOldestFirst(summaries)) {
-    for (const effort of summary.bestEfforts) {
-      const bestsByDistance = bestsByStyle.get(effort.style);
-      if (!bestsByDistance) continue;
-      const best = bestsByDistance.get(effort.distance);
-      if (!best || effort.durationS < best.effort.durationS) {
-        bestsByDistance.set(effort.distance, { effort, summary });
-      }
-    }
-  }
-  return [...bestsByStyle.values()].flatMap((bestsByDistance) => [...bestsByDistance.values()]);
+/** The bests of every style, from `summaries` of one pool. */
+export function findPoolBests(summaries: WorkoutSummary[]): PersonalBest[] {
+  return STYLES.flatMap((style) => findStyleBests(summaries, style));
+}
+
+function findStyleBests(poolSummaries: WorkoutSummary[], style: Style): PersonalBest[] {
+  const summaries = listOldestFirst(poolSummaries).filter(
+    (summary) => summary.bestDurationsS[style],
+  );
+  const durationLists = summaries.map((summary) => summary.bestDurationsS[style] ?? []);
+  const distances = summaries[0] ? BEST_EFFORT_DISTANCES[summaries[0].poolUnit] : [];
+
+  return distances.flatMap((distance, distanceIndex) => {
+    const durationsS = durationLists.map((list) => list[distanceIndex] ?? Infinity);
+    const durationS = Math.min(...durationsS);
+    const summary = summaries[durationsS.indexOf(durationS)];
+    return summary && durationS < Infinity
+      ? { effort: { style, distance, durationS }, summary }
+      : [];
+  });
 }
 
 /** `summaries` are newest first, and a tie leaves a best with the swim that set it. */

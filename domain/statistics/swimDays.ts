@@ -4,6 +4,7 @@ import { DAYS_PER_WEEK, type EpochDay, getWeekStartDay } from '../calendar';
 import type { WorkoutSummary } from '../workouts/summary';
 
 import { splitRange } from './dayRanges';
+import { filterByRange } from './filters';
 import { calculateRangeTotals, type RangeTotals } from './totals';
 
 interface WeeklyStreaks {
@@ -23,9 +24,10 @@ export function listCalendarDays(
   { lastDay, weekCount, firstWeekday }: CalendarOptions,
 ): RangeTotals[] {
   const startDay = getWeekStartDay(lastDay, firstWeekday) - (weekCount - 1) * DAYS_PER_WEEK;
+  const range = { startDay, endDay: lastDay };
   return calculateRangeTotals(
-    summaries,
-    splitRange({ startDay, endDay: lastDay }, 'day', firstWeekday),
+    filterByRange(summaries, range),
+    splitRange(range, 'day', firstWeekday),
   );
 }
 

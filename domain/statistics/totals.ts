@@ -13,12 +13,11 @@ export interface Totals {
 export type RangeTotals = DayRange & Totals;
 
 export function calculateTotals(summaries: WorkoutSummary[]): Totals {
-  const totals = { swimCount: summaries.length, distanceM: 0, durationS: 0 };
-  for (const { distanceM, durationS } of summaries) {
-    totals.distanceM += distanceM;
-    totals.durationS += durationS;
-  }
-  return totals;
+  return {
+    swimCount: summaries.length,
+    distanceM: summaries.reduce((total, summary) => total + summary.distanceM, 0),
+    durationS: summaries.reduce((total, summary) => total + summary.durationS, 0),
+  };
 }
 
 export function calculateRangeTotals(

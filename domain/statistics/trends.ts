@@ -3,7 +3,7 @@ import type { DistanceUnit, Settings, Style, UnitSystem } from '../entities';
 import { calculateLapPace, calculateSwolf, type LapTotals, sumLaps } from '../laps/lapFigures';
 import { roundHalfUp } from '../rounding';
 import { getDistanceUnit } from '../units';
-import type { StyleLapTotals, WorkoutSummary } from '../workouts/summary';
+import type { WorkoutSummary } from '../workouts/summary';
 
 import { type Category, filterByVenue, type Venue } from './categories';
 import {
@@ -63,7 +63,7 @@ export function calculateTrend(summaries: WorkoutSummary[], options: TrendOption
   const groups = groupByRange(filterByVenue(summaries, category.venue), slots);
   const points = groups.flatMap((group, slotIndex) => {
     const value = calculateTrendValue(group.summaries, options);
-    return value === null ? [] : { ...group.range, slotIndex, value };
+    return value === null ? [] : { slotIndex, value, ...group.range };
   });
   return { unit, slots, points };
 }
@@ -106,7 +106,6 @@ function calculateTrendValue(
 }
 
 function sumFullStrokeLaps(summaries: WorkoutSummary[], style: Style): LapTotals {
-  const hasStyle = (totals: StyleLapTotals): boolean => totals.style === style;
-  const styleTotals = summaries.map(({ fullStrokeTotals }) => fullStrokeTotals.find(hasStyle));
+  const styleTotals = summaries.map((summary) => summary.fullStrokeTotals[style]);
   return sumLaps(styleTotals.filter((totals) => totals !== undefined));
 }

@@ -7,21 +7,29 @@ import {
 } from '../../test/builders/recordBuilders';
 import { THIRD_OF_100 } from '../pool';
 
-import { findBestEfforts } from './bestEfforts';
+import { BEST_EFFORT_DISTANCES, findBestDurationsS } from './bestEfforts';
 
 function buildSingleSetWorkout(laps, overrides = {}) {
   return buildPoolWorkout({ segments: [buildSet(laps)], ...overrides });
 }
 
-function listDistances(workout) {
-  return findBestEfforts(workout).map(({ distance }) => distance);
+function listEfforts(workout) {
+  return Object.entries(findBestDurationsS(workout)).flatMap(([style, durationsS]) =>
+    BEST_EFFORT_DISTANCES[workout.poolUnit]
+      .map((distance, index) => ({ style, distance, durationS: durationsS[index] }))
+      .filter(({ durationS }) => durationS !== null),
+  );
 }
 
-describe('findBestEfforts', () => {
+function listDistances(workout) {
+  return listEfforts(workout).map(({ distance }) => distance);
+}
+
+describe('findBestDurationsS', () => {
   it('finds 20:00.0 for 1,000 m in 40 lengths of 30 s', () => {
     const workout = buildSingleSetWorkout(buildLaps(40));
 
-    expect(findBestEfforts(workout)).toContainEqual({
+    expect(listEfforts(workout)).toContainEqual({
       style: 'free',
       distance: 1000,
       durationS: 1200,
@@ -31,7 +39,7 @@ describe('findBestEfforts', () => {
   it('finds the fastest stretch in the middle of a set', () => {
     const laps = [31, 29.1, 28.2, 31].map((durationS) => buildLap({ durationS }));
 
-    expect(findBestEfforts(buildSingleSetWorkout(laps))).toEqual([
+    expect(listEfforts(buildSingleSetWorkout(laps))).toEqual([
       { style: 'free', distance: 50, durationS: 57.3 },
       { style: 'free', distance: 100, durationS: 119.3 },
     ]);
@@ -46,7 +54,7 @@ describe('findBestEfforts', () => {
   it('does not join laps of different styles', () => {
     const laps = [...buildLaps(2), ...buildLaps(2, { style: 'back', durationS: 33 })];
 
-    expect(findBestEfforts(buildSingleSetWorkout(laps))).toEqual([
+    expect(listEfforts(buildSingleSetWorkout(laps))).toEqual([
       { style: 'free', distance: 50, durationS: 60 },
       { style: 'back', distance: 50, durationS: 66 },
     ]);
@@ -75,7 +83,7 @@ describe('findBestEfforts', () => {
   it('ignores the laps of a false turn', () => {
     const laps = [...buildLaps(6), ...buildLaps(2, { durationS: 15, strokes: 8 }), ...buildLaps(6)];
 
-    expect(findBestEfforts(buildSingleSetWorkout(laps))).toEqual([
+    expect(listEfforts(buildSingleSetWorkout(laps))).toEqual([
       { style: 'free', distance: 50, durationS: 60 },
       { style: 'free', distance: 100, durationS: 120 },
     ]);
@@ -88,6 +96,6 @@ describe('findBestEfforts', () => {
   ])('ignores a lap %s', (_description, overrides) => {
     const workout = buildSingleSetWorkout([buildLap(), buildLap(overrides)]);
 
-    expect(findBestEfforts(workout)).toEqual([]);
+    expect(listEfforts(workout)).toEqual([]);
   });
 });

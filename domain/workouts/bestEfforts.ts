@@ -1,12 +1,15 @@
-import { min } from 'd3-array';
+import { groups, min } from 'd3-array';
 
 import type { DistanceUnit, Lap, PoolWorkout, Segment, Style } from '../entities';
 import { hasSwolf } from '../laps/lapFigures';
 import { findFalseTurnLapIndexes } from '../laps/turnErrors';
 import { roundHalfUp } from '../rounding';
 
-/** The distances that have a personal best, in the pool's own unit. */
-const BEST_EFFORT_DISTANCES: Record<DistanceUnit, number[]> = {
+/**
+ * The distances that have a personal best, in the pool's own unit. Stored summaries are indexed by
+ * these lists, so changing one changes the storage format.
+ */
+export const BEST_EFFORT_DISTANCES: Record<DistanceUnit, number[]> = {
   m: [50, 100, 200, 400, 800, 1000, 1500],
   yd: [50, 100, 200, 400, 500, 1000, 1650],
 };
@@ -14,13 +17,11 @@ const BEST_EFFORT_DISTANCES: Record<DistanceUnit, number[]> = {
 /** Removes the floating-point error of 100 ÷ 33⅓, and of sums of lap times. */
 const FRACTION_DIGITS = 3;
 
-/** A workout's fastest time over one distance in one style. */
-export interface BestEffort {
-  style: Style;
-  /** In the workout's `poolUnit`. */
-  distance: number;
-  durationS: number;
-}
+/**
+ * A workout's fastest times in each style that it has: one for each of `BEST_EFFORT_DISTANCES`, and
+ * null where it has no unbroken swim of that distance.
+ */
+export type BestDurationsS = Partial<Record<Style, (number | null)[]>>;
 
 /** Consecutive laps of one set and one style, each of which may count towards a best. */
 interface LapSequence {
@@ -30,24 +31,24 @@ interface LapSequence {
 }
 
 /** An effort starts and ends on a lap boundary, so its time is measured and never interpolated. */
-export function findBestEfforts(workout: PoolWorkout): BestEffort[] {
-  const sequences = listLapSequences(workout.segments);
-  const styles = [...new Set(sequences.map(({ style }) => style))];
+export function findBestDurationsS(workout: PoolWorkout): BestDurationsS {
+  const lengthCounts = BEST_EFFORT_DISTANCES[workout.poolUnit].map((distance) =>
+    roundHalfUp(distance / workout.poolLength, FRACTION_DIGITS),
+  );
+  const sequencesByStyle = groups(listLapSequences(workout.segments), ({ style }) => style);
 
-  return BEST_EFFORT_DISTANCES[workout.poolUnit].flatMap((distance) => {
-    const lengthCount = roundHalfUp(distance / workout.poolLength, FRACTION_DIGITS);
-    return styles.flatMap((style) => {
-      const durationS = min(
-        sequences.filter(
-          (sequence) => sequence.style === style && sequence.lengthCount >= lengthCount,
-        ),
-        ({ laps }) => findMinDurationS(laps, lengthCount),
-      );
-      return durationS === undefined
-        ? []
-        : { style, distance, durationS: roundHalfUp(durationS, FRACTION_DIGITS) };
-    });
-  });
+  return Object.fromEntries(
+    sequencesByStyle.map(([style, sequences]) => [
+      style,
+      lengthCounts.map((lengthCount) => findBestDurationS(sequences, lengthCount)),
+    ]),
+  );
+}
+
+function findBestDurationS(sequences: LapSequence[], lengthCount: number): number | null {
+  const longSequences = sequences.filter((sequence) => sequence.lengthCount >= lengthCount);
+  const durationS = min(longSequences, ({ laps }) => findMinDurationS(laps, lengthCount));
+  return durationS === undefined ? null : roundHalfUp(durationS, FRACTION_DIGITS);
 }
 
 /** The shortest time of consecutive `laps` that cover exactly `lengthCount` lengths. */

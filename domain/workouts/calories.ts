@@ -12,11 +12,20 @@ const MET_BY_STYLE: Record<Style, number> = {
   mixed: 8.3,
 };
 
-/** Unrounded kcal, from the weight at import, else `currentWeightKg`, else the default weight. */
+/** From the weight at import, else `currentWeightKg`, else the default weight. */
+export function calculateCaloriesPerHour(
+  workout: Pick<Workout, 'style' | 'weightKg'>,
+  currentWeightKg: number | null,
+): number {
+  return MET_BY_STYLE[workout.style] * (workout.weightKg ?? currentWeightKg ?? DEFAULT_WEIGHT_KG);
+}
+
+/** Unrounded kcal. */
 export function calculateCalories(
   workout: Pick<Workout, 'style' | 'durationS' | 'weightKg'>,
   currentWeightKg: number | null,
 ): number {
-  const weightKg = workout.weightKg ?? currentWeightKg ?? DEFAULT_WEIGHT_KG;
-  return (MET_BY_STYLE[workout.style] * weightKg * workout.durationS) / SECONDS_PER_HOUR;
+  return (
+    (calculateCaloriesPerHour(workout, currentWeightKg) * workout.durationS) / SECONDS_PER_HOUR
+  );
 }

@@ -24,10 +24,10 @@ describe('summarizeWorkout', () => {
 
     const summary = summarizeWorkout(buildPoolWorkout({ segments: [buildSet(laps)] }));
 
-    expect(summary.styleTotals).toEqual([
-      { style: 'free', distanceM: 25, durationS: 31 },
-      { style: 'back', distanceM: 25, durationS: 34 },
-    ]);
+    expect(summary.styleTotals).toEqual({
+      distanceM: { free: 25, back: 25, breast: 0, fly: 0, mixed: 0 },
+      durationS: { free: 31, back: 34, breast: 0, fly: 0, mixed: 0 },
+    });
   });
 
   it("counts an open water swim under the workout's style", () => {
@@ -39,9 +39,10 @@ describe('summarizeWorkout', () => {
       style: 'breast',
     };
 
-    expect(summarizeWorkout(workout).styleTotals).toEqual([
-      { style: 'breast', distanceM: 500, durationS: 600 },
-    ]);
+    expect(summarizeWorkout(workout).styleTotals).toEqual({
+      distanceM: { free: 0, back: 0, breast: 500, fly: 0, mixed: 0 },
+      durationS: { free: 0, back: 0, breast: 600, fly: 0, mixed: 0 },
+    });
   });
 
   it('leaves kick laps out of the full stroke totals', () => {
@@ -50,8 +51,8 @@ describe('summarizeWorkout', () => {
       buildSet(buildLaps(2, { durationS: 45, strokes: 0 })),
     ];
 
-    expect(summarizeWorkout(buildPoolWorkout({ segments })).fullStrokeTotals).toEqual([
-      { style: 'free', durationS: 120, strokes: 64, lengths: 4 },
-    ]);
+    expect(summarizeWorkout(buildPoolWorkout({ segments })).fullStrokeTotals).toEqual({
+      free: { durationS: 120, strokes: 64, lengths: 4 },
+    });
   });
 });

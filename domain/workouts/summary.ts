@@ -1,4 +1,4 @@
-import { groups } from 'd3-array';
+import { rollups } from 'd3-array';
 
 import { apportionInteger } from '../apportion';
 import { type EpochDay, getLocalDay, getStartTime } from '../calendar';
@@ -10,18 +10,14 @@ import {
   listLaps,
   sumLaps,
 } from '../laps/lapFigures';
+import { createValuesByStyle, type ValuesByStyle } from '../valuesByStyle';
 
-import { type BestEffort, findBestEfforts } from './bestEfforts';
+import { type BestDurationsS, findBestDurationsS } from './bestEfforts';
 
-/** The part of a workout that was swum in one style. The parts sum to the workout's totals. */
+/** The parts of a workout that were swum in each style. They sum to the workout's totals. */
 interface StyleTotals {
-  style: Style;
-  distanceM: number;
-  durationS: number;
-}
-
-export interface StyleLapTotals extends LapTotals {
-  style: Style;
+  distanceM: ValuesByStyle;
+  durationS: ValuesByStyle;
 }
 
 type CopiedField =
@@ -43,11 +39,11 @@ type CopiedField =
 /** What lists, Statistics and the CSV export need of a workout, so that they read no laps or tracks. */
 export interface WorkoutSummary extends Pick<Workout, CopiedField> {
   localDay: EpochDay;
-  styleTotals: StyleTotals[];
+  styleTotals: StyleTotals;
   /** Without kicks and drills, for the pace and SWOLF trends. Empty for open water. */
-  fullStrokeTotals: StyleLapTotals[];
+  fullStrokeTotals: Partial<Record<Style, LapTotals>>;
   /** Empty for open water. */
-  bestEfforts: BestEffort[];
+  bestDurationsS: BestDurationsS;
 }
 
 export function summarizeWorkout(workout: Workout): WorkoutSummary {
@@ -69,32 +65,33 @@ export function summarizeWorkout(workout: Workout): WorkoutSummary {
     courseId: workout.courseId,
     localDay: getLocalDay(getStartTime(workout)),
     styleTotals: calculateStyleTotals(workout, laps),
-    fullStrokeTotals: sumLapsByStyle(laps.filter(hasSwolf)),
-    bestEfforts: isPoolWorkout(workout) ? findBestEfforts(workout) : [],
+    fullStrokeTotals: Object.fromEntries(sumLapsByStyle(laps.filter(hasSwolf))),
+    bestDurationsS: isPoolWorkout(workout) ? findBestDurationsS(workout) : {},
   };
 }
 
 /** A pool swim counts by lap, and an open water swim by workout. */
-function calculateStyleTotals(workout: Workout, laps: Lap[]): StyleTotals[] {
+function calculateStyleTotals(workout: Workout, laps: Lap[]): StyleTotals {
+  const distanceM = createValuesByStyle(() => 0);
+  const durationS = createValuesByStyle(() => 0);
   if (!isPoolWorkout(workout) || laps.length === 0) {
-    return [{ style: workout.style, distanceM: workout.distanceM, durationS: workout.durationS }];
+    distanceM[workout.style] = workout.distanceM;
+    durationS[workout.style] = workout.durationS;
+    return { distanceM, durationS };
   }
 
   const lapTotals = sumLapsByStyle(laps);
-  const durationsS = apportionInteger(
+  const wholeDurationsS = apportionInteger(
     workout.durationS,
-    lapTotals.map(({ durationS }) => durationS),
+    lapTotals.map(([, totals]) => totals.durationS),
   );
-  return lapTotals.map(({ style, lengths }, index) => ({
-    style,
-    distanceM: calculatePoolDistanceM(lengths, workout),
-    durationS: durationsS[index] ?? 0,
-  }));
+  lapTotals.forEach(([style, { lengths }], index) => {
+    distanceM[style] = calculatePoolDistanceM(lengths, workout);
+    durationS[style] = wholeDurationsS[index] ?? 0;
+  });
+  return { distanceM, durationS };
 }
 
-function sumLapsByStyle(laps: Lap[]): StyleLapTotals[] {
-  return groups(laps, ({ style }) => style).map(([style, styleLaps]) => ({
-    style,
-    ...sumLaps(styleLaps),
-  }));
+function sumLapsByStyle(laps: Lap[]): [Style, LapTotals][] {
+  return rollups(laps, sumLaps, ({ style }) => style);
 }
