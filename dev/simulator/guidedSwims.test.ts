@@ -47,3 +47,14 @@ it.each([swimLastProgram, swimLastCourse])('%p records nothing on an empty meter
 
   expect(meter.state.workouts).toEqual([]);
 });
+
+it('starts a long swim after a short one that has just ended', () => {
+  const meter = createMeter({ programs: [buildProgram({ steps: [buildStep({ value: 100 })] })] });
+  swimLastProgram(meter, clock);
+  meter.setState({ programs: [buildProgram({ steps: [buildStep({ value: 2000 })] })] });
+
+  swimLastProgram(meter, clock);
+
+  const [shortSwim, longSwim] = meter.state.workouts;
+  expect(longSwim.startTs - shortSwim.startTs).toBe(1);
+});

@@ -3,13 +3,12 @@ import { formatStepCue } from '../../screens/programs/formatStepCue';
 import type { Clock } from '../../services/clock';
 import { createI18n } from '../../utils/i18n';
 import { QuantityFormatter } from '../../utils/QuantityFormatter';
-import { moveRecordingToEnd } from '../demo/moveRecording';
 import { generateOpenWaterSwim } from '../demo/openWaterSwim';
 import { generateProgramSwim } from '../demo/programSwim';
 import type { FakeMeter } from '../meter/FakeMeter';
 
 import { formatNavigationCues } from './navigationCues';
-import { convertToTimestamp } from './simulatorActions';
+import { moveRecordingToLatest } from './simulatorActions';
 
 /** Records a swim of the program received last, if any, and returns the cues spoken during it. */
 export function swimLastProgram(meter: FakeMeter, clock: Clock): string[] {
@@ -20,7 +19,7 @@ export function swimLastProgram(meter: FakeMeter, clock: Clock): string[] {
   const { voiceLanguage, poolLength, poolUnit, announceEvery } = getConfig(meter);
   const options = { seed: nowMs, startTs: 0, poolLength, poolUnit, announceEvery };
   const recording = generateProgramSwim(program, options);
-  meter.recordSwim(moveRecordingToEnd(recording, convertToTimestamp(nowMs)));
+  meter.recordSwim(moveRecordingToLatest(recording, meter, nowMs));
 
   const { t } = createI18n(voiceLanguage);
   const voice = { t, quantities: new QuantityFormatter(t, voiceLanguage, 'metric') };
@@ -35,7 +34,7 @@ export function swimLastCourse(meter: FakeMeter, clock: Clock): string[] {
   const nowMs = clock.getNowMs();
   const course = { id: payload.id, waypoints: payload.pts.map(([lat, lon]) => ({ lat, lon })) };
   const recording = generateOpenWaterSwim({ seed: nowMs, startTs: 0, course });
-  meter.recordSwim(moveRecordingToEnd(recording, convertToTimestamp(nowMs)));
+  meter.recordSwim(moveRecordingToLatest(recording, meter, nowMs));
 
   const { voiceLanguage, poolUnit } = getConfig(meter);
   return formatNavigationCues(course.waypoints, voiceLanguage, poolUnit);

@@ -1,5 +1,6 @@
 import type { TurnError } from '../../domain/laps/turnErrors';
 import { MS_PER_SECOND } from '../../domain/units';
+import type { Recording } from '../../domain/workouts/recording';
 import type { Clock } from '../../services/clock';
 import { moveRecordingToEnd } from '../demo/moveRecording';
 import { generateOpenWaterSwim } from '../demo/openWaterSwim';
@@ -27,14 +28,14 @@ export function recordPoolSwim(meter: FakeMeter, clock: Clock, faults: SwimFault
     announceEvery: config?.announceEvery,
     turnError: faults.turnError,
   });
-  meter.recordSwim(moveRecordingToEnd(recording, convertToTimestamp(nowMs)), faults.defect);
+  meter.recordSwim(moveRecordingToLatest(recording, meter, nowMs), faults.defect);
 }
 
 /** Records a lake swim that has just ended. */
 export function recordOpenWaterSwim(meter: FakeMeter, clock: Clock): void {
   const nowMs = clock.getNowMs();
   const recording = generateOpenWaterSwim({ seed: nowMs, startTs: 0 });
-  meter.recordSwim(moveRecordingToEnd(recording, convertToTimestamp(nowMs)));
+  meter.recordSwim(moveRecordingToLatest(recording, meter, nowMs));
 }
 
 /** Removes every fault, and leaves each meter with its three demo swims and nothing else. */
@@ -44,6 +45,18 @@ export function resetSimulator(link: FakeMeterLink, clock: Clock): void {
   initialLink.meters.forEach(({ state }, index) => link.meters[index]?.setState(state));
 }
 
-export function convertToTimestamp(timeMs: number): number {
+/** Shifts `recording` to end at `nowMs`, or later if it would start before a swim on `meter`. */
+export function moveRecordingToLatest(
+  recording: Recording,
+  meter: FakeMeter,
+  nowMs: number,
+): Recording {
+  const elapsedS = recording.endTs - recording.startTs;
+  const latestStartTs = Math.max(0, ...meter.state.workouts.map(({ startTs }) => startTs));
+  const earliestEndTs = latestStartTs + 1 + elapsedS;
+  return moveRecordingToEnd(recording, Math.max(convertToTimestamp(nowMs), earliestEndTs));
+}
+
+function convertToTimestamp(timeMs: number): number {
   return Math.floor(timeMs / MS_PER_SECOND);
 }
