@@ -10,6 +10,7 @@ import { SIZES } from '../../../context/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import { calculateDistanceDifference } from '../../../domain/courses/distances';
 import type { Course, DistanceUnit, Workout } from '../../../domain/entities';
+import { MS_PER_SECOND } from '../../../domain/units';
 
 import { getCourseColor } from './trackLines';
 
@@ -26,7 +27,8 @@ export function CourseComparison({ workout, course, unit }: CourseComparisonProp
   const { quantities } = useFormatters();
   const difference = calculateDistanceDifference(workout.distanceM, course.distanceM, unit);
   const differenceText = `${difference < 0 ? '−' : '+'}${quantities.formatNumber(Math.abs(difference))}`;
-  const isEditedSinceSwim = !course.deleted && course.updatedAt > workout.startAt;
+  const swimEndMs = Date.parse(workout.startAt) + workout.durationS * MS_PER_SECOND;
+  const isEditedSinceSwim = !course.deleted && Date.parse(course.updatedAt) > swimEndMs;
 
   return (
     <Card style={styles.card}>

@@ -127,4 +127,12 @@ describe('a followed course', () => {
 
     expect(screen.getByText(/edited after this swim/)).toBeOnTheScreen();
   });
+
+  it('has no note when it was edited before the swim ended', async () => {
+    const updatedAt = new Date(Date.parse(WORKOUT.startAt) + 60_000).toISOString();
+
+    await renderWorkoutDetail(COURSE_WORKOUT, { courses: [buildCourse({ updatedAt })] });
+
+    expect(screen.queryByText(/edited after this swim/)).not.toBeOnTheScreen();
+  });
 });
