@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { chooseCourseAction, renderCourses } from '../../test/actions/courseActions';
 import { buildCourseTransfer } from '../../test/builders/courseBuilders';
 import { buildCourse, buildMeter } from '../../test/builders/recordBuilders';
-import { pressButton } from '../../test/renderApp';
+import { pressButton, pressElement } from '../../test/renderApp';
 
 const HARBOUR = buildCourse({ id: 'course-2', name: 'Harbour' });
 const WITH_PUBLISHED_HARBOUR = {
@@ -68,6 +68,38 @@ describe('list', () => {
 
     expect(screen.getByText('Your meter is for pools only')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'New course' })).toBeDisabled();
+  });
+});
+
+describe('the open water mode banner', () => {
+  async function chooseOpenWaterMode() {
+    await renderCourses(WITH_PUBLISHED_HARBOUR);
+    await pressButton('Set up');
+    await pressElement('radio', 'Open water');
+  }
+
+  it('is absent without a published course', async () => {
+    await renderCourses();
+
+    expect(screen.queryByText('Open water mode needed')).not.toBeOnTheScreen();
+  });
+
+  it('stays while the mode is chosen but not sent', async () => {
+    await chooseOpenWaterMode();
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Open water mode needed')).toBeOnTheScreen();
+  });
+
+  it('is removed once the mode is sent', async () => {
+    await chooseOpenWaterMode();
+
+    await pressButton('Send to meter');
+    await pressButton('Back');
+
+    expect(screen.getByText('Active on your meter')).toBeOnTheScreen();
+    expect(screen.queryByText('Open water mode needed')).not.toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Banner } from '../../components/Banner';
@@ -10,11 +10,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useAccountData } from '../../context/AccountContext';
+import { SIZES } from '../../context/theme';
 import { selectActiveCourse, selectCourses } from '../../stores/courses';
 import { PlanList } from '../plans/PlanList';
 
 import { ActiveCourseCard } from './ActiveCourseCard';
 import { CourseRow } from './CourseRow';
+import { OpenWaterModeBanner } from './OpenWaterModeBanner';
 import { useHasPoolOnlyMeter } from './useHasPoolOnlyMeter';
 
 export function CoursesScreen(): ReactNode {
@@ -38,7 +40,12 @@ export function CoursesScreen(): ReactNode {
         message={t('courses.poolOnly.message')}
       />
     ) : (
-      activeCourse && <ActiveCourseCard course={activeCourse} />
+      activeCourse && (
+        <View style={styles.activeCourse}>
+          <ActiveCourseCard course={activeCourse} />
+          <OpenWaterModeBanner />
+        </View>
+      )
     );
 
   return (
@@ -74,5 +81,6 @@ function EmptyCourses({ createAction }: { createAction: Action }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  activeCourse: { gap: SIZES.gap },
   emptyButton: { minWidth: 220 },
 });

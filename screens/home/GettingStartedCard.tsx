@@ -5,19 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { useAccountData } from '../../context/AccountContext';
 import { useActiveMeter } from '../../context/useMeterStores';
+import { selectSentConfig } from '../../stores/meter/selectors';
 
 export function GettingStartedCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const meter = useActiveMeter();
+  const isConfigured = useAccountData((data) => selectSentConfig(data) !== undefined);
 
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile icon="options-outline" />}
+        leading={<IconTile icon={isConfigured ? 'checkmark-circle' : 'options-outline'} />}
         title={t('home.steps.configure.title')}
-        subtitle={t('home.steps.configure.subtitle')}
+        subtitle={t(`home.steps.configure.${isConfigured ? 'done' : 'subtitle'}`)}
         onPress={meter && (() => navigation.navigate('Configuration'))}
       />
       <ListRow

@@ -1,9 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPoolWorkout, START_TS } from '../../test/builders/recordBuilders';
-import { renderSignedInApp } from '../../test/renderApp';
+import { renderPairedApp } from '../../test/meter/renderMeterApp';
+import { pressButton, renderSignedInApp } from '../../test/renderApp';
 
 const DAY_S = 86_400;
+
+it('marks the first step as done once the configuration is sent', async () => {
+  await renderPairedApp();
+  await pressButton('Set up your pool');
+
+  await pressButton('Send to meter');
+  await pressButton('Back');
+
+  expect(screen.getByText('Your meter is set up')).toBeVisible();
+});
 
 it("shows the last swim's distance, time, pace and calories", async () => {
   await renderSignedInApp({ workouts: [buildPoolWorkout()] });

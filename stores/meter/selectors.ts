@@ -40,6 +40,13 @@ export function selectTransferStatus(
   return getTransferStatus(transfer, record.updatedAt);
 }
 
+/** The active meter's configuration, if the meter has received its latest version. */
+export function selectSentConfig(data: AccountData): DeviceConfig | undefined {
+  const serial = selectActiveMeter(data)?.serial;
+  if (!serial || selectTransferStatus(data, 'config', serial).kind !== 'sent') return undefined;
+  return selectConfig(data, serial);
+}
+
 /** The courses on the active meter. */
 export function selectPublishedCourses(data: AccountData): Course[] {
   const serial = selectActiveMeter(data)?.serial;
