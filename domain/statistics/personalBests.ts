@@ -51,20 +51,30 @@ export function findPoolBests(summaries: WorkoutSummary[]): PersonalBest[] {
   return STYLES.flatMap((style) => findStyleBests(summaries, style));
 }
 
-function findStyleBests(poolSummaries: WorkoutSummary[], style: Style): PersonalBest[] {
-  const summaries = listOldestFirst(poolSummaries).filter(
-    (summary) => summary.bestDurationsS[style],
-  );
-  const durationLists = summaries.map((summary) => summary.bestDurationsS[style] ?? []);
+/** One pass over the summaries: a pass per distance misses the CPU cache in a long history. */
+function findStyleBests(summaries: WorkoutSummary[], style: Style): PersonalBest[] {
   const distances = summaries[0] ? BEST_EFFORT_DISTANCES[summaries[0].poolUnit] : [];
+  const minDurationsS = distances.map(() => Infinity);
+  const bestSummaries: WorkoutSummary[] = [];
 
-  return distances.flatMap((distance, distanceIndex) => {
-    const durationsS = durationLists.map((list) => list[distanceIndex] ?? Infinity);
-    const durationS = Math.min(...durationsS);
-    const summary = summaries[durationsS.indexOf(durationS)];
-    return summary && durationS < Infinity
-      ? { effort: { style, distance, durationS }, summary }
-      : [];
+  function isFaster(durationS: number | null, index: number): durationS is number {
+    return durationS !== null && durationS < (minDurationsS[index] ?? 0);
+  }
+
+  for (const summary of listOldestFirst(summaries)) {
+    const durationsS = summary.bestDurationsS[style];
+    if (!durationsS?.some(isFaster)) continue;
+    for (const [index, durationS] of durationsS.entries()) {
+      if (!isFaster(durationS, index)) continue;
+      minDurationsS[index] = durationS;
+      bestSummaries[index] = summary;
+    }
+  }
+
+  return distances.flatMap((distance, index) => {
+    const summary = bestSummaries[index];
+    const durationS = minDurationsS[index];
+    return summary && durationS ? { effort: { style, distance, durationS }, summary } : [];
   });
 }
 
