@@ -36,7 +36,7 @@ function createPhoneProject(platform, testMatch) {
 
 module.exports = {
   // A cold transform cache makes the first render of a suite slow.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     {
       ...nodeConfig,
