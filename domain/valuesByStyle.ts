@@ -12,7 +12,7 @@ export function createValuesByStyle(getValue: (style: Style) => number): ValuesB
   };
 }
 
-/** Without a JIT compiler, these named properties are twice as fast as a loop over the styles. */
+/** Without a JIT compiler, these named properties are faster than a loop over the styles. */
 export function sumValuesByStyle<Item>(
   items: Item[],
   getValues: (item: Item) => ValuesByStyle,

@@ -1,6 +1,6 @@
 import axios, { HttpStatusCode, isAxiosError } from 'axios';
-import { range } from 'd3-array';
 
+import { splitIntoBatches } from '../../domain/batches';
 import type { Settings, Workout } from '../../domain/entities';
 import { createDefaultSettings } from '../../domain/settings';
 import { MS_PER_SECOND } from '../../domain/units';
@@ -46,10 +46,8 @@ export function generateDemoWorkouts(monthCount?: number): Workout[] {
 }
 
 export async function uploadWorkouts(http: HttpClient, workouts: Workout[]): Promise<void> {
-  for (const startIndex of range(0, workouts.length, UPLOAD_BATCH_SIZE)) {
-    await postChangeSet(http, {
-      workouts: workouts.slice(startIndex, startIndex + UPLOAD_BATCH_SIZE),
-    });
+  for (const batch of splitIntoBatches(workouts, UPLOAD_BATCH_SIZE)) {
+    await postChangeSet(http, { workouts: batch });
   }
 }
 

@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import type { EpochDay } from '../calendar';
 import type { Settings } from '../entities';
 import { getDistanceUnit } from '../units';
-import { createValuesByStyle, type ValuesByStyle } from '../valuesByStyle';
+import { sumValuesByStyle, type ValuesByStyle } from '../valuesByStyle';
 import type { WorkoutSummary } from '../workouts/summary';
 
 import { type DayRange, groupByRange, splitRange } from './dayRanges';
@@ -57,9 +57,7 @@ export function calculatePeriodStatistics(
       createBucket(previousRange, filterByRange(summaries, previousRange), options).value,
     paceS100: calculateAveragePace(periodSummaries, getDistanceUnit(settings.units)),
     buckets,
-    styleShares: listStyleShares(
-      createValuesByStyle((style) => sum(buckets, ({ valuesByStyle }) => valuesByStyle[style])),
-    ),
+    styleShares: listStyleShares(sumValuesByStyle(buckets, ({ valuesByStyle }) => valuesByStyle)),
   };
 }
 

@@ -25,12 +25,12 @@ export function buildFixes(durationS: number): Fix[] {
 }
 
 /** By default, the swim lasts until the last fix. */
-export function buildWorkoutFromFixes(
+export function buildOpenWaterRecording(
   fixes: Fix[],
   overrides: Partial<OpenWaterRecording> = {},
-): Workout {
+): OpenWaterRecording {
   const durationS = overrides.durationS ?? fixes.at(-1)?.offsetS ?? 0;
-  const recording: OpenWaterRecording = {
+  return {
     mode: 'open_water',
     startTs: START_TS,
     endTs: START_TS + durationS,
@@ -40,6 +40,13 @@ export function buildWorkoutFromFixes(
     encodedTrack: encodeTrack(fixes),
     ...overrides,
   };
+}
+
+export function buildWorkoutFromFixes(
+  fixes: Fix[],
+  overrides: Partial<OpenWaterRecording> = {},
+): Workout {
+  const recording = buildOpenWaterRecording(fixes, overrides);
   return importWorkout(recording, { serial: SERIAL, utcOffsetMin: 0, weightKg: null });
 }
 
