@@ -5,10 +5,10 @@ import { systemClock } from '../../services/clock';
 import type { MeterLink } from '../../services/meter/MeterLink';
 import { createBrowser } from '../../services/native/browser';
 import { locationProvider } from '../../services/native/locationProvider';
-import { getRegionalSettings, uses24HourClock } from '../../services/native/region';
 import type { Services } from '../../services/Services';
 import { DEVELOPMENT_PORTS, getLoopbackUrl } from '../ports';
 
+import { getBrowserRegionalSettings, isBrowserClock24Hour } from './browserRegion';
 import {
   browserEvents,
   browserKeyValueStore,
@@ -19,12 +19,12 @@ import {
 import { PreviewMap } from './map/PreviewMap';
 
 /** Set it to `false` and reload to see the app as on Android without a Google Maps key. */
-const HAS_MAP_KEY = 'preview.hasMap';
+const HAS_MAP_STORAGE_KEY = 'preview.hasMap';
 
 function doNothing(): void {}
 
 export function createPreviewServices(meterLink: MeterLink): Services {
-  // In the pop-up that an authorization page returns to, this hands the result to the opener.
+  // In the pop-up that an authorization page returns to, this posts the result to the opener.
   maybeCompleteAuthSession();
 
   return {
@@ -37,14 +37,14 @@ export function createPreviewServices(meterLink: MeterLink): Services {
     meterLink,
     clock: systemClock,
     generateId: randomUUID,
-    getRegionalSettings,
-    uses24HourClock,
+    getRegionalSettings: getBrowserRegionalSettings,
+    uses24HourClock: isBrowserClock24Hour,
     deviceEvents: browserEvents,
     crashReporter: { recordError: (error) => console.error(error) },
     speech: browserSpeech,
     haptics: { playSuccess: doNothing, playTick: doNothing },
     locationProvider,
-    MapView: localStorage.getItem(HAS_MAP_KEY) === 'false' ? null : PreviewMap,
+    MapView: localStorage.getItem(HAS_MAP_STORAGE_KEY) === 'false' ? null : PreviewMap,
     browser: createBrowser(`${window.location.origin}/`),
     shareFile: downloadFile,
     setSystemAppearance: doNothing,

@@ -9,10 +9,8 @@ export function getRegionalSettings(): RegionalSettings {
   const [language = 'en'] = locales.flatMap(({ languageCode }) =>
     LANGUAGES.filter((code) => code === languageCode),
   );
-  const [{ measurementSystem, regionCode }] = locales;
-  // The "uk" system has miles on its roads, but metres in its pools.
-  const isImperial = measurementSystem ? measurementSystem === 'us' : regionCode === 'US';
-  const units = isImperial ? 'imperial' : 'metric';
+  // The "uk" measurement system counts as metric, because British pools are in metres.
+  const units = locales[0].measurementSystem === 'us' ? 'imperial' : 'metric';
   const firstWeekday = getCalendars()[0].firstWeekday ?? Weekday.MONDAY;
 
   return {
