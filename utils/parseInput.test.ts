@@ -22,15 +22,19 @@ describe('parseTime', () => {
     expect(parseTime('95.35', PACE_RULES)).toEqual({ value: 95.4 });
   });
 
+  it('reads seconds after a leading colon', () => {
+    expect(parseTime(':20', PACE_RULES)).toEqual({ value: 20 });
+  });
+
   it('reads hours', () => {
     expect(parseTime('1:00:00', PACE_RULES)).toEqual({ value: 3600 });
   });
 
-  it.each(['0', '0.04', '-5', '60:01'])('refuses "%s" as out of range after rounding', (text) => {
+  it.each(['0', '0.04', '-5', '60:01'])('rejects "%s" as out of range after rounding', (text) => {
     expect(parseTime(text, PACE_RULES)).toEqual({ error: 'out_of_range' });
   });
 
-  it.each(['1:75', '1:5', '1 35', 'fast', '1e2', '1..5'])('refuses "%s" as malformed', (text) => {
+  it.each(['1:75', '1:5', '1 35', 'fast', '1e2', '1..5'])('rejects "%s" as malformed', (text) => {
     expect(parseTime(text, PACE_RULES)).toEqual({ error: 'malformed' });
   });
 });
@@ -55,11 +59,11 @@ describe('parseNumber', () => {
     expect(parseNumber(text, LATITUDE_RULES)).toEqual({ value: -33.5 });
   });
 
-  it('refuses text whose two readings are both in range', () => {
+  it('rejects text whose two readings are both in range', () => {
     expect(parseNumber('1,500', PACE_RULES)).toEqual({ error: 'ambiguous' });
   });
 
-  it('refuses a fraction in a field for whole numbers', () => {
+  it('rejects a fraction in a field for whole numbers', () => {
     expect(parseNumber('2.5', DISTANCE_RULES)).toEqual({ error: 'not_whole' });
   });
 

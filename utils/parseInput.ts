@@ -4,7 +4,7 @@ import { SECONDS_PER_MINUTE } from '../domain/units';
 export interface NumberRules {
   min: number;
   max: number;
-  /** The value is rounded to this precision before its range is checked. 0 refuses fractions. */
+  /** The value is rounded to this precision before its range is checked. 0 rejects fractions. */
   fractionDigits: number;
 }
 
@@ -14,8 +14,8 @@ export type ParseResult = { value: number } | { error: ParseError };
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** Digits in groups of three with one separator, then decimals after another: "1,500.5". */
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?!\2)([.,]\d+)?$/;
-/** "1:35", "1:35.25" or "1:05:00". */
-const CLOCK_PATTERN = /^\d+(:[0-5]\d){1,2}([.,]\d*)?$/;
+/** ":20", "1:35", "1:35.25" or "1:05:00". */
+const CLOCK_PATTERN = /^\d*(:[0-5]\d){1,2}([.,]\d*)?$/;
 
 /**
  * Reads a typed number. "1,500" can mean 1500 or 1.5, so `rules` decide between the two readings,
