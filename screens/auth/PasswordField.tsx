@@ -7,14 +7,22 @@ import { TextField, type TextFieldProps } from '../../components/TextField';
 
 import { MIN_PASSWORD_LENGTH } from './credentialSchemas';
 
+interface PasswordFieldProps<Values extends FieldValues> extends Omit<
+  TextFieldProps<Values, Values>,
+  'label'
+> {
+  label?: string;
+}
+
 export function PasswordField<Values extends FieldValues>(
-  props: TextFieldProps<Values, Values>,
+  props: PasswordFieldProps<Values>,
 ): ReactNode {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
 
   return (
     <TextField
+      label={t('auth.password')}
       secureTextEntry={!isVisible}
       autoCapitalize="none"
       autoCorrect={false}
@@ -34,12 +42,13 @@ export function PasswordField<Values extends FieldValues>(
 
 /** States the length rule, and lets the phone's password manager suggest a password. */
 export function NewPasswordField<Values extends FieldValues>(
-  props: TextFieldProps<Values, Values>,
+  props: PasswordFieldProps<Values>,
 ): ReactNode {
   const { t } = useTranslation();
 
   return (
     <PasswordField
+      label={t('auth.newPassword')}
       hint={t('auth.passwordHint', { min: MIN_PASSWORD_LENGTH })}
       autoComplete="new-password"
       returnKeyType="go"

@@ -19,7 +19,7 @@ async function submitCode(code: string) {
 }
 
 describe('Reset password', () => {
-  it('sets the new password and leads to Home', async () => {
+  it('sets the new password and navigates to Home', async () => {
     const serverAccount = await openForgotPassword();
     await pressButton('Send code');
 

@@ -32,6 +32,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     },
     fieldErrors: [{ status: HttpStatusCode.BadRequest, name: 'code', messageKey: 'codeIncorrect' }],
   });
+  const { control, setFocus } = form;
 
   return (
     <Screen header={<StackHeader title={t('auth.forgotPassword.title')} />}>
@@ -41,7 +42,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
         message={t('auth.resetPassword.message', { email })}
       />
       <TextField
-        control={form.control}
+        control={control}
         name="code"
         label={t('auth.resetPassword.code')}
         hint={t('auth.resetPassword.codeHint')}
@@ -49,14 +50,9 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
         autoComplete="one-time-code"
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        onSubmitEditing={() => setFocus('newPassword')}
       />
-      <NewPasswordField
-        control={form.control}
-        name="newPassword"
-        label={t('auth.newPassword')}
-        onSubmitEditing={request.submitForm}
-      />
+      <NewPasswordField control={control} name="newPassword" onSubmitEditing={request.submitForm} />
       <SubmitButton label={t('auth.resetPassword.submit')} request={request} />
       <ResendCodeButton email={email} />
     </Screen>

@@ -11,7 +11,7 @@ async function renderSignIn() {
 }
 
 describe('Sign in', () => {
-  it('leads to Home', async () => {
+  it('navigates to Home', async () => {
     await renderSignIn();
 
     await submitSignIn({ ...CREDENTIALS, email: ' Swimmer@example.com ' });
@@ -19,7 +19,7 @@ describe('Sign in', () => {
     expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   });
 
-  it('asks for both fields without sending a request', async () => {
+  it('reports empty fields without sending a request', async () => {
     const services = await renderSignIn();
 
     await pressButton('Sign in');
@@ -37,7 +37,7 @@ describe('Sign in', () => {
     expect(await screen.findByText('That email and password don’t match.')).toBeVisible();
   });
 
-  it('reports a missing network and keeps what was typed', async () => {
+  it('reports a network failure and keeps the typed password', async () => {
     const services = await renderSignIn();
     services.server.setOffline(true);
 
@@ -50,7 +50,7 @@ describe('Sign in', () => {
   it.each([
     [429, 'Too many attempts'],
     [503, 'Lanecall isn’t answering'],
-  ])('explains status %i', async (status, expectedTitle) => {
+  ])('reports HTTP status %i', async (status, expectedTitle) => {
     const services = await renderSignIn();
     services.server.forcedStatus = status;
 
@@ -67,7 +67,7 @@ describe('Sign in', () => {
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
   });
 
-  it('explains an expired session and fills in its email', async () => {
+  it('reports an expired session and prefills its email', async () => {
     const { services, serverAccount } = await renderSignedInApp();
 
     services.server.apiServer.accounts.revokeTokens(serverAccount);

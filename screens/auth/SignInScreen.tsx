@@ -6,7 +6,6 @@ import { z } from 'zod';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { LanguagePicker } from '../../components/LanguagePicker';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -16,6 +15,7 @@ import { selectExpiredEmail } from '../../stores/sessionStore';
 
 import { createEmailSchema, createPasswordSchema } from './credentialSchemas';
 import { EmailField } from './EmailField';
+import { LanguagePicker } from './LanguagePicker';
 import { PasswordField } from './PasswordField';
 import { SubmitButton } from './SubmitButton';
 import { useRequestForm } from './useRequestForm';
@@ -63,7 +63,6 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
       <PasswordField
         control={control}
         name="password"
-        label={t('auth.password')}
         returnKeyType="go"
         onSubmitEditing={request.submitForm}
       />
@@ -84,12 +83,12 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
 }
 
 const styles = StyleSheet.create({
-  // The space above the logo shrinks on a short screen.
+  // The space around the logo shrinks on a short screen.
   brand: {
     alignItems: 'center',
     flexGrow: 1,
-    justifyContent: 'flex-end',
-    maxHeight: 250,
+    justifyContent: 'center',
+    maxHeight: 210,
     paddingBottom: 10,
   },
   wordmark: { fontSize: 40, lineHeight: 46, marginTop: 8 },

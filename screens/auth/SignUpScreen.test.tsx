@@ -12,7 +12,7 @@ async function fillSignUp(password = CREDENTIALS.password) {
 }
 
 describe('Sign up', () => {
-  it('leads to Home without a restore', async () => {
+  it('navigates to Home without a restore', async () => {
     const services = await fillSignUp();
     services.server.delayMs = 5000;
 
@@ -32,7 +32,7 @@ describe('Sign up', () => {
     expect(await screen.findByText(/That email already has an account/)).toBeVisible();
   });
 
-  it('refuses a short password', async () => {
+  it('rejects a short password', async () => {
     await fillSignUp('short');
 
     await pressButton('Create account');
@@ -50,7 +50,7 @@ describe('Sign up', () => {
     );
   });
 
-  it('takes the email from Sign in', async () => {
+  it('prefills the email from Sign in', async () => {
     await renderApp();
     await fillField('Email', 'swimmer@example.com');
 

@@ -18,7 +18,7 @@ describe('createEmailSchema', () => {
   });
 
   it.each(['swimmer', 'swimmer@example', 'swimmer@example,com', 'swim mer@example.com'])(
-    'refuses "%s"',
+    'rejects "%s"',
     (text) => {
       expect(() => createEmailSchema(t).parse(text)).toThrow('Enter an email like');
     },
@@ -36,7 +36,7 @@ describe('createNewPasswordSchema', () => {
   it.each([
     ['7 emoji', '🏊'.repeat(7), 'Use at least 8 characters.'],
     ['129 characters', 'a'.repeat(129), 'Use 128 characters or fewer.'],
-  ])('refuses %s', (_name, password, expectedMessage) => {
+  ])('rejects %s', (_name, password, expectedMessage) => {
     expect(() => createNewPasswordSchema(t).parse(password)).toThrow(expectedMessage);
   });
 });
@@ -46,7 +46,7 @@ describe('createResetCodeSchema', () => {
     expect(createResetCodeSchema(t).parse(text)).toBe('40617283');
   });
 
-  it('refuses 7 digits', () => {
+  it('rejects 7 digits', () => {
     expect(() => createResetCodeSchema(t).parse('4061728')).toThrow('Enter the 8 digits');
   });
 });

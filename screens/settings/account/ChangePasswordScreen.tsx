@@ -39,6 +39,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       },
     ],
   });
+  const { control, setFocus } = form;
 
   return (
     <Screen header={<StackHeader title={t('account.changePassword.title')} />}>
@@ -48,19 +49,14 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         message={t('account.changePassword.message')}
       />
       <PasswordField
-        control={form.control}
+        control={control}
         name="currentPassword"
         label={t('account.changePassword.currentPassword')}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        onSubmitEditing={() => setFocus('newPassword')}
       />
-      <NewPasswordField
-        control={form.control}
-        name="newPassword"
-        label={t('auth.newPassword')}
-        onSubmitEditing={request.submitForm}
-      />
+      <NewPasswordField control={control} name="newPassword" onSubmitEditing={request.submitForm} />
       <SubmitButton label={t('account.changePassword.submit')} request={request} />
     </Screen>
   );

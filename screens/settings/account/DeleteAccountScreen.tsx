@@ -44,7 +44,6 @@ export function DeleteAccountScreen(): ReactNode {
       <PasswordField
         control={form.control}
         name="password"
-        label={t('auth.password')}
         hint={t('account.deleteAccount.passwordHint')}
         returnKeyType="done"
       />

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LANGUAGE_OPTIONS } from './languageOptions';
-import { PickerField } from './PickerField';
+import { LANGUAGE_OPTIONS } from '../../components/languageOptions';
+import { PickerField } from '../../components/PickerField';
 
 /** Sets the language while signed out. A new account adopts it, and an existing one replaces it. */
 export function LanguagePicker(): ReactNode {

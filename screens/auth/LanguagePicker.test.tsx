@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickOption, renderApp } from '../test/renderApp';
+import { pickOption, renderApp } from '../../test/renderApp';
 
 it('translates the Sign in screen into the selected language', async () => {
   await renderApp();
