@@ -6,7 +6,7 @@ import { useTheme } from '../context/ThemeContext';
 
 import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 
 /** At a font scale of 1. */
 const MIN_CONTENT_WIDTH = 170;
@@ -16,7 +16,7 @@ interface BannerProps {
   title: string;
   message?: string;
   tone?: 'accent' | 'warning';
-  action?: Action;
+  action?: Action & { isBusy?: boolean };
 }
 
 /** A notice inside a screen. Its button moves under the text when the two do not fit in a row. */
@@ -26,16 +26,9 @@ export function Banner({ icon, title, message, tone = 'warning', action }: Banne
 
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[`${tone}Surface`] }]}>
-      <View style={[styles.content, { flexBasis }]}>
+      <View accessible style={[styles.content, { flexBasis }]}>
         <Icon name={icon} size={22} color={tone} />
-        <View accessible style={styles.texts}>
-          <Text variant="label">{title}</Text>
-          {message !== undefined && (
-            <Text variant="caption" color="textSecondary">
-              {message}
-            </Text>
-          )}
-        </View>
+        <TitleBlock title={title} caption={message} />
       </View>
       {action && <Button isCompact {...action} />}
     </View>
@@ -54,5 +47,4 @@ const styles = StyleSheet.create({
     paddingVertical: SIZES.gap,
   },
   content: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: 10 },
-  texts: { flex: 1 },
 });

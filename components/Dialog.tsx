@@ -80,7 +80,7 @@ export function Dialog({
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    borderRadius: 28,
+    borderRadius: SIZES.overlayRadius,
     borderWidth: StyleSheet.hairlineWidth,
     flexShrink: 1,
     marginBottom: 48,

@@ -5,6 +5,7 @@ import { SIZES } from '../context/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -37,16 +38,7 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} size={22} color={color} />}
       {leading}
-      <View style={styles.texts}>
-        <Text variant="label" color={color}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <TitleBlock title={title} caption={subtitle} color={color} />
       {value !== undefined && (
         <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
           {value}
@@ -72,6 +64,5 @@ const styles = StyleSheet.create({
     minHeight: 54,
     paddingVertical: 11,
   },
-  texts: { flex: 1 },
   value: { maxWidth: '50%' },
 });

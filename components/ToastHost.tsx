@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { DARK_THEME, SIZES } from '../context/theme';
+import { SIZES } from '../context/theme';
+import { useTheme } from '../context/ThemeContext';
 
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { TitleBlock } from './TitleBlock';
 import type { ToastContent } from './useToast';
 
 const TONE_ICONS = { success: 'checkmark-circle', error: 'alert-circle' } as const;
@@ -25,18 +26,13 @@ export function ToastHost(): ReactNode {
 }
 
 function ToastCard({ tone, title, message, action }: ToastContent): ReactNode {
+  const { colors } = useTheme();
+
   return (
     <View role="alert" style={styles.container}>
-      <Card isInverse style={styles.card}>
+      <Card isInverse style={[styles.card, { backgroundColor: colors.toast }]}>
         <Icon name={TONE_ICONS[tone]} size={24} color={tone} />
-        <View style={styles.texts}>
-          <Text variant="label">{title}</Text>
-          {message !== undefined && (
-            <Text variant="caption" color="textSecondary">
-              {message}
-            </Text>
-          )}
-        </View>
+        <TitleBlock title={title} caption={message} />
         {action && (
           <Button
             isCompact
@@ -58,13 +54,10 @@ const styles = StyleSheet.create({
   container: { maxWidth: SIZES.maxContentWidth, paddingHorizontal: SIZES.gap, width: '100%' },
   card: {
     alignItems: 'center',
-    borderColor: DARK_THEME.colors.divider,
-    borderWidth: 1,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.25)',
     flexDirection: 'row',
     minHeight: 56,
     paddingHorizontal: 14,
-    paddingVertical: 8,
+    paddingVertical: 9,
   },
-  texts: { flex: 1 },
 });
