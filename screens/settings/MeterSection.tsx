@@ -17,7 +17,7 @@ export function MeterSection(): ReactNode {
       {meter && (
         <ListRow
           icon="hardware-chip-outline"
-          title={t('settings.meter.deviceInfo')}
+          title={t('meter.device.title')}
           value={meter.name}
           onPress={() => navigation.navigate('DeviceInfo')}
         />
@@ -25,7 +25,7 @@ export function MeterSection(): ReactNode {
       {meter && (
         <ListRow
           icon="options-outline"
-          title={t('settings.meter.configuration')}
+          title={t('configuration.title')}
           onPress={() => navigation.navigate('Configuration')}
         />
       )}

@@ -25,15 +25,17 @@ export function ProfileCard(): ReactNode {
       <Touchable accessibilityHint={t('settings.name.title')} onPress={() => setIsEditing(true)}>
         <Card isInverse style={styles.card}>
           <Avatar name={displayName || user.email} />
-          <View style={styles.texts}>
-            <Text variant="value" numberOfLines={2}>
-              {displayName || t('settings.name.prompt')}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <View style={styles.fill}>
+            <View style={styles.nameRow}>
+              <Text variant="value" numberOfLines={2} style={styles.fill}>
+                {displayName || t('settings.name.prompt')}
+              </Text>
+              <Icon name="pencil" size={18} color="textSecondary" />
+            </View>
+            <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
               {user.email}
             </Text>
           </View>
-          <Icon name="pencil" size={18} color="textSecondary" />
         </Card>
       </Touchable>
       {isEditing && <NameSheet onClose={() => setIsEditing(false)} />}
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 52,
   },
-  texts: { flex: 1 },
+  nameRow: { alignItems: 'center', flexDirection: 'row', gap: 8 },
+  fill: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildMeter, buildPoolWorkout } from '../../test/builders/recordBuilders';
 import {
   fillField,
   openTab,
@@ -45,6 +46,36 @@ it.each([
   expect(getServerSettings()).toMatchObject(expected);
 });
 
+it('applies the appearance to system views', async () => {
+  const { services } = await renderSettings();
+
+  await pickOption('Appearance', 'Dark');
+
+  expect(services.setSystemAppearance).toHaveBeenLastCalledWith('dark');
+});
+
+it.each([
+  ['Device info', 'Device info'],
+  ['Configuration', 'Configuration'],
+  ['Pair another meter', 'Pair meter'],
+])('navigates from the row "%s" to %s', async (rowName, expectedTitle) => {
+  await renderSignedInApp({ meters: [buildMeter()] });
+  await openTab('Settings');
+
+  await pressButton(rowName);
+
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeVisible();
+});
+
+it('rewrites no workout when the weight changes', async () => {
+  const { serverAccount } = await renderSignedInApp({ workouts: [buildPoolWorkout()] });
+  await openTab('Settings');
+
+  await saveField('Weight', 'Your weight', '80');
+
+  expect(serverAccount.listRecords('workouts')).toMatchObject([buildPoolWorkout()]);
+});
+
 it('stores a weight typed in pounds as kilograms', async () => {
   const { getServerSettings } = await renderSettings({ weightUnit: 'lb' });
 
@@ -70,7 +101,7 @@ it('removes the weekly goal when its field is emptied', async () => {
   expect(getServerSettings().weeklyGoalM).toBeNull();
 });
 
-it('explains a weight that is out of range', async () => {
+it('rejects a weight that is out of range', async () => {
   await renderSettings();
 
   await saveField('Weight', 'Your weight', '7');
@@ -78,7 +109,7 @@ it('explains a weight that is out of range', async () => {
   expect(screen.getByText('It must be from 20 to 300.')).toBeVisible();
 });
 
-it('asks before discarding typed text', async () => {
+it('requires confirmation before discarding typed text', async () => {
   await renderSettings();
   await pressButton('Weight');
   await fillField('Your weight', '72');

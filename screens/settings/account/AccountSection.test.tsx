@@ -25,7 +25,7 @@ describe('Sign out', () => {
     await pressButton('Sign out');
   }
 
-  it('says that everything is backed up', async () => {
+  it('reports a complete backup when the queue is empty', async () => {
     await openSettings();
 
     await pressButton('Sign out');
@@ -33,13 +33,13 @@ describe('Sign out', () => {
     expect(screen.getByText(/^Everything is backed up/)).toBeOnTheScreen();
   });
 
-  it('says when a change is waiting', async () => {
+  it('counts the pending changes', async () => {
     await openDialogWithChange();
 
     expect(screen.getByText(/^1 change isn’t backed up yet/)).toBeOnTheScreen();
   });
 
-  it('leads to Sign in once confirmed', async () => {
+  it('navigates to Sign in once confirmed', async () => {
     await openDialogWithChange();
 
     await pressButton('Sign out anyway');
@@ -90,7 +90,7 @@ describe('Delete account', () => {
     expect(screen.getByText('3')).toBeVisible();
   });
 
-  it('deletes the account and leads to Sign in', async () => {
+  it('deletes the account and navigates to Sign in', async () => {
     const { services } = await openSettings();
 
     await submitDeletion(CREDENTIALS.password);

@@ -24,7 +24,7 @@ async function openSettings(services: TestServices) {
 }
 
 describe('BackupCard', () => {
-  it('counts the changes that wait while offline', async () => {
+  it('counts the pending changes while offline', async () => {
     const services = await createPhoneWithQueue();
     setOnline(services, false);
 
@@ -34,7 +34,7 @@ describe('BackupCard', () => {
     expect(screen.getByText(/^You’re offline/)).toBeVisible();
   });
 
-  it('says that all is backed up once the network returns', async () => {
+  it('reports a complete backup after the network reconnects', async () => {
     const services = await createPhoneWithQueue();
     setOnline(services, false);
     await openSettings(services);

@@ -55,16 +55,16 @@ export function BackupCard(): ReactNode {
   );
 }
 
-function useBackupStatus(waitingCount: number, rejectedCount: number): BackupStatus {
+function useBackupStatus(pendingCount: number, rejectedCount: number): BackupStatus {
   const { t } = useTranslation();
   const isRestored = useAccountData(({ pullState }) => pullState.isRestored);
   const hasFailed = useBackup(({ failure }) => failure !== null);
 
-  if (waitingCount > 0) {
+  if (pendingCount > 0) {
     return {
       icon: hasFailed ? 'cloud-offline' : 'cloud-upload',
       color: hasFailed ? 'warning' : 'accent',
-      title: t('backup.waiting', { count: waitingCount }),
+      title: t('backup.waiting', { count: pendingCount }),
       message: t('backup.running'),
     };
   }
