@@ -6,7 +6,7 @@ import type { RecordKind } from '../domain/records';
 
 import { Icon } from './Icon';
 
-/** Marks a record that is waiting for backup or that the server refused. Otherwise it is empty. */
+/** Marks a record that is queued for backup or that the server rejected. */
 export function BackupMark({ kind, id }: { kind: RecordKind; id: string }): ReactNode {
   const { t } = useTranslation();
   const queueEntry = useAccountData(({ queue }) =>

@@ -69,7 +69,7 @@ export function PickerField<Value extends string | number>({
       ) : (
         <>
           <View aria-hidden>{trigger}</View>
-          {/* The picker draws an unthemed field, so it lies invisibly over ours and takes the tap. */}
+          {/* The native field has no theme, so it is a transparent touch target over `trigger`. */}
           <NativePicker {...choice} onChange={selectValue} style={styles.invisiblePicker} />
         </>
       )}

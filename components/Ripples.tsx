@@ -11,7 +11,7 @@ interface RipplesProps {
   color?: ColorName;
 }
 
-/** Rings of water around an icon or a picture. */
+/** Concentric translucent circles behind an icon or a picture. */
 export function Ripples({
   size,
   color = 'accent',

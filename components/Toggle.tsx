@@ -18,6 +18,7 @@ interface ToggleProps {
   onChange: (isOn: boolean) => void;
 }
 
+/** A themed switch. React Native's `Switch` has a different shape and size on each platform. */
 export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
   const { colors } = useTheme();
   const thumbOffset = isOn ? TRACK_WIDTH - TRACK_HEIGHT : 0;

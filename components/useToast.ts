@@ -8,7 +8,7 @@ import type { Action } from './Button';
 
 const SHORT_VISIBILITY_MS = 3000;
 const LONG_VISIBILITY_MS = 6000;
-/** Lets a sheet that is closing unmount first; its toast host would take the toast away with it. */
+/** A closing sheet must unmount first, or its own `ToastHost` would unmount with the toast in it. */
 const SHOW_DELAY_MS = 100;
 
 export interface ToastContent {

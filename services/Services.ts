@@ -56,7 +56,7 @@ export interface LocationProvider {
 
 export interface Browser {
   openPage: (url: string) => Promise<void>;
-  /** The URL at which an authorization page hands control back to the app. */
+  /** The redirect URL that returns from an authorization page to the app. */
   returnUrl: string;
   /** Resolves to `returnUrl` with its query, or to null if the user closed the page. */
   openAuthorizationPage: (url: string) => Promise<string | null>;
@@ -68,7 +68,7 @@ export interface SharedFile {
   content: string | Uint8Array;
 }
 
-/** Everything outside JavaScript that the app depends on. An entry point hands it to `App`. */
+/** Everything outside JavaScript that the app depends on. An entry point passes it to `App`. */
 export interface Services {
   server: ServerConnection;
   keyValueStore: KeyValueStore;

@@ -40,7 +40,7 @@ it.each([
   ['abc', 'Use 2 characters or fewer.'],
   ['\u3000', 'Enter a name.'],
   ['\u001f', 'Enter a name.'],
-])('refuses the name %j', (text, expected) => {
+])('rejects the name %j', (text, expected) => {
   expect(getErrorMessage(schemas.createNameSchema(1, 2), text)).toBe(expected);
 });
 

@@ -15,7 +15,7 @@ import type { QuantityFormatter } from './QuantityFormatter';
 const POOL_LENGTH_RULES = { min: MIN_POOL_LENGTH, max: MAX_POOL_LENGTH, fractionDigits: 2 };
 const THIRD_SUFFIX_PATTERN = /(\s*1⁄3|\s+1\/3)\s*$/;
 const THIRD_OF_100_DECIMALS = [33.3, 33.33];
-/** Control characters and lone surrogates, which a pasted name can hold and the server refuses. */
+/** Control characters and lone surrogates, which a pasted name can hold and the server rejects. */
 const UNPRINTABLE_PATTERN = /[\p{Cc}\p{Cs}]+/gu;
 
 /** Zod schemas from typed text to values, with messages in the user's language. */

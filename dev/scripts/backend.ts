@@ -69,8 +69,9 @@ export function isPortOpen(port: number): Promise<boolean> {
 export async function waitForPort(port: number): Promise<void> {
   const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await isPortOpen(port))) {
-    if (Date.now() > deadlineMs)
+    if (Date.now() > deadlineMs) {
       throw new Error(`Port ${port} did not open within ${STARTUP_TIMEOUT_MS} ms`);
+    }
     await setTimeout(POLL_INTERVAL_MS);
   }
 }

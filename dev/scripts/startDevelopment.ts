@@ -19,8 +19,9 @@ import {
 
 async function checkPortsAreFree(): Promise<void> {
   for (const port of Object.values(ports)) {
-    if (await isPortOpen(port))
+    if (await isPortOpen(port)) {
       throw new PrerequisiteError(`Port ${port} is in use. Stop the program that listens on it.`);
+    }
   }
 }
 

@@ -24,8 +24,9 @@ function findChromium(): string {
     directories.map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
   return executablePath;
 }
 
