@@ -59,7 +59,8 @@ export function* generateHistoryCsv(
   yield formatCsv(COLUMNS, [], locale);
   for (const summaries of splitIntoBatches(history.summaries, PART_ROW_COUNT)) {
     const rows = summaries.map((summary) => buildRow(summary, history, locale));
-    yield CSV_LINE_BREAK + formatCsvLines(COLUMNS, rows, locale);
+    // `join` makes one flat string. With `+`, V8 would retain a rope with two nodes for each cell.
+    yield [CSV_LINE_BREAK, formatCsvLines(COLUMNS, rows, locale)].join('');
   }
 }
 
