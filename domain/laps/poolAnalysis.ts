@@ -9,7 +9,7 @@ import {
   type Pool,
   sumLaps,
 } from './lapFigures';
-import { detectTurnErrors, listAffectedLapIndexes, type TurnError } from './turnErrors';
+import { detectTurnErrors, type TurnError } from './turnErrors';
 
 export interface AnalyzedLap extends Lap {
   lapIndex: number;
@@ -45,10 +45,6 @@ export interface PoolAnalysis {
 
 export function analyzePoolWorkout(workout: PoolWorkout): PoolAnalysis {
   const turnErrors = detectTurnErrors(workout.segments);
-  const turnErrorsByLapIndex = new Map(
-    turnErrors.flatMap((error) => listAffectedLapIndexes(error).map((index) => [index, error])),
-  );
-
   const analysis: PoolAnalysis = { sets: [], laps: [], turnErrors, initialRestDurationS: 0 };
   for (const segment of workout.segments) {
     if (segment.kind === 'rest') {
@@ -56,10 +52,7 @@ export function analyzePoolWorkout(workout: PoolWorkout): PoolAnalysis {
       if (previousSet) previousSet.restDurationS += segment.durationS;
       else analysis.initialRestDurationS += segment.durationS;
     } else if (segment.laps.length > 0) {
-      const laps = analyzeLaps(segment.laps, analysis.laps.length, workout).map((lap) => ({
-        ...lap,
-        turnError: turnErrorsByLapIndex.get(lap.lapIndex),
-      }));
+      const laps = analyzeLaps(segment.laps, analysis.laps.length, workout);
       analysis.sets.push({
         ...calculateSetFigures(segment, workout),
         setIndex: analysis.sets.length,
@@ -69,18 +62,23 @@ export function analyzePoolWorkout(workout: PoolWorkout): PoolAnalysis {
       analysis.laps.push(...laps);
     }
   }
+
+  for (const turnError of turnErrors) {
+    const { lapIndex, lapCount } = turnError;
+    for (const lap of analysis.laps.slice(lapIndex, lapIndex + lapCount)) lap.turnError = turnError;
+  }
   return analysis;
 }
 
 /** The figures of consecutive `laps`, the first of which has the index `firstLapIndex`. */
 export function analyzeLaps(laps: Lap[], firstLapIndex: number, pool: Pool): AnalyzedLap[] {
   return laps.map((lap, index) => ({
-    ...lap,
     lapIndex: firstLapIndex + index,
     distanceM: calculatePoolDistanceM(lap.lengths, pool),
     paceS100: calculateLapPace(lap, pool),
     swolf: calculateSwolf([lap]),
     strokesPerLength: calculateStrokesPerLength([lap]),
+    ...lap,
   }));
 }
 
