@@ -1,7 +1,7 @@
 import { calculateSplitBars, getDefaultSplitDistance } from './splitBars';
 
-function calculateBars(paces: (number | null)[]) {
-  return calculateSplitBars(paces.map((paceS100) => ({ paceS100 })));
+function buildSplits(paces: (number | null)[], distanceM = 100) {
+  return paces.map((paceS100) => ({ distanceM, paceS100 }));
 }
 
 describe('calculateSplitBars', () => {
@@ -12,17 +12,30 @@ describe('calculateSplitBars', () => {
     ['gives a split without a pace no bar', [100, null], [1, 0]],
     ['keeps a difference visible beside a long stop', [100, 110, 3000], [1, 0.95, 0.45]],
   ])('%s', (_description, paces, expected) => {
-    const fractions = calculateBars(paces).map(({ fraction }) => fraction);
+    const fractions = calculateSplitBars(buildSplits(paces)).map(({ fraction }) => fraction);
 
     expect(fractions).toEqual(expected.map((fraction) => expect.closeTo(fraction)));
   });
 
   it('flags the fastest split', () => {
-    expect(calculateBars([120, 110, 130]).map(({ isFastest }) => isFastest)).toEqual([
-      false,
-      true,
-      false,
-    ]);
+    const bars = calculateSplitBars(buildSplits([120, 110, 130]));
+
+    expect(bars.map(({ isFastest }) => isFastest)).toEqual([false, true, false]);
+  });
+
+  it('does not flag a short remainder as the fastest split', () => {
+    const bars = calculateSplitBars([...buildSplits([120, 110]), ...buildSplits([70], 20)]);
+
+    expect(bars.map(({ isFastest }) => isFastest)).toEqual([false, true, false]);
+  });
+
+  it.each([
+    [70, 1],
+    [430, 0.45],
+  ])('clamps a short remainder at %d s to the scale of the full splits', (paceS100, expected) => {
+    const bars = calculateSplitBars([...buildSplits([100, 150]), ...buildSplits([paceS100], 8)]);
+
+    expect(bars.map(({ fraction }) => fraction)).toEqual([1, 0.45, expected]);
   });
 });
 

@@ -7,6 +7,8 @@ const MIN_DEFAULT_SPLIT_COUNT = 3;
 const MIN_BAR_FRACTION = 0.45;
 /** The scale spans at least this ratio of paces, so that an even swim looks even. */
 const MIN_PACE_RATIO = 1.12;
+/** GPS error and leaving the water dominate the pace of a shorter remainder. */
+const MIN_COMPARABLE_FRACTION = 0.5;
 
 export interface SplitBar {
   split: Split;
@@ -17,11 +19,13 @@ export interface SplitBar {
 
 /** Bars scale with speed, so one long stop does not flatten the differences between the rest. */
 export function calculateSplitBars(splits: Split[]): SplitBar[] {
-  const [fastestPace = 1, slowestPace = 1] = extent(splits, ({ paceS100 }) => paceS100);
+  const minDistanceM = (splits[0]?.distanceM ?? 0) * MIN_COMPARABLE_FRACTION;
+  const comparableSplits = splits.filter(({ distanceM }) => distanceM >= minDistanceM);
+  const [fastestPace = 1, slowestPace = 1] = extent(comparableSplits, ({ paceS100 }) => paceS100);
   const scaleSpeed = scaleLinear(
     [1 / Math.max(slowestPace, fastestPace * MIN_PACE_RATIO), 1 / fastestPace],
     [MIN_BAR_FRACTION, 1],
-  );
+  ).clamp(true);
 
   return splits.map((split) => ({
     split,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { decodeTrack, encodeTrack } from './trackEncoding';
 
-function buildFixesAt(offsets) {
+function buildFixesFromOffsets(offsets) {
   return offsets.map((offsetS) => ({ offsetS, lat: 45, lon: 7 }));
 }
 
@@ -11,7 +11,7 @@ it('encodes positions as a six-decimal polyline', () => {
 });
 
 it('encodes equal time deltas as one run', () => {
-  const { timeDeltaRuns } = encodeTrack(buildFixesAt([5, 6, 7, 8, 20]));
+  const { timeDeltaRuns } = encodeTrack(buildFixesFromOffsets([5, 6, 7, 8, 20]));
 
   expect(timeDeltaRuns).toEqual([
     [5, 1],
@@ -21,7 +21,7 @@ it('encodes equal time deltas as one run', () => {
 });
 
 it('accumulates no error from fractional offsets', () => {
-  const fixes = decodeTrack(encodeTrack(buildFixesAt([1.4, 2.8, 4.2, 5.6])));
+  const fixes = decodeTrack(encodeTrack(buildFixesFromOffsets([1.4, 2.8, 4.2, 5.6])));
 
   expect(fixes.map((fix) => fix.offsetS)).toEqual([1, 3, 4, 6]);
 });
