@@ -4,7 +4,6 @@ import { getLocalDay } from '../../domain/calendar';
 import type { Workout } from '../../domain/entities';
 import { MS_PER_SECOND, SECONDS_PER_HOUR } from '../../domain/units';
 import { importWorkout } from '../../domain/workouts/importWorkout';
-import type { Recording } from '../../domain/workouts/recording';
 
 import { createRandom } from './random';
 import { generateSeasonalSwim } from './seasonalSwim';
@@ -24,17 +23,14 @@ interface BenchmarkHistoryOptions {
 }
 
 /** Exactly `count` swims, oldest first: one every other day, or more often to fit ten years. */
-export function generateRecordings({ seed, count }: BenchmarkHistoryOptions): Recording[] {
+export function generateWorkouts({ seed, count }: BenchmarkHistoryOptions): Workout[] {
   const random = createRandom(seed);
   const intervalS = Math.min(MAX_INTERVAL_S, Math.floor(MAX_SPAN_S / count));
 
   return range(count).map((index) => {
     const startTs = LAST_START_MS / MS_PER_SECOND - (count - 1 - index) * intervalS;
     const day = getLocalDay({ timestampMs: startTs * MS_PER_SECOND, utcOffsetMin: 0 });
-    return generateSeasonalSwim({ day, startTs, progress: index / count }, random);
+    const recording = generateSeasonalSwim({ day, startTs, progress: index / count }, random);
+    return importWorkout(recording, IMPORT_CONTEXT);
   });
-}
-
-export function generateWorkouts(options: BenchmarkHistoryOptions): Workout[] {
-  return generateRecordings(options).map((recording) => importWorkout(recording, IMPORT_CONTEXT));
 }

@@ -1,8 +1,7 @@
 import { calculateCourseDistanceM } from '../../domain/courses/distances';
 import type { Coordinate, Course } from '../../domain/entities';
 
-/** Before every demo swim and every edit in the app, so that seeding again overwrites nothing. */
-const UPDATED_AT = '2015-01-01T00:00:00.000Z';
+import { DEMO_UPDATED_AT } from './demoTimestamp';
 
 /** In the north basin of Lake Annecy, France. */
 export const LAKE_START: Coordinate = { lat: 45.9015, lon: 6.149 };
@@ -36,5 +35,5 @@ export const DEMO_COURSES = [
 
 function createCourse(id: string, name: string, waypoints: Coordinate[]): Course {
   const distanceM = calculateCourseDistanceM(waypoints);
-  return { id, name, waypoints, distanceM, deleted: false, updatedAt: UPDATED_AT };
+  return { id, name, waypoints, distanceM, deleted: false, updatedAt: DEMO_UPDATED_AT };
 }

@@ -2,10 +2,8 @@ import type { Program, Step } from '../../domain/entities';
 import { createRestStep, createSwimStep } from '../../domain/programs/steps';
 import type { Recording } from '../../domain/workouts/recording';
 
+import { DEMO_UPDATED_AT } from './demoTimestamp';
 import { generateProgramSwim } from './programSwim';
-
-/** Before every edit in the app, so that seeding again overwrites nothing. */
-const UPDATED_AT = '2015-01-01T00:00:00.000Z';
 
 export const DEMO_PROGRAMS = [
   createProgram('demo-program-threshold', 'Threshold 100s', [
@@ -50,5 +48,5 @@ export function applyDemoPrograms(recordings: Recording[]): Recording[] {
 }
 
 function createProgram(id: string, name: string, steps: Step[]): Program {
-  return { id, name, distanceUnit: 'm', steps, deleted: false, updatedAt: UPDATED_AT };
+  return { id, name, distanceUnit: 'm', steps, deleted: false, updatedAt: DEMO_UPDATED_AT };
 }

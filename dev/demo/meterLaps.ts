@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../../domain/batches';
 import type { Lap } from '../../domain/entities';
 import type { TurnError } from '../../domain/laps/turnErrors';
 
@@ -24,14 +25,11 @@ export function injectTurnError(lengths: Length[], kind: TurnError['kind']): Len
 
 /** The meter closes a lap at each announcement, and before each rest. */
 export function groupIntoLaps(lengths: Length[], style: Lap['style'], lapSize: number): Lap[] {
-  const laps: Lap[] = [];
-  for (let index = 0; index < lengths.length; index += lapSize) {
-    const lapLengths = lengths.slice(index, index + lapSize);
+  return splitIntoBatches(lengths, lapSize).map((lapLengths) => {
     const { durationTenthsS, strokes } = lapLengths.reduce(addLengths);
     const durationS = durationTenthsS / TENTHS_PER_SECOND;
-    laps.push({ style, durationS, strokes, lengths: lapLengths.length });
-  }
-  return laps;
+    return { style, durationS, strokes, lengths: lapLengths.length };
+  });
 }
 
 export function createLength(durationS: number, strokes: number): Length {
