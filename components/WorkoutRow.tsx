@@ -9,6 +9,7 @@ import { SIZES } from '../context/theme';
 import type { EpochDay } from '../domain/calendar';
 import { getWorkoutUnit } from '../domain/units';
 import type { WorkoutSummary } from '../domain/workouts/summary';
+import { isDistanceUnknown } from '../domain/workouts/totals';
 
 import { BackupMark } from './BackupMark';
 import { DotLabel } from './DotLabel';
@@ -32,6 +33,9 @@ export function WorkoutRow({ summary, hasPersonalBest, sectionDay }: WorkoutRowP
   const { dates, quantities } = useFormatters();
   const { units } = useSettings();
   const date = dates.formatRelativeDay(summary.localDay, 'medium', sectionDay);
+  const distance = isDistanceUnknown(summary)
+    ? t('history.noDistance')
+    : quantities.formatDistance(summary.distanceM, getWorkoutUnit(summary, units));
 
   return (
     <Touchable
@@ -42,9 +46,7 @@ export function WorkoutRow({ summary, hasPersonalBest, sectionDay }: WorkoutRowP
       <View style={styles.fill}>
         <View style={styles.line}>
           <View style={[styles.line, styles.fill]}>
-            <Text variant="rowTitle">
-              {quantities.formatDistance(summary.distanceM, getWorkoutUnit(summary, units))}
-            </Text>
+            <Text variant="rowTitle">{distance}</Text>
             {hasPersonalBest && (
               <Icon name="trophy" size={15} color="trophy" label={t('common.personalBest')} />
             )}

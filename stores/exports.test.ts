@@ -77,7 +77,7 @@ describe('sendWorkout', () => {
     expect(account.serverAccount.getRecord('workouts', WORKOUT.id).exports).toEqual({});
   });
 
-  it('learns that another phone has disconnected the platform', async () => {
+  it('pulls the removal of a link that another phone has deleted', async () => {
     const account = await createAccount();
     account.serverAccount.writeExportLinks([]);
 

@@ -16,6 +16,11 @@ export function recalculateTotals(workout: Workout): Workout {
   return { ...updated, calories: roundHalfUp(calculateCalories(updated, null), 1) };
 }
 
+/** True for an open water workout without a GPS track, whose `distanceM` of 0 is no measurement. */
+export function isDistanceUnknown(workout: Pick<Workout, 'mode' | 'distanceM'>): boolean {
+  return workout.mode === 'open_water' && workout.distanceM === 0;
+}
+
 function calculatePoolTotals(workout: PoolWorkout): Totals {
   const { durationS, lengths } = sumLaps(listLaps(workout.segments));
   const restDurationS = sum(workout.segments, (segment) =>

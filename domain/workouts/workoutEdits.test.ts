@@ -8,7 +8,7 @@ import { correctLengths, mergeLaps } from '../laps/lapEdits';
 
 import { changePool, changeWorkoutStyle, restoreOriginal, revertWorkout } from './workoutEdits';
 
-const LONG_COURSE = { poolLength: 50, poolUnit: 'm' };
+const POOL_50_M = { poolLength: 50, poolUnit: 'm' };
 
 describe('changePool', () => {
   it.each([
@@ -57,10 +57,7 @@ describe('changeWorkoutStyle', () => {
 describe('restoreOriginal', () => {
   it('undoes every edit since the import', () => {
     const imported = buildPoolWorkout();
-    const edited = changePool(
-      correctLengths(changeWorkoutStyle(imported, 'fly'), 0, 3),
-      LONG_COURSE,
-    );
+    const edited = changePool(correctLengths(changeWorkoutStyle(imported, 'fly'), 0, 3), POOL_50_M);
 
     expect(restoreOriginal(edited)).toEqual(imported);
   });
@@ -74,7 +71,7 @@ describe('revertWorkout', () => {
   it('keeps earlier edits', () => {
     const previous = mergeLaps(buildPoolWorkout(), 0);
 
-    expect(revertWorkout(changePool(previous, LONG_COURSE), previous)).toEqual(previous);
+    expect(revertWorkout(changePool(previous, POOL_50_M), previous)).toEqual(previous);
   });
 
   it('leaves no original recording after reverting the first edit', () => {

@@ -21,9 +21,6 @@ function ExpiredLinkBanner({ platform }: { platform: ExportPlatform }): ReactNod
   const { t } = useTranslation();
   const connection = usePlatformConnection(platform);
   const { name } = PLATFORMS[platform];
-  const label = connection.isConnecting
-    ? t('exports.link.connecting')
-    : t('exports.link.reconnect');
 
   return (
     <>
@@ -31,7 +28,11 @@ function ExpiredLinkBanner({ platform }: { platform: ExportPlatform }): ReactNod
         icon="unlink"
         title={t('exports.link.expiredPrompt.title', { name })}
         message={t('exports.link.expiredPrompt.message')}
-        action={{ label, onPress: connection.startConnection }}
+        action={{
+          label: t('exports.link.reconnect'),
+          isBusy: connection.isConnecting,
+          onPress: connection.startConnection,
+        }}
       />
       <ConnectionFailureDialog connection={connection} />
     </>

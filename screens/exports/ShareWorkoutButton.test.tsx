@@ -86,6 +86,14 @@ it.each([
   expect(screen.queryByText('GPX file')).toBeNull();
 });
 
+it('offers no CSV file for an open water workout without splits', async () => {
+  await renderWorkoutDetail(buildWorkoutFromFixes(buildFixes(0), { durationS: 600 }));
+
+  await pressButton('Share swim');
+
+  expect(screen.queryByText('CSV file')).toBeNull();
+});
+
 it('reports a file that cannot be written', async () => {
   const { services } = await renderWorkoutDetail(POOL_WORKOUT);
   services.shareFile.mockRejectedValue(new Error('ENOSPC'));

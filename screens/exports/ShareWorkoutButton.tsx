@@ -9,6 +9,7 @@ import { useFormatters } from '../../context/FormatterContext';
 import { SIZES } from '../../context/theme';
 import { getStartTime } from '../../domain/calendar';
 import type { Workout } from '../../domain/entities';
+import { isDistanceUnknown } from '../../domain/workouts/totals';
 
 import { Spinner } from './Spinner';
 import { useWorkoutSharing } from './useWorkoutSharing';
@@ -20,7 +21,7 @@ export function ShareWorkoutButton({ workout }: { workout: Workout }): ReactNode
   const sharing = useWorkoutSharing(workout);
   const { isBusy, runAction } = useBusyAction();
   const [isOpen, setIsOpen] = useState(false);
-  const { mode, track } = workout;
+  const { mode } = workout;
 
   const fitAction: MenuAction = {
     icon: 'stopwatch-outline',
@@ -40,7 +41,7 @@ export function ShareWorkoutButton({ workout }: { workout: Workout }): ReactNode
     subtitle: t(`exports.share.csv.hints.${mode}`),
     onPress: () => runAction(sharing.csv),
   };
-  const trackActions = track.length > 0 ? [gpxAction, csvAction] : [];
+  const trackActions = isDistanceUnknown(workout) ? [] : [gpxAction, csvAction];
 
   if (isBusy) return <Spinner style={styles.spinner} />;
   return (

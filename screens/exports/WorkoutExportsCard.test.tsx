@@ -80,7 +80,7 @@ it('reports a retry while offline', async () => {
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });
 
-it('restarts a waiting export by reconnecting', async () => {
+it('restarts a link_expired export by reconnecting', async () => {
   const workout = addExport(POOL_WORKOUT, 'link_expired');
   const { services } = await renderLinkedWorkout(workout, buildLink({ status: 'expired' }));
   mockConsentPage(services, 'authorized');

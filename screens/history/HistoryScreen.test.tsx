@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { range } from 'd3-array';
 
+import { buildWorkouts } from '../../test/actions/syncActions';
 import { chooseLapAction, renderWorkoutDetail } from '../../test/actions/workoutActions';
 import {
   buildLaps,
@@ -96,8 +96,14 @@ it('offers to clear a filter that matches nothing', async () => {
   expect(screen.getByText('Today · Pool')).toBeVisible();
 });
 
-it('mounts a bounded number of rows', async () => {
-  await renderHistory({ workouts: range(500).map((dayCount) => buildWorkoutDaysAgo(dayCount)) });
+it('shows no distance for a swim without a GPS track', async () => {
+  await renderHistory({ workouts: [buildWorkoutFromFixes([], { durationS: 600 })] });
+
+  expect(screen.getByRole('button', { name: /Open water$/ })).toHaveTextContent(/No GPS10:00/);
+});
+
+it('mounts at most 20 rows of 2,500 workouts', async () => {
+  await renderHistory({ workouts: buildWorkouts(2500) });
 
   expect(screen.getAllByText(/· Pool$/).length).toBeLessThanOrEqual(20);
 });

@@ -1,13 +1,10 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
+import { SectionList } from 'react-native';
 
-import { Chip, ChipGroup } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
 import { RowGroupItem } from '../../components/RowGroup';
-import { CONTENT_COLUMN_STYLE, LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
 import { useBackupRefreshControl } from '../../components/useBackupRefreshControl';
 import { WorkoutRow } from '../../components/WorkoutRow';
 import { useAccountData, useSettings } from '../../context/AccountContext';
@@ -16,10 +13,13 @@ import { findPersonalBestWorkoutIds } from '../../domain/statistics/personalBest
 
 import { EmptyHistory } from './EmptyHistory';
 import { groupByWeek } from './groupByWeek';
+import { HistoryHeader } from './HistoryHeader';
 import { WeekHeader } from './WeekHeader';
 
 /** The rows that stay mounted, in screen heights. */
 const WINDOW_SIZE = 7;
+/** Fills a tablet. A week counts as two cells plus its swims. */
+const INITIAL_CELL_COUNT = 20;
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
@@ -39,9 +39,14 @@ export function HistoryScreen(): ReactNode {
   return (
     <Screen
       isScrollable={false}
-      header={<TabHeader icon="time" title={t('common.tabs.History')} />}
+      header={
+        <HistoryHeader
+          hasWorkouts={summaries.length > 0}
+          modeFilter={modeFilter}
+          onChangeFilter={setModeFilter}
+        />
+      }
     >
-      {summaries.length > 0 && <FilterBar modeFilter={modeFilter} onChange={setModeFilter} />}
       <SectionList
         key={modeFilter}
         ref={listRef}
@@ -63,7 +68,7 @@ export function HistoryScreen(): ReactNode {
             onClearFilter={() => setModeFilter('all')}
           />
         }
-        initialNumToRender={20}
+        initialNumToRender={INITIAL_CELL_COUNT}
         refreshControl={refreshControl}
         stickySectionHeadersEnabled={false}
         windowSize={WINDOW_SIZE}
@@ -72,53 +77,3 @@ export function HistoryScreen(): ReactNode {
     </Screen>
   );
 }
-
-interface FilterBarProps {
-  modeFilter: ModeFilter;
-  onChange: (modeFilter: ModeFilter) => void;
-}
-
-function FilterBar({ modeFilter, onChange }: FilterBarProps): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <View style={styles.filterBar}>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        <ChipGroup label={t('history.filter')}>
-          {MODE_FILTERS.map((filter) => (
-            <Chip
-              key={filter}
-              label={t(`common.modes.${filter}`)}
-              isSelected={filter === modeFilter}
-              onPress={() => onChange(filter)}
-            />
-          ))}
-        </ChipGroup>
-      </ScrollView>
-      <IconButton
-        isFilled
-        icon="stats-chart"
-        label={t('common.statistics')}
-        onPress={() => navigation.navigate('Statistics')}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  filterBar: {
-    ...CONTENT_COLUMN_STYLE,
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: 4,
-    paddingVertical: 4,
-  },
-  // Room for the touch targets, which are taller than the chips.
-  chips: { paddingVertical: 4 },
-});

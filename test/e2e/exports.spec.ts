@@ -61,10 +61,7 @@ test('a failed export reaches the platform after a retry', async ({ account, pag
   expect(await athlete.listWorkoutIds()).toEqual([WORKOUT.id]);
 });
 
-test('a waiting export goes out after an expired link is reconnected', async ({
-  account,
-  page,
-}) => {
+test('a failed export restarts after an expired link is reconnected', async ({ account, page }) => {
   const athlete = createAthlete();
   await athlete.linkAccount(account.http);
   await athlete.expireTokens();

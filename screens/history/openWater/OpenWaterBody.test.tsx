@@ -85,10 +85,16 @@ describe('map', () => {
   });
 });
 
+it('shows no distance of 0 m without a GPS track', async () => {
+  await renderWorkoutDetail(buildWorkoutFromFixes([], { durationS: 600 }));
+
+  expect(screen.queryByText('0 m')).not.toBeOnTheScreen();
+});
+
 describe('a 12-hour swim', () => {
   const workout = buildWorkoutFromFixes(buildFixes(43_200));
 
-  it('mounts only the first of its 87 splits', async () => {
+  it('mounts only the first 10 of its 87 splits', async () => {
     await renderWorkoutDetail(workout);
 
     expect(listSplitRows()).toHaveLength(10);

@@ -8,6 +8,7 @@ import type { Workout } from '../../../domain/entities';
 import { calculateSplitBars, getDefaultSplitDistance } from '../../../domain/tracks/splitBars';
 import { calculateSplits } from '../../../domain/tracks/splits';
 import { getDistanceUnit } from '../../../domain/units';
+import { WorkoutBestsCard } from '../workout/WorkoutBestsCard';
 import { WorkoutNotices } from '../workout/WorkoutNotices';
 import { WorkoutOverview } from '../workout/WorkoutOverview';
 
@@ -43,6 +44,7 @@ export function OpenWaterBody({ workout }: { workout: Workout }): ReactNode {
       <WorkoutOverview workout={workout} />
       {course && hasTrack && <CourseComparison workout={workout} course={course} unit={unit} />}
       <WorkoutNotices workout={workout} />
+      <WorkoutBestsCard workout={workout} />
       {hasTrack && (
         <SplitsHeader splitDistance={splitDistance} unit={unit} onChange={changeSplitDistance} />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type MenuAction } from '../../../components/ActionSheet';
+import { useFormatters } from '../../../context/FormatterContext';
 import { canMergeLaps, MIN_PART_COUNT } from '../../../domain/laps/lapEdits';
 
 import type { LapSheetProps } from './LapEditSheet';
@@ -14,6 +15,7 @@ interface LapMenuProps extends LapSheetProps {
 
 export function LapMenu({ workout, lap, onOpen, onClose }: LapMenuProps): ReactNode {
   const { t } = useTranslation();
+  const { quantities } = useFormatters();
   const texts = useLapTexts(lap, workout.poolUnit);
   const { turnError } = lap;
   const canMerge = canMergeLaps(workout, lap.lapIndex);
@@ -45,6 +47,12 @@ export function LapMenu({ workout, lap, onOpen, onClose }: LapMenuProps): ReactN
       label: t('workout.style.action'),
       subtitle: texts.style,
       onPress: () => onOpen({ kind: 'style', workout, lap }),
+    },
+    {
+      icon: 'resize-outline',
+      label: t('workout.pool.title'),
+      subtitle: quantities.formatPoolLength(workout.poolLength, workout.poolUnit),
+      onPress: () => onOpen({ kind: 'poolLength', workout }),
     },
   ];
   if (turnError) {

@@ -5,6 +5,7 @@ import { Chip } from '../../../components/Chip';
 import { useFormatters } from '../../../context/FormatterContext';
 import type { PoolWorkout } from '../../../domain/entities';
 import { type AnalyzedLap, analyzePoolWorkout } from '../../../domain/laps/poolAnalysis';
+import { WorkoutBestsCard } from '../workout/WorkoutBestsCard';
 import { WorkoutNotices } from '../workout/WorkoutNotices';
 import { WorkoutOverview } from '../workout/WorkoutOverview';
 
@@ -15,7 +16,6 @@ import { RepairSheet } from './RepairSheet';
 import { SetList } from './SetList';
 import type { SheetRequest } from './SheetRequest';
 import { TurnErrorBanner } from './TurnErrorBanner';
-import { WorkoutBestsCard } from './WorkoutBestsCard';
 
 export function PoolBody({ workout }: { workout: PoolWorkout }): ReactNode {
   const { t } = useTranslation();

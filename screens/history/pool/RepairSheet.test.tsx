@@ -40,6 +40,12 @@ describe('a suggested fix', () => {
     expect(screen.getByText('Set 1 · 125 m free')).toBeOnTheScreen();
   });
 
+  it('names the new distance in the toast', async () => {
+    await pressButton('Apply fix');
+
+    expect(await screen.findByText('This swim is now 125 m')).toBeOnTheScreen();
+  });
+
   it('is offered again after Undo', async () => {
     await pressButton('Apply fix');
 
@@ -100,6 +106,16 @@ it('changes the style of a lap', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: /^Lap 2, 25 m Butterfly/ })).toBeOnTheScreen();
+});
+
+it('changes the pool length from the menu of a lap', async () => {
+  await renderWorkoutDetail(THREE_LAP_WORKOUT);
+  await chooseLapAction(2, 'Edit pool');
+
+  await pressElement('radio', '50');
+  await pressButton('Save');
+
+  expect(listLapDistances()).toEqual(['50 m', '50 m', '50 m']);
 });
 
 describe('a typed pool length', () => {

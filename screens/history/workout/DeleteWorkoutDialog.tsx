@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../../../components/Dialog';
-import { useGuardedAction } from '../../../components/useGuardedAction';
+import { useBusyAction } from '../../../components/useBusyAction';
 import { useToast } from '../../../components/useToast';
 import { useAccount, useSettings } from '../../../context/AccountContext';
 import { useFormatters } from '../../../context/FormatterContext';
 import { getLocalDay, getStartTime } from '../../../domain/calendar';
 import type { Workout } from '../../../domain/entities';
 import { getWorkoutUnit } from '../../../domain/units';
+import { isDistanceUnknown } from '../../../domain/workouts/totals';
 import { deleteWorkout } from '../../../stores/workouts';
 
 interface DeleteWorkoutDialogProps {
@@ -23,31 +24,29 @@ export function DeleteWorkoutDialog({ workout, onCancel }: DeleteWorkoutDialogPr
   const { database } = useAccount();
   const { units } = useSettings();
   const { dates, quantities } = useFormatters();
-  const runGuarded = useGuardedAction();
   const showToast = useToast();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const { isBusy, runAction } = useBusyAction();
+  const total = isDistanceUnknown(workout)
+    ? quantities.formatDuration(workout.durationS)
+    : quantities.formatDistance(workout.distanceM, getWorkoutUnit(workout, units));
 
   async function confirmDeletion(): Promise<void> {
-    setIsDeleting(true);
-    if (await runGuarded(() => deleteWorkout(database, workout.id))) {
-      navigation.goBack();
-      showToast({ tone: 'success', title: t('workout.delete.done') });
-    } else {
-      setIsDeleting(false);
-    }
+    await deleteWorkout(database, workout.id);
+    navigation.goBack();
+    showToast({ tone: 'success', title: t('workout.delete.done') });
   }
 
   return (
     <Dialog
       isDestructive
-      isBusy={isDeleting}
+      isBusy={isBusy}
       title={t('workout.delete.title')}
       message={t('workout.delete.message', {
-        distance: quantities.formatDistance(workout.distanceM, getWorkoutUnit(workout, units)),
+        total,
         day: dates.formatDay(getLocalDay(getStartTime(workout)), 'long'),
       })}
       confirmLabel={t('workout.delete.action')}
-      onConfirm={confirmDeletion}
+      onConfirm={() => runAction(confirmDeletion)}
       onCancel={onCancel}
     />
   );

@@ -44,12 +44,19 @@ describe.each([
   });
 });
 
-it('names the workout before deleting it', async () => {
-  await renderWorkoutDetail(POOL_WORKOUT);
+it.each([
+  ['its distance', POOL_WORKOUT, /Your 600 m swim on Friday, Sep 11/],
+  [
+    'its time if it has no distance',
+    buildWorkoutFromFixes([], { durationS: 600 }),
+    /Your 10 min swim/,
+  ],
+])('names a workout to delete by %s', async (_, workout, expected) => {
+  await renderWorkoutDetail(workout);
 
   await chooseWorkoutAction('Delete swim');
 
-  expect(screen.getByText(/Your 600 m swim on Friday, Sep 11/)).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 it('restores the original of a workout that another phone edited', async () => {
@@ -86,6 +93,22 @@ it('reports a deletion on another phone while the workout is open', async () => 
   await advanceTime(1000);
 
   expect(screen.getByText('This swim was deleted')).toBeOnTheScreen();
+});
+
+it('backs up a rejected edit on Retry', async () => {
+  const { services, serverAccount } = await renderWorkoutDetail(
+    correctLengths(POOL_WORKOUT, 0, 30),
+  );
+  const { rejectedIds } = services.server.apiServer;
+  rejectedIds.add(POOL_WORKOUT.id);
+  await chooseWorkoutAction('Restore original');
+  await pressButton('Restore');
+  await advanceTime(2000);
+  rejectedIds.clear();
+
+  await pressButton('Retry');
+
+  expect(serverAccount.getRecord('workouts', POOL_WORKOUT.id).distanceM).toBe(600);
 });
 
 it('loads the workout on Retry after a failed read', async () => {

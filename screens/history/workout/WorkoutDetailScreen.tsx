@@ -22,8 +22,9 @@ export function WorkoutDetailScreen({
 }: ScreenProps<'WorkoutDetail'>): ReactNode {
   const { t } = useTranslation();
   const result = useWorkout(route.params.workoutId);
-  if (result.kind === 'loaded')
+  if (result.kind === 'loaded') {
     return <LoadedWorkout key={result.workout.id} workout={result.workout} />;
+  }
 
   return (
     <Screen header={<StackHeader title={t('workout.titles.unknown')} />}>

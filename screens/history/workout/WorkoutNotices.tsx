@@ -2,7 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
-import { useAccountData, useSettings } from '../../../context/AccountContext';
+import { useGuardedAction } from '../../../components/useGuardedAction';
+import { useAccountData, useBackup, useSettings } from '../../../context/AccountContext';
 import { useFormatters } from '../../../context/FormatterContext';
 import type { Workout } from '../../../domain/entities';
 import { DEFAULT_WEIGHT_KG } from '../../../domain/workouts/calories';
@@ -21,13 +22,7 @@ export function WorkoutNotices({ workout }: { workout: Workout }): ReactNode {
 
   return (
     <>
-      {isRejected && (
-        <Banner
-          icon="cloud-offline"
-          title={t('common.backupRejected')}
-          message={t('workout.backupRejected')}
-        />
-      )}
+      {isRejected && <BackupRejectedBanner />}
       {workout.weightKg === null && weightKg === null && (
         <Banner
           tone="accent"
@@ -45,5 +40,20 @@ export function WorkoutNotices({ workout }: { workout: Workout }): ReactNode {
       <WorkoutExportsCard workout={workout} />
       {isEditingWeight && <WeightSheet onClose={() => setIsEditingWeight(false)} />}
     </>
+  );
+}
+
+function BackupRejectedBanner(): ReactNode {
+  const { t } = useTranslation();
+  const retryBackup = useBackup((backup) => backup.retryBackup);
+  const runGuarded = useGuardedAction();
+
+  return (
+    <Banner
+      icon="cloud-offline"
+      title={t('common.backupRejected')}
+      message={t('workout.backupRejected')}
+      action={{ label: t('common.retry'), onPress: () => runGuarded(retryBackup) }}
+    />
   );
 }

@@ -8,16 +8,25 @@ import { StatGrid } from '../../../components/StatGrid';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../context/FormatterContext';
 import { getLocalDay, getStartTime } from '../../../domain/calendar';
-import type { Mode, Workout } from '../../../domain/entities';
+import type { Workout } from '../../../domain/entities';
+import { isDistanceUnknown } from '../../../domain/workouts/totals';
 
 import { type FigureName, useWorkoutFigures } from './useWorkoutFigures';
 
-const GRID_FIGURES: Record<Mode, FigureName[]> = {
-  pool: ['swimTime', 'elapsedTime', 'pace', 'swolf', 'strokesPerLength', 'calories'],
-  open_water: ['swimTime', 'pace', 'calories'],
-};
+function selectFigureNames(workout: Workout): { headline: FigureName; grid: FigureName[] } {
+  if (isDistanceUnknown(workout)) {
+    return { headline: 'swimTime', grid: ['distance', 'pace', 'calories'] };
+  }
+  if (workout.mode === 'open_water') {
+    return { headline: 'distance', grid: ['swimTime', 'pace', 'calories'] };
+  }
+  return {
+    headline: 'distance',
+    grid: ['swimTime', 'elapsedTime', 'pace', 'swolf', 'strokesPerLength', 'calories'],
+  };
+}
 
-/** The date, distance and totals of a workout. `children` go beside the distance. */
+/** The date and totals of a workout. `children` go beside the headline figure. */
 export function WorkoutOverview({
   workout,
   children,
@@ -25,6 +34,7 @@ export function WorkoutOverview({
   const { t } = useTranslation();
   const { dates } = useFormatters();
   const figures = useWorkoutFigures(workout);
+  const { headline, grid } = selectFigureNames(workout);
   const startTime = getStartTime(workout);
   const captionParts = [
     dates.formatDay(getLocalDay(startTime), 'long'),
@@ -41,11 +51,11 @@ export function WorkoutOverview({
         </Text>
         <BackupMark kind="workouts" id={workout.id} />
       </View>
-      <View style={styles.distanceRow}>
-        <Quantity variant="display" value={figures.distance.value} />
+      <View style={styles.headlineRow}>
+        <Quantity variant="display" value={figures[headline].value} />
         {children}
       </View>
-      <StatGrid stats={GRID_FIGURES[workout.mode].map((name) => figures[name])} />
+      <StatGrid stats={grid.map((name) => figures[name])} />
     </View>
   );
 }
@@ -53,7 +63,7 @@ export function WorkoutOverview({
 const styles = StyleSheet.create({
   captionRow: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   caption: { flexShrink: 1 },
-  distanceRow: {
+  headlineRow: {
     alignItems: 'center',
     columnGap: 8,
     flexDirection: 'row',

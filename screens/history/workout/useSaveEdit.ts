@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGuardedAction } from '../../../components/useGuardedAction';
 import { useToast } from '../../../components/useToast';
 import { useAccount } from '../../../context/AccountContext';
+import { useFormatters } from '../../../context/FormatterContext';
 import type { Workout } from '../../../domain/entities';
 import { revertWorkout, type WorkoutEdit } from '../../../domain/workouts/workoutEdits';
 import { editWorkoutVersion, WorkoutConflictError } from '../../../stores/workouts';
@@ -16,6 +17,7 @@ type SaveEdit = (workout: Workout, edit: WorkoutEdit, successTitle: string) => P
 export function useSaveEdit(): SaveEdit {
   const { t } = useTranslation();
   const { database } = useAccount();
+  const { quantities } = useFormatters();
   const runGuarded = useGuardedAction();
   const showToast = useToast();
 
@@ -46,9 +48,17 @@ export function useSaveEdit(): SaveEdit {
     );
   }
 
-  return (workout, edit, successTitle) =>
-    runEdit(workout, edit, (saved) => {
-      const action = { label: t('common.undo'), onPress: () => undoEdit(saved, workout) };
-      showToast({ tone: 'success', title: successTitle, action });
+  function showUndoToast(title: string, saved: Workout, previous: Workout): void {
+    const distance = quantities.formatDistance(saved.distanceM, saved.poolUnit);
+    const hasNewDistance = saved.distanceM !== previous.distanceM;
+    showToast({
+      tone: 'success',
+      title,
+      message: hasNewDistance ? t('workout.newDistance', { distance }) : undefined,
+      action: { label: t('common.undo'), onPress: () => undoEdit(saved, previous) },
     });
+  }
+
+  return (workout, edit, successTitle) =>
+    runEdit(workout, edit, (saved) => showUndoToast(successTitle, saved, workout));
 }

@@ -12,6 +12,7 @@ import {
 import { calculatePace } from '../../../domain/pace';
 import { getWorkoutUnit } from '../../../domain/units';
 import { calculateCalories } from '../../../domain/workouts/calories';
+import { isDistanceUnknown } from '../../../domain/workouts/totals';
 import { MISSING_VALUE } from '../../../utils/QuantityFormatter';
 
 export type FigureName =
@@ -40,7 +41,9 @@ export function useWorkoutFigures(workout: Workout): Record<FigureName, Stat> {
   return {
     distance: {
       label: t('common.figures.distance'),
-      value: quantities.formatDistanceParts(workout.distanceM, unit),
+      value: isDistanceUnknown(workout)
+        ? MISSING_VALUE
+        : quantities.formatDistanceParts(workout.distanceM, unit),
     },
     swimTime: {
       label: t('common.figures.swimTime'),
