@@ -40,6 +40,14 @@ it("formats a timestamp in the phone's time zone", () => {
   expect(createFormatter().formatTimestamp('2026-09-10T22:52:00.000Z')).toBe('Today, 7:52');
 });
 
+it.each([
+  ['2026-09-10T22:52:00.000Z', 'today, 7:52'],
+  ['2026-09-09T22:52:00.000Z', 'yesterday, 7:52'],
+  ['2026-09-08T22:52:00.000Z', 'Sep 9, 7:52'],
+])('formats %s inside a sentence as "%s"', (timestamp, expected) => {
+  expect(createFormatter().formatInlineTimestamp(timestamp)).toBe(expected);
+});
+
 it("formats a time of day at its own offset, not the phone's", () => {
   const time = { timestampMs: Date.parse('2026-09-11T22:20:00Z'), utcOffsetMin: -240 };
 

@@ -95,6 +95,14 @@ export class DateFormatter {
     return this.formatDayAndTime(getZonedTime(this.options.clock, Date.parse(timestamp)));
   }
 
+  /** `formatTimestamp` for the middle of a sentence: "today, 7:52", "Sep 9, 7:52". */
+  formatInlineTimestamp(timestamp: string): string {
+    const { t } = this.options;
+    return this.formatTimestamp(timestamp)
+      .replace(t('common.today'), (word) => word.toLowerCase())
+      .replace(t('common.yesterday'), (word) => word.toLowerCase());
+  }
+
   private formatUtcDate(date: Date, fields: Intl.DateTimeFormatOptions): string {
     const cacheKey = JSON.stringify(fields);
     let dateFormat = this.dateFormats.get(cacheKey);
