@@ -1,19 +1,32 @@
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useBackup } from '../context/AccountContext';
+import { useAccount } from '../context/AccountContext';
 import { useTheme } from '../context/ThemeContext';
 
-/** Pull to refresh for a list of synced records. It spins only for a refresh that the user asked for. */
+import { useToast } from './useToast';
+
+/** Pull to refresh for a list of synced records. An automatic backup shows no spinner. */
 export function useBackupRefreshControl(): ReactElement<RefreshControlProps> {
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  const runBackup = useBackup((backup) => backup.runBackup);
+  const { backupStore } = useAccount();
+  const showToast = useToast();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshRecords(): Promise<void> {
     setIsRefreshing(true);
-    await runBackup();
+    await backupStore.getState().runBackup();
     setIsRefreshing(false);
+
+    const { failure } = backupStore.getState();
+    if (failure === null) return;
+    showToast({
+      tone: 'error',
+      title: t('backup.refreshFailed'),
+      message: t(`backup.failures.${failure}`),
+    });
   }
 
   return (
