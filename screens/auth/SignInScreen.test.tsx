@@ -76,4 +76,13 @@ describe('Sign in', () => {
     expect(await screen.findByText('Please sign in again')).toBeVisible();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('swimmer@example.com');
   });
+
+  it('reports an account that another phone deleted', async () => {
+    const { services, serverAccount } = await renderSignedInApp();
+
+    services.server.apiServer.accounts.deleteAccount(serverAccount);
+    await advanceTime();
+
+    expect(await screen.findByText('Your account has been deleted')).toBeVisible();
+  });
 });

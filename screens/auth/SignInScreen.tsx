@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
@@ -17,6 +16,7 @@ import { createEmailSchema, createPasswordSchema } from './credentialSchemas';
 import { EmailField } from './EmailField';
 import { LanguagePicker } from './LanguagePicker';
 import { PasswordField } from './PasswordField';
+import { SessionEndBanner } from './SessionEndBanner';
 import { SubmitButton } from './SubmitButton';
 import { useRequestForm } from './useRequestForm';
 
@@ -42,23 +42,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   return (
     <Screen>
       <LanguagePicker />
-      <View style={styles.brand}>
-        <Logo size={68} />
-        <Text role="heading" variant="display" style={styles.wordmark}>
-          {t('common.appName')}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t('auth.signIn.tagline')}
-        </Text>
-      </View>
-      {expiredEmail !== null && (
-        <Banner
-          tone="accent"
-          icon="lock-closed-outline"
-          title={t('auth.signIn.expiredTitle')}
-          message={t('auth.signIn.expiredMessage')}
-        />
-      )}
+      <BrandHeader />
+      <SessionEndBanner />
       <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <PasswordField
         control={control}
@@ -79,6 +64,22 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         style={styles.bottomButton}
       />
     </Screen>
+  );
+}
+
+function BrandHeader(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.brand}>
+      <Logo size={68} />
+      <Text role="heading" variant="display" style={styles.wordmark}>
+        {t('common.appName')}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {t('auth.signIn.tagline')}
+      </Text>
+    </View>
   );
 }
 

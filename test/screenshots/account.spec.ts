@@ -54,6 +54,11 @@ test('account screens', async ({ account, page, t, captureScreen }) => {
   await page.getByRole('button', { name: t('account.deleteAccount.submit') }).click();
   await page.getByText(t('auth.errors.passwordIncorrect')).waitFor();
   await captureScreen('account-delete-incorrect');
+
+  await page.getByLabel(t('auth.password'), { exact: true }).fill(account.credentials.password);
+  await page.getByRole('button', { name: t('account.deleteAccount.submit') }).click();
+  await page.getByText(t('auth.signIn.deletedTitle')).waitFor();
+  await captureScreen('account-deleted');
 });
 
 test('restore', async ({ account, page, t, captureScreen }) => {

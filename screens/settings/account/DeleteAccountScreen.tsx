@@ -5,7 +5,6 @@ import { z } from 'zod';
 
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
-import { useToast } from '../../../components/useToast';
 import { useSession } from '../../../context/SessionContext';
 import { createPasswordSchema } from '../../auth/credentialSchemas';
 import { FormIntro } from '../../auth/FormIntro';
@@ -18,14 +17,10 @@ import { AccountContentsCard } from './AccountContentsCard';
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const deleteAccount = useSession((session) => session.deleteAccount);
-  const showToast = useToast();
   const { form, request } = useRequestForm({
     schema: z.object({ password: createPasswordSchema(t) }),
     defaultValues: { password: '' },
-    sendRequest: async ({ password }) => {
-      await deleteAccount(password);
-      showToast({ tone: 'success', title: t('account.deleteAccount.deleted') });
-    },
+    sendRequest: ({ password }) => deleteAccount(password),
     fieldErrors: [
       { status: HttpStatusCode.Forbidden, name: 'password', messageKey: 'passwordIncorrect' },
     ],
