@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     paddingBottom: SIZES.gap,
     paddingLeft: SIZES.gutter + 4,
     paddingRight: SIZES.gutter,
-    paddingTop: 4,
+    paddingTop: 8,
   },
 });
