@@ -1,10 +1,13 @@
 import { descending, sort } from 'd3-array';
 
-import type { Course, Program } from './entities';
+import type { Course, Mode, Program } from './entities';
 
 /** What the meter can follow during a swim. */
 export type Plan = Program | Course;
 export type PlanKind = 'programs' | 'courses';
+
+/** The mode in which the meter follows each kind of plan. */
+export const PLAN_MODES: Record<PlanKind, Mode> = { programs: 'pool', courses: 'open_water' };
 
 /** In code points. */
 export const MAX_PLAN_NAME_LENGTH = 40;

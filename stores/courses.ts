@@ -6,14 +6,8 @@ import { listLivePlans } from '../domain/plans';
 import type { AccountData } from '../services/storage/AccountData';
 import type { LocalDatabase } from '../services/storage/LocalDatabase';
 
-import { selectActivePlan } from './plans';
-
 export function selectCourses(data: AccountData): Course[] {
   return listLivePlans(data.courses);
-}
-
-export function selectActiveCourse(data: AccountData): Course | undefined {
-  return selectActivePlan(data, 'course', data.courses);
 }
 
 export async function saveCourse(

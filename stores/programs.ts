@@ -8,15 +8,10 @@ import type { AccountData } from '../services/storage/AccountData';
 import type { LocalDatabase } from '../services/storage/LocalDatabase';
 
 import { selectActiveMeter, selectConfig } from './meter/selectors';
-import { selectActivePlan } from './plans';
 import { selectSettings } from './settings';
 
 export function selectPrograms(data: AccountData): Program[] {
   return listLivePlans(data.programs);
-}
-
-export function selectActiveProgram(data: AccountData): Program | undefined {
-  return selectActivePlan(data, 'program', data.programs);
 }
 
 /** The pool in the active meter's configuration. Undefined without a meter. */

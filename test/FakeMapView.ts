@@ -1,6 +1,6 @@
 import type { MapViewProps } from '../services/map';
 
-/** Draws nothing. Tests read its props and call its handlers through test/mapActions.ts. */
+/** Renders nothing. test/actions/mapActions.ts reads its props and calls its handlers. */
 export function FakeMapView(_props: MapViewProps) {
   return null;
 }

@@ -30,7 +30,7 @@ describe('calculateCourseDistanceM', () => {
     expect(calculateCourseDistanceM(buildWaypoints(waypointCount))).toBeCloseTo(expectedM, 1);
   });
 
-  it('measures 20 waypoints across the antimeridian by the short way', () => {
+  it('measures 20 waypoints across the antimeridian along the shorter arc', () => {
     expect(calculateCourseDistanceM(buildAntimeridianWaypoints())).toBeCloseTo(2112.7, 1);
   });
 });

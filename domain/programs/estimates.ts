@@ -11,7 +11,7 @@ import type { ProgramContent } from './steps';
 /** Seconds per 100 m. */
 export type PacesByStyle = Record<Style, number>;
 
-/** Those of a recreational swimmer. */
+/** The paces of a recreational swimmer. */
 export const DEFAULT_PACES: PacesByStyle = {
   free: 120,
   back: 135,

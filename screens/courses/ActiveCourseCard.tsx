@@ -23,27 +23,24 @@ export function ActiveCourseCard({ course }: { course: Course }): ReactNode {
   return (
     <Touchable onPress={() => navigation.navigate('CourseEditor', { courseId: course.id })}>
       <Card isInverse style={styles.card}>
-        <View style={styles.row}>
-          <View style={styles.texts}>
-            <ActivePlanTitle kind="course" plan={course} />
-            <Quantity
-              variant="display"
-              value={quantities.formatDistanceParts(course.distanceM, unit)}
-            />
-          </View>
-          <TrackOutline coordinates={course.waypoints} style={styles.outline} />
+        <View style={styles.texts}>
+          <ActivePlanTitle kind="courses" plan={course} />
+          <Quantity
+            variant="display"
+            value={quantities.formatDistanceParts(course.distanceM, unit)}
+          />
+          <Text variant="caption" color="textSecondary">
+            {t('courses.waypointCount', { waypointCount: course.waypoints.length })}
+          </Text>
         </View>
-        <Text variant="caption" color="textSecondary">
-          {t('courses.active.message')}
-        </Text>
+        <TrackOutline coordinates={course.waypoints} style={styles.outline} />
       </Card>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4 },
-  row: { flexDirection: 'row', gap: 4 },
+  card: { flexDirection: 'row', gap: 4 },
   texts: { flex: 1, gap: 2 },
-  outline: { width: '33%' },
+  outline: { width: '38%' },
 });

@@ -33,7 +33,7 @@ export function CourseEditorScreen({ route }: ScreenProps<'CourseEditor'>): Reac
   const [isListOpen, setIsListOpen] = useState(false);
   const { isClosing, closeEditor } = useEditorClosing();
 
-  const hint = <EditorHint waypointCount={draft.waypoints.length} />;
+  const hint = <EditorHint draft={draft} />;
   const list = (
     <WaypointList draft={draft} onEdit={(index) => setRequest({ kind: 'edit_waypoint', index })} />
   );

@@ -19,7 +19,6 @@ export function CourseRow({ course }: { course: Course }): ReactNode {
   const navigation = useNavigation();
   const publishing = useCoursePublishing(course.id);
   const hasPoolOnlyMeter = useHasPoolOnlyMeter();
-  const status = publishing.transfer.attempt.kind === 'running' ? 'running' : publishing.status;
   const publishAction: MenuAction = {
     label: t('courses.publish'),
     subtitle: hasPoolOnlyMeter ? t('courses.poolOnly.title') : t('courses.menu.publishHint'),
@@ -32,7 +31,7 @@ export function CourseRow({ course }: { course: Course }): ReactNode {
     <PlanRow
       summary={
         <CourseSummary course={course}>
-          <PlanStatus kind="courses" id={course.id} status={status} />
+          <PlanStatus kind="courses" id={course.id} transfer={publishing.transfer} />
         </CourseSummary>
       }
       onPress={() => navigation.navigate('CourseEditor', { courseId: course.id })}

@@ -17,14 +17,13 @@ export function CourseSummary({
   const { t } = useTranslation();
   const { quantities } = useFormatters();
   const unit = getDistanceUnit(useSettings().units);
+  const distance = quantities.formatDistance(course.distanceM, unit);
+  const waypoints = t('courses.waypointCount', { waypointCount: course.waypoints.length });
 
   return (
     <PlanSummary
       name={course.name}
-      details={t('courses.summary', {
-        distance: quantities.formatDistance(course.distanceM, unit),
-        waypointCount: course.waypoints.length,
-      })}
+      details={`${distance} · ${waypoints}`}
       thumbnail={<TrackOutline coordinates={course.waypoints} style={styles.outline} />}
     >
       {children}

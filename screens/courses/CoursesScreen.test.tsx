@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { chooseCourseAction, renderCourses } from '../../test/actions/courseActions';
-import { buildCourseTransfer } from '../../test/builders/courseBuilders';
+import { buildPlanTransfer } from '../../test/builders/planBuilders';
 import { buildCourse, buildMeter } from '../../test/builders/recordBuilders';
-import { pressButton, pressElement } from '../../test/renderApp';
+import { pressButton } from '../../test/renderApp';
 
 const HARBOUR = buildCourse({ id: 'course-2', name: 'Harbour' });
 const WITH_PUBLISHED_HARBOUR = {
   courses: [buildCourse(), HARBOUR],
-  transfers: [buildCourseTransfer(HARBOUR)],
+  transfers: [buildPlanTransfer(HARBOUR)],
 };
 
 describe('list', () => {
@@ -29,7 +29,7 @@ describe('list', () => {
   });
 
   it('marks a course that was edited after publishing', async () => {
-    const transfer = buildCourseTransfer(buildCourse({ updatedAt: '2026-08-01T12:00:00.000Z' }));
+    const transfer = buildPlanTransfer(buildCourse({ updatedAt: '2026-08-01T12:00:00.000Z' }));
 
     await renderCourses({ transfers: [transfer] });
 
@@ -48,8 +48,8 @@ describe('list', () => {
 
   it('shows no active course while the meter still follows a deleted one', async () => {
     const transfers = [
-      buildCourseTransfer(HARBOUR, { sentAt: '2026-08-01T12:00:00.000Z' }),
-      buildCourseTransfer(buildCourse()),
+      buildPlanTransfer(HARBOUR, { sentAt: '2026-08-01T12:00:00.000Z' }),
+      buildPlanTransfer(buildCourse()),
     ];
     const { meter } = await renderCourses({ courses: [buildCourse(), HARBOUR], transfers });
     await act(async () => meter.setState({ isInRange: false }));
@@ -71,38 +71,6 @@ describe('list', () => {
   });
 });
 
-describe('the open water mode banner', () => {
-  async function chooseOpenWaterMode() {
-    await renderCourses(WITH_PUBLISHED_HARBOUR);
-    await pressButton('Set up');
-    await pressElement('radio', 'Open water');
-  }
-
-  it('is absent without a published course', async () => {
-    await renderCourses();
-
-    expect(screen.queryByText('Open water mode needed')).not.toBeOnTheScreen();
-  });
-
-  it('stays while the mode is chosen but not sent', async () => {
-    await chooseOpenWaterMode();
-
-    await pressButton('Back');
-
-    expect(screen.getByText('Open water mode needed')).toBeOnTheScreen();
-  });
-
-  it('is removed once the mode is sent', async () => {
-    await chooseOpenWaterMode();
-
-    await pressButton('Send to meter');
-    await pressButton('Back');
-
-    expect(screen.getByText('Active on your meter')).toBeOnTheScreen();
-    expect(screen.queryByText('Open water mode needed')).not.toBeOnTheScreen();
-  });
-});
-
 describe('removing', () => {
   it('keeps a course as a draft after taking it off the meter', async () => {
     const { meter } = await renderCourses();
@@ -115,7 +83,7 @@ describe('removing', () => {
   });
 
   it('deletes a published course from the list while the meter is out of range', async () => {
-    const { meter } = await renderCourses({ transfers: [buildCourseTransfer(buildCourse())] });
+    const { meter } = await renderCourses({ transfers: [buildPlanTransfer(buildCourse())] });
     await act(async () => meter.setState({ isInRange: false }));
 
     await chooseCourseAction('Delete course');

@@ -1,29 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Banner } from '../../components/Banner';
 import { type Action, Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useAccountData } from '../../context/AccountContext';
-import { SIZES } from '../../context/theme';
-import { selectActiveCourse, selectCourses } from '../../stores/courses';
+import { selectCourses } from '../../stores/courses';
+import { selectActivePlan } from '../../stores/plans';
+import { MeterModeBanner } from '../plans/MeterModeBanner';
 import { PlanList } from '../plans/PlanList';
 
 import { ActiveCourseCard } from './ActiveCourseCard';
 import { CourseRow } from './CourseRow';
-import { OpenWaterModeBanner } from './OpenWaterModeBanner';
+import { PoolOnlyBanner } from './PoolOnlyBanner';
 import { useHasPoolOnlyMeter } from './useHasPoolOnlyMeter';
 
 export function CoursesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const courses = useAccountData(useShallow(selectCourses));
-  const activeCourse = useAccountData(selectActiveCourse);
+  const activeCourse = useAccountData((data) => selectActivePlan(data, 'courses'));
   const hasPoolOnlyMeter = useHasPoolOnlyMeter();
 
   const hasCourses = courses.length > 0;
@@ -34,17 +34,13 @@ export function CoursesScreen(): ReactNode {
   };
   const listHeader =
     hasPoolOnlyMeter && hasCourses ? (
-      <Banner
-        icon="water"
-        title={t('courses.poolOnly.title')}
-        message={t('courses.poolOnly.message')}
-      />
+      <PoolOnlyBanner />
     ) : (
       activeCourse && (
-        <View style={styles.activeCourse}>
+        <>
           <ActiveCourseCard course={activeCourse} />
-          <OpenWaterModeBanner />
-        </View>
+          <MeterModeBanner kind="courses" id={activeCourse.id} />
+        </>
       )
     );
 
@@ -81,6 +77,5 @@ function EmptyCourses({ createAction }: { createAction: Action }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  activeCourse: { gap: SIZES.gap },
   emptyButton: { minWidth: 220 },
 });

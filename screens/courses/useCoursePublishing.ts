@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccountData } from '../../context/AccountContext';
 import type { TransferStatus } from '../../domain/meter/transfers';
-import { selectTransferStatus } from '../../stores/meter/selectors';
+import { selectPlanStatus } from '../../stores/plans';
 import { type MeterTransfer, useMeterTransfer } from '../meter/transfer/useMeterTransfer';
 
 export interface CoursePublishing {
@@ -22,7 +22,7 @@ export interface CoursePublishing {
 export function useCoursePublishing(courseId: string): CoursePublishing {
   const { t } = useTranslation();
   const transfer = useMeterTransfer();
-  const status = useAccountData((data) => selectTransferStatus(data, 'course', courseId).kind);
+  const status = useAccountData((data) => selectPlanStatus(data, 'courses', courseId));
   const [isMeterFull, setIsMeterFull] = useState(false);
 
   function publishCourse(replacedCourseId?: string): Promise<void> {

@@ -4,25 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { DotLabel } from '../../components/DotLabel';
 import { Text } from '../../components/Text';
 import { useAccountData } from '../../context/AccountContext';
-import type { Plan } from '../../domain/plans';
-import { selectTransferStatus } from '../../stores/meter/selectors';
+import type { Plan, PlanKind } from '../../domain/plans';
+import { selectPlanStatus } from '../../stores/plans';
 
 interface ActivePlanTitleProps {
-  kind: 'program' | 'course';
+  kind: PlanKind;
   plan: Plan;
 }
 
 /** The name of the plan that the meter follows, and whether the meter has its latest version. */
 export function ActivePlanTitle({ kind, plan }: ActivePlanTitleProps): ReactNode {
   const { t } = useTranslation();
-  const status = useAccountData((data) => selectTransferStatus(data, kind, plan.id).kind);
+  const status = useAccountData((data) => selectPlanStatus(data, kind, plan.id));
 
   return (
     <>
       {status === 'changed' ? (
-        <DotLabel dotColor="warning" label={t(`${kind}s.active.outdated`)} />
+        <DotLabel dotColor="warning" label={t('plans.active.outdated')} />
       ) : (
-        <DotLabel dotColor="success" label={t(`${kind}s.active.title`)} />
+        <DotLabel dotColor="success" label={t('plans.active.title')} />
       )}
       <Text variant="section" numberOfLines={2}>
         {plan.name}

@@ -34,6 +34,7 @@ export function PlanList<Item extends Plan>({
       data={plans}
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={isRestored ? emptyState : <RestorePlaceholder />}
       refreshControl={refreshControl}
       contentContainerStyle={styles.list}
@@ -43,4 +44,5 @@ export function PlanList<Item extends Plan>({
 
 const styles = StyleSheet.create({
   list: { ...LIST_CONTENT_STYLE, gap: SIZES.gap },
+  header: { gap: SIZES.gap },
 });

@@ -53,7 +53,7 @@ export function PlanMenu({
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label={t(`${kind}.menu.open`, { name })}
+        label={t('plans.menu.open', { name })}
         onPress={() => setOverlay('menu')}
       />
       {overlay === 'menu' && (
@@ -66,7 +66,7 @@ export function PlanMenu({
       {overlay === 'delete' && (
         <Dialog
           isDestructive
-          title={t(`${kind}.delete.title`, { name })}
+          title={t('plans.delete.title', { name })}
           message={deleteMessage}
           confirmLabel={t('common.delete')}
           onConfirm={confirmDeletion}

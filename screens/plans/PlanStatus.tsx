@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackupMark } from '../../components/BackupMark';
 import { DotLabel } from '../../components/DotLabel';
+import { useAccountData } from '../../context/AccountContext';
 import type { PlanKind } from '../../domain/plans';
+import { selectPlanStatus } from '../../stores/plans';
+import type { MeterTransfer } from '../meter/transfer/useMeterTransfer';
 
 const STATUS_COLORS = {
   not_sent: 'inactive',
@@ -16,12 +19,14 @@ const STATUS_COLORS = {
 interface PlanStatusProps {
   kind: PlanKind;
   id: string;
-  status: keyof typeof STATUS_COLORS;
+  transfer: MeterTransfer;
 }
 
 /** Says whether a plan is on the meter, and marks one that is not backed up. */
-export function PlanStatus({ kind, id, status }: PlanStatusProps): ReactNode {
+export function PlanStatus({ kind, id, transfer }: PlanStatusProps): ReactNode {
   const { t } = useTranslation();
+  const storedStatus = useAccountData((data) => selectPlanStatus(data, kind, id));
+  const status = transfer.attempt.kind === 'running' ? 'running' : storedStatus;
 
   return (
     <View style={styles.row}>

@@ -21,7 +21,7 @@ export function RemoteChangeBanner({ kind, draft, fallback }: RemoteChangeBanner
     return (
       <Banner
         icon="trash"
-        title={t(`${kind}.notices.deleted.title`)}
+        title={t('plans.notices.deleted.title')}
         message={t(`${kind}.notices.deleted.message`)}
       />
     );
@@ -30,9 +30,9 @@ export function RemoteChangeBanner({ kind, draft, fallback }: RemoteChangeBanner
   return (
     <Banner
       icon="phone-portrait"
-      title={t(`${kind}.notices.conflict.title`)}
-      message={t(`${kind}.notices.conflict.message`)}
-      action={{ label: t(`${kind}.notices.conflict.action`), onPress: draft.discardChanges }}
+      title={t('plans.notices.conflict.title')}
+      message={t('plans.notices.conflict.message')}
+      action={{ label: t('plans.notices.conflict.action'), onPress: draft.discardChanges }}
     />
   );
 }

@@ -21,7 +21,7 @@ export function ActiveProgramCard({ program }: { program: Program }): ReactNode 
     <Touchable onPress={() => navigation.navigate('ProgramEditor', { programId: program.id })}>
       <Card isInverse style={styles.card}>
         <View style={styles.texts}>
-          <ActivePlanTitle kind="program" plan={program} />
+          <ActivePlanTitle kind="programs" plan={program} />
           <View style={styles.figures}>
             <Quantity variant="display" value={distanceParts} />
             <Text variant="caption" color="textSecondary">

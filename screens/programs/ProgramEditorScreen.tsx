@@ -6,6 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { StepEntry } from '../../domain/programs/stepEdits';
 import { createDefaultStep } from '../../domain/programs/steps';
 import type { ScreenProps } from '../../navigation/routes';
+import { MeterModeBanner } from '../plans/MeterModeBanner';
 import { PlanNameSheet } from '../plans/PlanNameSheet';
 import { RemoteChangeBanner } from '../plans/RemoteChangeBanner';
 import { useEditorClosing } from '../plans/useEditorClosing';
@@ -48,6 +49,7 @@ export function ProgramEditorScreen({ route }: ScreenProps<'ProgramEditor'>): Re
         header={
           <>
             <ProgramOverview program={draft.content} onRename={() => setIsRenaming(true)} />
+            <MeterModeBanner kind="programs" id={draft.id} />
             <PoolUnitBanner draft={draft} />
           </>
         }

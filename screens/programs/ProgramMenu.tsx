@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MenuAction } from '../../components/ActionSheet';
 import { useAccountData } from '../../context/AccountContext';
-import { selectActiveProgram } from '../../stores/programs';
+import { selectActivePlan } from '../../stores/plans';
 import { PlanMenu } from '../plans/PlanMenu';
 
 interface ProgramMenuProps {
@@ -15,7 +15,9 @@ interface ProgramMenuProps {
 
 export function ProgramMenu(menuProps: ProgramMenuProps): ReactNode {
   const { t } = useTranslation();
-  const isActive = useAccountData((data) => selectActiveProgram(data)?.id === menuProps.id);
+  const isActive = useAccountData(
+    (data) => selectActivePlan(data, 'programs')?.id === menuProps.id,
+  );
   const deleteMessage = isActive
     ? t('programs.delete.activeMessage')
     : t('programs.delete.message');

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../components/ActionSheet';
 import { useGuardedAction } from '../../components/useGuardedAction';
 import { useToast } from '../../components/useToast';
-import { useAccount, useAccountData } from '../../context/AccountContext';
+import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import type { Program } from '../../domain/entities';
-import { selectTransferStatus } from '../../stores/meter/selectors';
 import { copyProgram } from '../../stores/programs';
 import { TransferFailureSheet } from '../meter/transfer/TransferFailureSheet';
 import { PlanRow } from '../plans/PlanRow';
@@ -23,8 +22,6 @@ export function ProgramRow({ program }: { program: Program }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { transfer, sendProgram } = useProgramTransfer(id);
-  const storedStatus = useAccountData((data) => selectTransferStatus(data, 'program', id).kind);
-  const status = transfer.attempt.kind === 'running' ? 'running' : storedStatus;
   const duplicateAction = useDuplicateAction(program);
   const sendAction: MenuAction = {
     label: t('meter.transfer.send'),
@@ -37,7 +34,7 @@ export function ProgramRow({ program }: { program: Program }): ReactNode {
     <PlanRow
       summary={
         <ProgramSummary program={program}>
-          <PlanStatus kind="programs" id={id} status={status} />
+          <PlanStatus kind="programs" id={id} transfer={transfer} />
         </ProgramSummary>
       }
       onPress={() => navigation.navigate('ProgramEditor', { programId: id })}

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { BACKUP_DURATION_MS } from '../../test/actions/planActions';
 import { renderPrograms } from '../../test/actions/programActions';
-import { buildProgramTransfer, buildThresholdProgram } from '../../test/builders/programBuilders';
+import { buildPlanTransfer } from '../../test/builders/planBuilders';
+import { buildThresholdProgram } from '../../test/builders/programBuilders';
 import { buildConfig, buildProgram } from '../../test/builders/recordBuilders';
 import { advanceTime, pressButton } from '../../test/renderApp';
 
@@ -26,8 +27,8 @@ describe('the list', () => {
 
   it.each([
     ['Not sent', []],
-    ['Sent', [buildProgramTransfer(PROGRAM)]],
-    ['Changed since sent', [buildProgramTransfer(PROGRAM, { recordUpdatedAt: EARLIER })]],
+    ['Sent', [buildPlanTransfer(PROGRAM)]],
+    ['Changed since sent', [buildPlanTransfer(PROGRAM, { recordUpdatedAt: EARLIER })]],
   ])('shows the status "%s"', async (expectedStatus, transfers) => {
     await renderPrograms({ transfers });
 
@@ -56,10 +57,7 @@ describe('the list', () => {
 
 describe('the active program', () => {
   const sprints = buildProgram({ id: 'program-2', name: 'Sprints' });
-  const transfers = [
-    buildProgramTransfer(PROGRAM, { sentAt: EARLIER }),
-    buildProgramTransfer(sprints),
-  ];
+  const transfers = [buildPlanTransfer(PROGRAM, { sentAt: EARLIER }), buildPlanTransfer(sprints)];
 
   it('is the one sent last', async () => {
     await renderPrograms({ programs: [PROGRAM, sprints], transfers });

@@ -9,7 +9,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useAccountData } from '../../context/AccountContext';
-import { selectActiveProgram, selectPrograms } from '../../stores/programs';
+import { selectActivePlan } from '../../stores/plans';
+import { selectPrograms } from '../../stores/programs';
+import { MeterModeBanner } from '../plans/MeterModeBanner';
 import { PlanList } from '../plans/PlanList';
 
 import { ActiveProgramCard } from './ActiveProgramCard';
@@ -19,7 +21,7 @@ export function ProgramsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const programs = useAccountData(useShallow(selectPrograms));
-  const activeProgram = useAccountData(selectActiveProgram);
+  const activeProgram = useAccountData((data) => selectActivePlan(data, 'programs'));
 
   function openEditor(): void {
     navigation.navigate('ProgramEditor');
@@ -40,11 +42,13 @@ export function ProgramsScreen(): ReactNode {
               variant="secondary"
               label={t('programs.templates.title')}
               onPress={openTemplates}
+              style={styles.button}
             />
             <Button
+              icon="add"
               label={t('programs.createShort')}
               onPress={openEditor}
-              style={styles.createButton}
+              style={styles.button}
             />
           </View>
         )
@@ -53,7 +57,14 @@ export function ProgramsScreen(): ReactNode {
       <PlanList
         plans={programs}
         renderRow={(program) => <ProgramRow program={program} />}
-        header={activeProgram && <ActiveProgramCard program={activeProgram} />}
+        header={
+          activeProgram && (
+            <>
+              <ActiveProgramCard program={activeProgram} />
+              <MeterModeBanner kind="programs" id={activeProgram.id} />
+            </>
+          )
+        }
         emptyState={
           <EmptyState
             icon="list"
@@ -77,6 +88,6 @@ export function ProgramsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: 8 },
-  createButton: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
   emptyButtons: { gap: 10, minWidth: 220 },
 });

@@ -1,13 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 
+import { BACKUP_DURATION_MS, FAILURE_TIMEOUT_MS } from '../../test/actions/planActions';
 import { editStep, renderProgramEditor, renderPrograms } from '../../test/actions/programActions';
 import { buildProgram, buildStep } from '../../test/builders/recordBuilders';
 import { setOnline } from '../../test/createTestServices';
 import { advanceTime, pressButton } from '../../test/renderApp';
-
-/** Covers the three attempts at a command that gets no reply. */
-const FAILURE_TIMEOUT_MS = 31_000;
 
 it('confirms a program that the meter has stored', async () => {
   await renderProgramEditor();
@@ -26,6 +24,20 @@ it('saves and sends the edited version without a network', async () => {
   await pressButton('Send to meter');
 
   expect(meter.state.programs[0].steps[0].value).toBe(800);
+});
+
+it('keeps another phone’s edit when an offline phone sends the previous version', async () => {
+  const { services, serverAccount } = await renderProgramEditor();
+  await act(async () => setOnline(services, false));
+  const renamedProgram = buildProgram({ name: 'Monday', updatedAt: '2026-09-11T11:00:00.000Z' });
+  serverAccount.writeRecords('programs', [renamedProgram]);
+  await pressButton('Send to meter');
+
+  await act(async () => setOnline(services, true));
+  await advanceTime(BACKUP_DURATION_MS);
+
+  expect(serverAccount.getRecord('programs', 'program-1').name).toBe('Monday');
+  expect(screen.getByText(/^Changes not sent/)).toBeOnTheScreen();
 });
 
 it('sends 50 steps in yards with a Japanese name intact from the list', async () => {

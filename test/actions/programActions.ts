@@ -1,31 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { FakeMeter } from '../../dev/meter/FakeMeter';
-import { FakeMeterLink } from '../../dev/meter/FakeMeterLink';
 import { buildThresholdProgram } from '../builders/programBuilders';
-import { buildMeter, SERIAL } from '../builders/recordBuilders';
-import { createTestServices } from '../createTestServices';
-import { fillField, openTab, pressButton, renderSignedInApp } from '../renderApp';
+import { fillField, pressButton } from '../renderApp';
 
-type Records = Omit<Parameters<typeof renderSignedInApp>[0], 'services'>;
+import { type AccountRecords, renderPlanTab } from './planActions';
 
-/** Opens the Programs tab. By default the account has one program, and a meter in range. */
-export async function renderPrograms(records: Records = {}) {
-  const meter = new FakeMeter({ serial: SERIAL });
-  const { services, serverAccount } = await renderSignedInApp({
-    services: createTestServices({ meterLink: new FakeMeterLink([meter]) }),
-    meters: [buildMeter()],
-    programs: [buildThresholdProgram()],
-    ...records,
-  });
-  await openTab('Programs');
-  return { services, serverAccount, meter };
+/** By default the account has "Threshold 100s". */
+export function renderPrograms(records?: AccountRecords) {
+  return renderPlanTab('Programs', { programs: [buildThresholdProgram()], ...records });
 }
 
-export async function renderProgramEditor(records: Records = {}) {
-  const context = await renderPrograms(records);
+/** Opens "Threshold 100s" in the editor. */
+export async function renderProgramEditor(records?: AccountRecords) {
+  const app = await renderPrograms(records);
   await pressButton('Threshold 100s');
-  return context;
+  return app;
 }
 
 /** Types `text` into one field of the step with the title `stepTitle`, and submits the sheet. */

@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 
 import { FOLLOWED_DEMO_COURSE } from '../../dev/demo/demoCourses';
 import { generateOpenWaterSwim, type OpenWaterSwimOptions } from '../../dev/demo/openWaterSwim';
-import type { Coordinate, Course, Transfer, Workout } from '../../domain/entities';
+import type { Coordinate, Workout } from '../../domain/entities';
 import { importWorkout } from '../../domain/workouts/importWorkout';
 
 import { SERIAL, START_TS } from './recordBuilders';
@@ -17,19 +17,6 @@ export function buildAntimeridianWaypoints(): Coordinate[] {
   const eastLongitudes = range(10).map((index) => (1_799_905 + 10 * index) / 10_000);
   const westLongitudes = eastLongitudes.map((lon) => -lon).reverse();
   return [...eastLongitudes, ...westLongitudes].map((lon) => ({ lat: 0, lon }));
-}
-
-/** Marks the current version of `course` as published to the default meter. */
-export function buildCourseTransfer(course: Course, overrides: Partial<Transfer> = {}): Transfer {
-  return {
-    serial: SERIAL,
-    kind: 'course',
-    recordId: course.id,
-    recordUpdatedAt: course.updatedAt,
-    sentAt: '2026-09-02T12:00:00.000Z',
-    updatedAt: '2026-09-02T12:00:00.000Z',
-    ...overrides,
-  };
 }
 
 /** A swim with GPS noise along `course`. */

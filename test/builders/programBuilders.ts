@@ -1,6 +1,6 @@
-import type { Program, Transfer } from '../../domain/entities';
+import type { Program } from '../../domain/entities';
 
-import { buildProgram, buildStep, SERIAL } from './recordBuilders';
+import { buildProgram, buildStep } from './recordBuilders';
 
 /** 1,600 m: a warm-up, 10 × 100 against a target pace, and a cooldown. */
 export function buildThresholdProgram(overrides: Partial<Program> = {}): Program {
@@ -10,20 +10,4 @@ export function buildThresholdProgram(overrides: Partial<Program> = {}): Program
     buildStep({ kind: 'cooldown', value: 200, style: 'breast' }),
   ];
   return buildProgram({ steps, ...overrides });
-}
-
-/** Marks the current version of `program` as sent to the default meter. */
-export function buildProgramTransfer(
-  program: Program,
-  overrides: Partial<Transfer> = {},
-): Transfer {
-  return {
-    serial: SERIAL,
-    kind: 'program',
-    recordId: program.id,
-    recordUpdatedAt: program.updatedAt,
-    sentAt: '2026-09-02T12:00:00.000Z',
-    updatedAt: '2026-09-02T12:00:00.000Z',
-    ...overrides,
-  };
 }

@@ -9,7 +9,7 @@ import {
   LONG_PRESS_DURATION_MS,
   longPressElement,
 } from '../browser/previewMap';
-import { buildCourseTransfer } from '../builders/courseBuilders';
+import { buildPlanTransfer } from '../builders/planBuilders';
 import { buildMeter } from '../builders/recordBuilders';
 
 const getMap = (page: Page) => page.getByRole('img', { name: 'Course map' });
@@ -43,7 +43,7 @@ test.beforeEach(async ({ account, page }) => {
   await account.pushRecords({
     meters: [buildMeter()],
     courses: DEMO_COURSES,
-    transfers: [buildCourseTransfer(FOLLOWED_DEMO_COURSE)],
+    transfers: [buildPlanTransfer(FOLLOWED_DEMO_COURSE)],
   });
   await account.openApp(page);
   await page.getByRole('tab', { name: 'Courses' }).click();

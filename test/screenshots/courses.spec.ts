@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { DEMO_COURSES } from '../../dev/demo/demoCourses';
 import { longPressElement, removeMap } from '../browser/previewMap';
-import { buildCourseTransfer } from '../builders/courseBuilders';
+import { buildPlanTransfer } from '../builders/planBuilders';
 import { buildMeter } from '../builders/recordBuilders';
 
 import { test } from './fixtures';
@@ -14,8 +14,8 @@ const RECORDS = {
   meters: [buildMeter()],
   courses: DEMO_COURSES,
   transfers: [
-    buildCourseTransfer(BAY_LOOP),
-    buildCourseTransfer(ZIGZAG, { recordUpdatedAt: EARLIER, sentAt: EARLIER }),
+    buildPlanTransfer(BAY_LOOP),
+    buildPlanTransfer(ZIGZAG, { recordUpdatedAt: EARLIER, sentAt: EARLIER }),
   ],
 };
 
@@ -47,10 +47,10 @@ test('the course list', async ({ account, captureScreen, page, t }) => {
   await account.pushRecords(RECORDS);
   await account.openApp(page);
   await page.getByRole('tab', { name: t('common.tabs.Courses') }).click();
-  await page.getByText(t('courses.active.title')).waitFor();
+  await page.getByText(t('plans.active.title')).waitFor();
   await captureScreen('courses-list');
 
-  await pressButton(page, t('courses.menu.open', { name: BAY_LOOP.name }));
+  await pressButton(page, t('plans.menu.open', { name: BAY_LOOP.name }));
   await captureScreen('courses-list-menu');
 
   await pressButton(page, t('courses.menu.delete'));
@@ -89,21 +89,21 @@ test('the course editor', async ({ account, captureScreen, page, t }) => {
 });
 
 test('changes on another phone', async ({ account, captureScreen, page, t }) => {
-  const transfers = [buildCourseTransfer(NORTH_BUOYS, { recordUpdatedAt: EARLIER })];
+  const transfers = [buildPlanTransfer(NORTH_BUOYS, { recordUpdatedAt: EARLIER })];
   await account.pushRecords({ ...RECORDS, transfers });
   await account.openApp(page);
   await page.getByRole('tab', { name: t('common.tabs.Courses') }).click();
-  await page.getByText(t('courses.active.outdated')).waitFor();
+  await page.getByText(t('plans.active.outdated')).waitFor();
   await captureScreen('courses-list-outdated');
 
   await pressButton(page, /^North buoys/);
   await page.getByRole('img', { name: t('courses.editor.map') }).click();
   await account.pushRecords({ courses: [{ ...NORTH_BUOYS, name: 'Harbour', updatedAt: LATER }] });
-  await page.getByText(t('courses.notices.conflict.title')).waitFor();
+  await page.getByText(t('plans.notices.conflict.title')).waitFor();
   await captureScreen('courses-editor-conflict');
 
   await account.pushRecords({ courses: [{ ...NORTH_BUOYS, deleted: true, updatedAt: LATER }] });
-  await page.getByText(t('courses.notices.deleted.title')).waitFor();
+  await page.getByText(t('plans.notices.deleted.title')).waitFor();
   await captureScreen('courses-editor-deleted');
 });
 

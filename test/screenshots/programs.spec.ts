@@ -4,7 +4,7 @@ import { DEMO_PROGRAMS } from '../../dev/demo/demoPrograms';
 import type { ChangeSet } from '../../services/api/syncApi';
 import { setLinkState, setMeterState } from '../browser/simulator';
 import { dragStep } from '../browser/stepList';
-import { buildProgramTransfer } from '../builders/programBuilders';
+import { buildPlanTransfer } from '../builders/planBuilders';
 import { buildMeter, buildProgram, buildStep } from '../builders/recordBuilders';
 
 import { test as screenshotTest } from './fixtures';
@@ -16,8 +16,8 @@ const RECORDS = {
   meters: [buildMeter()],
   programs: DEMO_PROGRAMS,
   transfers: [
-    buildProgramTransfer(THRESHOLD),
-    buildProgramTransfer(SPRINTS, { recordUpdatedAt: EARLIER, sentAt: EARLIER }),
+    buildPlanTransfer(THRESHOLD),
+    buildPlanTransfer(SPRINTS, { recordUpdatedAt: EARLIER, sentAt: EARLIER }),
   ],
 };
 
@@ -66,10 +66,10 @@ test('the templates', async ({ captureScreen, openPrograms, page, t }) => {
 
 test('the program list', async ({ captureScreen, openPrograms, page, t }) => {
   await openPrograms(RECORDS);
-  await page.getByText(t('programs.active.title')).waitFor();
+  await page.getByText(t('plans.active.title')).waitFor();
   await captureScreen('programs-list');
 
-  await pressButton(page, t('programs.menu.open', { name: THRESHOLD.name }));
+  await pressButton(page, t('plans.menu.open', { name: THRESHOLD.name }));
   await captureScreen('programs-list-menu');
 
   await pressButton(page, t('programs.menu.delete'));
@@ -86,7 +86,7 @@ test('the program editor', async ({ captureScreen, openPrograms, page, t }) => {
   await captureScreen('programs-editor-dragging');
 
   await page.mouse.up();
-  await page.getByText(t('programs.status.unsaved')).waitFor();
+  await page.getByText(t('plans.status.unsaved')).waitFor();
   await pressButton(page, t('programs.listen.button'));
   await captureScreen('programs-listen');
 });
@@ -131,7 +131,7 @@ test('a program with warnings', async ({ captureScreen, openPrograms, page, t })
   await page.getByRole('alert').first().waitFor();
   await captureScreen('programs-editor-long');
 
-  await pressButton(page, t('programs.menu.open', { name: program.name }));
+  await pressButton(page, t('plans.menu.open', { name: program.name }));
   await captureScreen('programs-editor-menu');
 
   await page.getByText(t('programs.menu.useUnit.yd')).click();
@@ -149,10 +149,10 @@ test('changes on another phone', async ({ account, captureScreen, openPrograms, 
 
   await pressButton(page, t('common.done'));
   await account.pushRecords({ programs: [{ ...THRESHOLD, name: 'Monday', updatedAt: LATER }] });
-  await page.getByText(t('programs.notices.conflict.title')).waitFor();
+  await page.getByText(t('plans.notices.conflict.title')).waitFor();
   await captureScreen('programs-editor-conflict');
 
   await account.pushRecords({ programs: [{ ...THRESHOLD, deleted: true, updatedAt: LATER }] });
-  await page.getByText(t('programs.notices.deleted.title')).waitFor();
+  await page.getByText(t('plans.notices.deleted.title')).waitFor();
   await captureScreen('programs-editor-deleted');
 });

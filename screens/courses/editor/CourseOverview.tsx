@@ -28,6 +28,7 @@ export function CourseOverview({ draft, status, onRename }: CourseOverviewProps)
   const { quantities } = useFormatters();
   const unit = getDistanceUnit(useSettings().units);
   const distanceM = calculateCourseDistanceM(draft.waypoints);
+  const isUnsaved = draft.hasUnsavedChanges || draft.recordState === 'deleted';
 
   return (
     <View style={styles.row}>
@@ -44,7 +45,7 @@ export function CourseOverview({ draft, status, onRename }: CourseOverviewProps)
         </View>
         <Text variant="caption" color="textSecondary">
           {t('courses.editor.summary', {
-            status: t(`courses.status.${draft.hasUnsavedChanges ? 'unsaved' : status}`),
+            status: isUnsaved ? t('plans.status.unsaved') : t(`courses.status.${status}`),
             waypointCount: draft.waypoints.length,
             max: MAX_WAYPOINT_COUNT,
           })}

@@ -2,44 +2,38 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../context/ServicesContext';
 import { MIN_WAYPOINT_COUNT } from '../../../domain/courses/limits';
+import { MeterModeBanner } from '../../plans/MeterModeBanner';
+import { PoolOnlyBanner } from '../PoolOnlyBanner';
 import { useHasPoolOnlyMeter } from '../useHasPoolOnlyMeter';
 
-/** Says what to do next, or why the course cannot be published. */
-export function EditorHint({ waypointCount }: { waypointCount: number }): ReactNode {
+import type { CourseDraft } from './useCourseDraft';
+
+/** Says why the meter cannot follow the course, or else what to do next. */
+export function EditorHint({ draft: { id, waypoints } }: { draft: CourseDraft }): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useServices();
   const hasPoolOnlyMeter = useHasPoolOnlyMeter();
 
   function getHint(): string {
-    if (!MapView) return t('courses.hints.noMap');
-    if (waypointCount === 0) return t('courses.hints.first');
-    return waypointCount < MIN_WAYPOINT_COUNT
-      ? t('courses.hints.second')
-      : t('courses.hints.gestures');
+    const isComplete = waypoints.length >= MIN_WAYPOINT_COUNT;
+    if (!MapView) return isComplete ? t('courses.hints.list') : t('courses.hints.noMap');
+    if (isComplete) return t('courses.hints.gestures');
+    return waypoints.length === 0 ? t('courses.hints.first') : t('courses.hints.second');
   }
 
-  if (hasPoolOnlyMeter) {
-    return (
-      <Banner
-        icon="water"
-        title={t('courses.poolOnly.title')}
-        message={t('courses.poolOnly.message')}
-      />
-    );
-  }
-  if (!MapView && waypointCount >= MIN_WAYPOINT_COUNT) return null;
-  return (
+  if (hasPoolOnlyMeter) return <PoolOnlyBanner />;
+  const hint = (
     <Card style={styles.card}>
       <Text variant="caption" color="textSecondary">
         {getHint()}
       </Text>
     </Card>
   );
+  return <MeterModeBanner kind="courses" id={id} fallback={hint} />;
 }
 
 const styles = StyleSheet.create({

@@ -37,20 +37,14 @@ export function WaypointSheet({
 }: WaypointSheetProps): ReactNode {
   const { t } = useTranslation();
   const { inputSchemas, quantities } = useFormatters();
-  const {
-    control,
-    formState: { isDirty },
-    handleSubmit,
-    setFocus,
-  } = useForm({
-    defaultValues: {
-      lat: coordinate
-        ? quantities.formatPlainNumber(coordinate.lat, COORDINATE_FRACTION_DIGITS)
-        : '',
-      lon: coordinate
-        ? quantities.formatPlainNumber(coordinate.lon, COORDINATE_FRACTION_DIGITS)
-        : '',
-    },
+
+  function formatDegrees(degrees: number | undefined): string {
+    if (degrees === undefined) return '';
+    return quantities.formatPlainNumber(degrees, COORDINATE_FRACTION_DIGITS);
+  }
+
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    defaultValues: { lat: formatDegrees(coordinate?.lat), lon: formatDegrees(coordinate?.lon) },
     resolver: zodResolver(
       z.object({
         lat: inputSchemas.createNumberSchema(LATITUDE_LIMITS),
@@ -60,14 +54,14 @@ export function WaypointSheet({
   });
 
   const submitCoordinate = handleSubmit((values) => {
-    if (isDirty) onChange(values);
+    if (formState.isDirty) onChange(values);
     onClose();
   });
 
   return (
     <BottomSheet
       title={t('courses.waypoints.name', { number })}
-      hasUnsavedChanges={isDirty}
+      hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
         <View style={styles.buttons}>

@@ -26,7 +26,7 @@ export function EditorFooter({ draft, onAddStep }: EditorFooterProps): ReactNode
     <>
       {draft.hasUnsavedChanges || draft.recordState === 'deleted' ? (
         <View style={styles.status}>
-          <DotLabel dotColor="warning" label={t('programs.status.unsaved')} />
+          <DotLabel dotColor="warning" label={t('plans.status.unsaved')} />
         </View>
       ) : (
         draft.recordState === 'live' && <TransferStatusLabel kind="program" recordId={draft.id} />

@@ -4,6 +4,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { LIST_CONTENT_STYLE } from '../../../components/Screen';
 import { useServices } from '../../../context/ServicesContext';
+import { SIZES } from '../../../context/theme';
 import type { StepEntry } from '../../../domain/programs/stepEdits';
 
 import { StepRow } from './StepRow';
@@ -61,6 +62,6 @@ export function StepList({ draft, header, footer, onEdit }: StepListProps): Reac
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { gap: 12, paddingBottom: 8 },
+  header: { gap: SIZES.gap, paddingBottom: 8 },
   footer: { flexGrow: 1, paddingTop: 8 },
 });

@@ -42,14 +42,7 @@ export function TemplatePreviewScreen({
   return (
     <Screen
       header={<StackHeader title={t('programs.templates.previewTitle')} />}
-      footer={
-        <>
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('programs.templates.useHint')}
-          </Text>
-          <Button icon="add" label={t('programs.templates.use')} onPress={copyTemplate} />
-        </>
-      }
+      footer={<Button icon="add" label={t('programs.templates.use')} onPress={copyTemplate} />}
     >
       <ProgramOverview program={template} />
       <Banner
@@ -64,6 +57,9 @@ export function TemplatePreviewScreen({
         ))}
       </RowGroup>
       <ListenButton program={template} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('programs.templates.useHint')}
+      </Text>
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ export function NativeLayers({
       {lines.map(({ coordinates, color, width }, index) => (
         <Polyline
           key={getChildKey(index)}
-          // A geodesic takes the short way across the antimeridian.
+          // A geodesic follows the shorter arc across the antimeridian.
           geodesic
           coordinates={coordinates.map(convertToLatLng)}
           strokeColor={color}
