@@ -56,16 +56,17 @@ export function usePlanDraft<Content, Changes>(
 ): EditablePlanDraft<Content, Changes> {
   const { id, recordState, base, readBase, saveContent } = usePlanRecord(adapter, openedId);
   const [edit, setEdit] = useState<PendingEdit<Content, Changes> | null>(null);
-  const changes = edit?.changes ?? {};
+  const { original, changes } = resolveEdit(adapter, edit, base);
   const content = adapter.applyChanges(base, changes);
   const hasUnsavedChanges = !adapter.isSameContent(content, base);
 
   function updateChanges(createUpdate: ChangesUpdater<Content, Changes>): void {
     const latestBase = readBase();
-    setEdit((current) => ({
-      original: current?.original ?? latestBase,
-      changes: { ...current?.changes, ...createUpdate(current?.changes ?? {}, latestBase) },
-    }));
+    setEdit((current) => {
+      const latest = resolveEdit(adapter, current, latestBase);
+      const update = createUpdate(latest.changes, latestBase);
+      return { ...latest, changes: { ...latest.changes, ...update } };
+    });
   }
 
   async function saveDraft(): Promise<boolean> {
@@ -82,11 +83,23 @@ export function usePlanDraft<Content, Changes>(
     changes,
     recordState,
     hasUnsavedChanges,
-    hasConflict: hasUnsavedChanges && !adapter.isSameContent(edit?.original ?? base, base),
+    hasConflict: hasUnsavedChanges && !adapter.isSameContent(original, base),
     updateChanges,
     discardChanges: () => setEdit(null),
     saveDraft,
   };
+}
+
+/** Starts again from `base` if there is no `edit`, or if it is reverted and `base` has changed. */
+function resolveEdit<Content, Changes>(
+  { applyChanges, isSameContent }: PlanAdapter<Content, Changes>,
+  edit: PendingEdit<Content, Changes> | null,
+  base: Content,
+): PendingEdit<Content, Changes> {
+  const emptyEdit = { original: base, changes: {} };
+  if (!edit) return emptyEdit;
+  const isReverted = isSameContent(applyChanges(edit.original, edit.changes), edit.original);
+  return isReverted && !isSameContent(edit.original, base) ? emptyEdit : edit;
 }
 
 interface PlanRecord<Content> extends Pick<PlanDraft, 'id' | 'recordState'> {

@@ -44,6 +44,17 @@ describe('a change on another phone', () => {
     expect(getLatitudes()).toEqual([45, 45.002, 45.004, 45.005]);
   });
 
+  it('does not conflict with an edit that was undone before it', async () => {
+    const { serverAccount } = await renderCourseEditor();
+    await pressMap(FOURTH_WAYPOINT);
+    await pressButton('Undo');
+    await editOnOtherPhone(serverAccount, WITHOUT_START);
+
+    await pressMap(FOURTH_WAYPOINT);
+
+    expect(screen.queryByText('Changed on another device')).not.toBeOnTheScreen();
+  });
+
   it('replaces unsaved changes on request', async () => {
     const { serverAccount } = await renderCourseEditor();
     await pressMap(FOURTH_WAYPOINT);
@@ -99,6 +110,14 @@ describe('a deletion on another phone', () => {
     await editOnOtherPhone(serverAccount, { deleted: true });
 
     expect(screen.getByText('Deleted on another device')).toBeOnTheScreen();
+  });
+
+  it('marks the course as not saved', async () => {
+    const { serverAccount } = await renderCourseEditor();
+
+    await editOnOtherPhone(serverAccount, { deleted: true });
+
+    expect(screen.getByText('Not saved · 3 of 20 waypoints')).toBeOnTheScreen();
   });
 
   it('makes Save create a new course with the unsaved changes', async () => {

@@ -109,14 +109,26 @@ describe('a change on another phone', () => {
     expect(getStepTitles()).toEqual(['50 m butterfly']);
   });
 
-  it('appears after a step was submitted unchanged', async () => {
+  it('appears after an edit was reverted', async () => {
     const { serverAccount } = await renderProgramEditor();
-    await pressButton('400 m freestyle');
-    await pressButton('Done');
+    await extendWarmUp();
+    await editStep('800 m freestyle', 'Distance', '400');
 
     await editOnOtherPhone(serverAccount, { steps: REMOTE_STEPS });
 
     expect(getStepTitles()).toEqual(['50 m butterfly']);
+  });
+
+  it('replaces a step that was submitted unchanged beside another edit', async () => {
+    const { serverAccount } = await renderProgramEditor();
+    await pressButton('Options for Threshold 100s');
+    await pressButton('Use yards');
+    await pressButton('400 yd freestyle');
+    await pressButton('Done');
+
+    await editOnOtherPhone(serverAccount, { steps: REMOTE_STEPS });
+
+    expect(getStepTitles()).toEqual(['50 yd butterfly']);
   });
 
   it('is announced, and keeps unsaved changes', async () => {
