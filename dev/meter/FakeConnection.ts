@@ -47,8 +47,9 @@ export class FakeConnection implements MeterConnection {
     await this.transport.waitForTransmission(text);
     this.assertOpen();
     const frame = decodeFrame(text);
-    if (!frame)
+    if (!frame) {
       throw new RangeError(`frame is malformed or over ${MAX_FRAME_BYTES} bytes: ${text}`);
+    }
 
     this.assembler.addFrame(frame);
     const message = this.assembler.getMessage();

@@ -11,6 +11,7 @@ import type { Command, CoursePayload, ProgramPayload } from '../../services/mete
 import { encodeRecording } from './encodeRecording';
 import { getWorkoutFrames, type StoredWorkout, type WorkoutDefect } from './workoutReplies';
 
+const FIRMWARE_VERSION = '2.4.1';
 const DEFAULT_FLASH_CAPACITY_BYTES = 256 * 1024;
 
 type Refusal = 'FULL' | 'UNSUPPORTED';
@@ -18,7 +19,6 @@ type Refusal = 'FULL' | 'UNSUPPORTED';
 export interface FakeMeterOptions {
   serial: string;
   model?: Meter['model'];
-  firmware?: string;
   battery?: number;
   rssiDbm?: number;
   flashCapacityBytes?: number;
@@ -48,7 +48,6 @@ export class FakeMeter {
   readonly name: string;
   readonly deviceId: string;
   readonly model: Meter['model'];
-  readonly firmware: string;
   readonly store: StoreApi<FakeMeterState>;
   /** A connected meter does not advertise, and refuses a second connection. */
   isConnected = false;
@@ -60,7 +59,6 @@ export class FakeMeter {
     this.name = `Meter ${options.serial.slice(-4)}`;
     this.deviceId = `device-${options.serial}`;
     this.model = options.model ?? 'full';
-    this.firmware = options.firmware ?? '2.4.1';
     this.flashCapacityBytes = options.flashCapacityBytes ?? DEFAULT_FLASH_CAPACITY_BYTES;
     this.store = createStore<FakeMeterState>(() => ({
       battery: options.battery ?? 82,
@@ -116,7 +114,7 @@ export class FakeMeter {
       case 'info':
         return {
           model: this.model,
-          fw: this.firmware,
+          fw: FIRMWARE_VERSION,
           batt: battery,
           flash: this.getFlashFreePct(),
         };

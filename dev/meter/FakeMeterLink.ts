@@ -68,7 +68,7 @@ export class FakeMeterLink implements MeterLink {
   }
 
   injectFault(fault: LinkFault): void {
-    this.setState({ pendingFaults: [...this.state.pendingFaults, { ...fault }] });
+    this.setState({ pendingFaults: [...this.state.pendingFaults, fault] });
   }
 
   clearFaults(): void {
@@ -94,8 +94,8 @@ export class FakeMeterLink implements MeterLink {
     if (this.state.bluetoothState !== 'ready') throw this.createUnavailableError();
 
     function advertiseMeter({ deviceId, name, state, isConnected }: FakeMeter): void {
-      if (state.isInRange && !isConnected)
-        onAdvertisement({ deviceId, name, rssiDbm: state.rssiDbm });
+      if (!state.isInRange || isConnected) return;
+      onAdvertisement({ deviceId, name, rssiDbm: state.rssiDbm });
     }
 
     const subscriptions = this.meters.map((meter) =>

@@ -5,10 +5,6 @@ import type { FakeMeter } from './FakeMeter';
 import type { FakeMeterLink } from './FakeMeterLink';
 
 /** The real command client on a fake meter, for use without the stores. */
-export function createFakeClient(
-  link: FakeMeterLink,
-  meter: FakeMeter,
-  signal = new AbortController().signal,
-): CommandClient {
-  return new CommandClient(new MeterConnector(link), meter, signal);
+export function createFakeClient(link: FakeMeterLink, meter: FakeMeter): CommandClient {
+  return new CommandClient(new MeterConnector(link), meter, new AbortController().signal);
 }

@@ -1,6 +1,7 @@
 import axios, { AxiosError, getAdapter } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { combineSubscriptions } from '../../services/meter/combineSubscriptions';
 import type { DeviceEvents, ServerConnection, Services } from '../../services/Services';
 import type { KeyValueStore } from '../../services/storage/KeyValueStore';
 
@@ -53,13 +54,12 @@ function wrapEvents(events: DeviceEvents, faultStore: PhoneFaultStore): DeviceEv
   return {
     ...events,
     subscribeToNetwork(listener) {
-      const subscriptions = [
+      return combineSubscriptions([
         events.subscribeToNetwork(listener),
         faultStore.subscribe(({ isOffline }, previous) => {
           if (isOffline !== previous.isOffline) listener(!isOffline);
         }),
-      ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      ]);
     },
   };
 }

@@ -54,9 +54,6 @@ export function moveRecordingToLatest(
   const elapsedS = recording.endTs - recording.startTs;
   const latestStartTs = Math.max(0, ...meter.state.workouts.map(({ startTs }) => startTs));
   const earliestEndTs = latestStartTs + 1 + elapsedS;
-  return moveRecordingToEnd(recording, Math.max(convertToTimestamp(nowMs), earliestEndTs));
-}
-
-function convertToTimestamp(timeMs: number): number {
-  return Math.floor(timeMs / MS_PER_SECOND);
+  const nowTs = Math.floor(nowMs / MS_PER_SECOND);
+  return moveRecordingToEnd(recording, Math.max(nowTs, earliestEndTs));
 }

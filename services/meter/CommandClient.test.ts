@@ -34,7 +34,7 @@ it('retries a command twice after a 10 s timeout', async () => {
   expect(Date.now()).toBe(30_000);
 });
 
-it('does not take a late acknowledgement for the reply to the next command', async () => {
+it('does not accept a late acknowledgement as the reply to the next command', async () => {
   const { meter, link, client } = createClient();
   link.injectFault({ kind: 'delay', afterFrameCount: 0 });
   await Promise.all([client.sendRequest(PROGRAM_REQUEST), jest.advanceTimersByTimeAsync(10_000)]);

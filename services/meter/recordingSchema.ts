@@ -28,7 +28,6 @@ const LIMITS = {
   programStepIndex: 99,
   minPaceS100: 0.1,
   maxPaceS100: 3600,
-  trackPointCount: 50_000,
   timeDeltaRunCount: 100_000,
 };
 
@@ -132,7 +131,6 @@ export function hasValidTotals(workout: Workout): boolean {
   return (
     workout.elapsedDurationS <= LIMITS.durationS &&
     workout.distanceM <= LIMITS.distanceM &&
-    workout.track.length <= LIMITS.trackPointCount &&
     sumLaps(listLaps(workout.segments)).lengths <= LIMITS.lengthCount
   );
 }

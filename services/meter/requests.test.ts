@@ -48,7 +48,15 @@ it('gives each listed workout its ID', () => {
   ]);
 });
 
-it('does not take a list reply for an acknowledgement', () => {
+it('sorts the listed workouts oldest first', () => {
+  const reply = { ok: true, workouts: [3000, 1000, 2000].map((id) => [id, 'pool', 420]) };
+
+  const workouts = createListRequest('LC-1').replySchema.parse(reply);
+
+  expect(workouts.map(({ startTs }) => startTs)).toEqual([1000, 2000, 3000]);
+});
+
+it('does not accept a list reply as an acknowledgement', () => {
   expect(CLEAR_REQUEST.replySchema.safeParse({ ok: true, workouts: [] }).success).toBe(false);
 });
 

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { z } from 'zod';
 
 import { COORDINATE_FRACTION_DIGITS } from '../../domain/courses/limits';
@@ -42,7 +43,7 @@ export interface ListedWorkout {
   sizeBytes: number;
 }
 
-/** Strict, so that the reply to `list` or `get` is never taken for an acknowledgement. */
+/** Strict, so that the reply to `list` or `get` is never accepted as an acknowledgement. */
 const acknowledgementSchema = z.strictObject({ ok: z.literal(true) });
 const percentageSchema = z.int().min(0).max(100);
 
@@ -96,9 +97,10 @@ const listReplySchema = z.object({
   workouts: z.array(z.tuple([timestampSchema, z.enum(['pool', 'open_water']), z.uint32()])),
 });
 
+/** The result is oldest first, whatever the order of the workouts in the flash. */
 export function createListRequest(serial: string): MeterRequest<ListedWorkout[]> {
   const replySchema = listReplySchema.transform(({ workouts }) =>
-    workouts.map(([startTs, mode, sizeBytes]) => ({
+    sort(workouts, ([startTs]) => startTs).map(([startTs, mode, sizeBytes]) => ({
       workoutId: getWorkoutId(serial, startTs),
       startTs,
       mode,

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { BluetoothState } from '../../services/meter/MeterLink';
+import { combineSubscriptions } from '../../services/meter/combineSubscriptions';
+import { allowsConnection, type BluetoothState } from '../../services/meter/MeterLink';
 import type { Services, Unsubscribe } from '../../services/Services';
 
 /** Whether the app may use the radio now. */
@@ -14,6 +15,14 @@ export interface BluetoothStoreState {
 }
 
 export type BluetoothStore = StoreApi<BluetoothStoreState>;
+
+export function selectCanConnect({ bluetoothState, isForeground }: BluetoothStoreState): boolean {
+  return isForeground && allowsConnection(bluetoothState);
+}
+
+export function selectCanScan({ bluetoothState, isForeground }: BluetoothStoreState): boolean {
+  return isForeground && bluetoothState === 'ready';
+}
 
 export function createBluetoothStore(services: Services): BluetoothStore {
   const { meterLink, deviceEvents, crashReporter } = services;
@@ -41,16 +50,15 @@ export function createBluetoothStore(services: Services): BluetoothStore {
   }
 
   function startMonitoring(): Unsubscribe {
-    const subscriptions = [
+    void refreshState();
+    return combineSubscriptions([
       meterLink.subscribeToBluetoothState(refreshState),
       deviceEvents.subscribeToForeground((isForeground) => {
         store.setState({ isForeground });
         // No event reports a permission or location setting that was changed in system settings.
         if (isForeground) void refreshState();
       }),
-    ];
-    void refreshState();
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   }
 
   return store;

@@ -69,8 +69,8 @@ export function createClearFlashStore(
       store.setState({ status: { kind: 'confirming_loss', plan: status.plan } });
     } else if (status.kind === 'confirming' || status.kind === 'confirming_loss') {
       await runStep({ kind: 'erasing' }, (client) => executePlan(client, status.plan));
-      if (store.getState().status.kind === 'cleared')
-        await connectionStore.getState().refreshMeter();
+      const isCleared = store.getState().status.kind === 'cleared';
+      if (isCleared) await connectionStore.getState().refreshMeter();
     }
   }
 

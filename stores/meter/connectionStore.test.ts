@@ -149,6 +149,16 @@ describe('automatic connection', () => {
 });
 
 describe('a second phone', () => {
+  it("receives neither the first phone's device ID nor its active serial", async () => {
+    const phone = await startPairedPhone();
+
+    const { database } = await startSecondPhone(phone, new FakeMeterLink([]));
+
+    const { activeSerial, deviceIdsBySerial } = database.cache.getState().pairing;
+    expect(activeSerial).toBeNull();
+    expect(deviceIdsBySerial).toEqual({});
+  });
+
   it('finds the meter by its serial among meters of the same name', async () => {
     const phone = await startPairedPhone();
     await setForeground(phone, false);
@@ -165,7 +175,7 @@ describe('a second phone', () => {
     expect(listCommandNames(otherMeter)).toEqual([]);
   });
 
-  it('does not request the Bluetooth permission by itself', async () => {
+  it('does not request the Bluetooth permission automatically', async () => {
     const phone = await startPairedPhone();
     const link = new FakeMeterLink([phone.meter], { bluetoothState: 'permission_not_requested' });
 

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { allowsConnection } from '../../services/meter/MeterLink';
+import { combineSubscriptions } from '../../services/meter/combineSubscriptions';
 import type { Unsubscribe } from '../../services/Services';
 import type { AccountData } from '../../services/storage/AccountData';
 import type { AccountDependencies } from '../AccountDependencies';
 
-import type { BluetoothStore, BluetoothStoreState } from './bluetoothStore';
+import { type BluetoothStore, type BluetoothStoreState, selectCanConnect } from './bluetoothStore';
 import { classifyFailure, type MeterFailure } from './meterFailure';
 import type { MeterSession, SessionState } from './MeterSession';
 import { selectActiveMeter, selectPendingDeletionIds } from './selectors';
@@ -73,17 +73,17 @@ export function createConnectionStore(
   }
 
   function refreshIfAvailable(): void {
-    if (canConnect(bluetoothStore.getState())) void refreshMeter();
+    if (selectCanConnect(bluetoothStore.getState())) void refreshMeter();
   }
 
   function handleBluetoothChange(state: BluetoothStoreState, previous: BluetoothStoreState): void {
-    if (canConnect(state) === canConnect(previous)) return;
+    if (selectCanConnect(state) === selectCanConnect(previous)) return;
 
     refreshIfAvailable();
     // A meter takes one connection, so releasing it lets the user's other device connect.
     // This waits for running operations, by which time the app may be in the foreground again.
     void session.runExclusive(async (connector) => {
-      if (!canConnect(bluetoothStore.getState())) await connector.disconnect();
+      if (!selectCanConnect(bluetoothStore.getState())) await connector.disconnect();
     });
   }
 
@@ -105,25 +105,21 @@ export function createConnectionStore(
   }
 
   function startAutomaticConnection(): Unsubscribe {
-    const subscriptions = [
+    const unsubscribe = combineSubscriptions([
       session.store.subscribe(updateState),
       bluetoothStore.subscribe(handleBluetoothChange),
       database.cache.subscribe(handleDataChange),
       watchForMeter(dependencies, session, bluetoothStore, refreshIfAvailable),
-    ];
+    ]);
     refreshIfAvailable();
 
     return () => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       void session.resetSession();
     };
   }
 
   return store;
-}
-
-function canConnect({ bluetoothState, isForeground }: BluetoothStoreState): boolean {
-  return isForeground && allowsConnection(bluetoothState);
 }
 
 function hasNewDeletion(data: AccountData, previous: AccountData): boolean {

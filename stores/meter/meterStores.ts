@@ -1,3 +1,4 @@
+import { combineSubscriptions } from '../../services/meter/combineSubscriptions';
 import type { Unsubscribe } from '../../services/Services';
 import type { AccountDependencies } from '../AccountDependencies';
 
@@ -30,11 +31,10 @@ export function createMeterStores(dependencies: AccountDependencies): MeterStore
   const connectionStore = createConnectionStore(dependencies, session, bluetoothStore);
 
   function startMeterStores(): Unsubscribe {
-    const subscriptions = [
+    return combineSubscriptions([
       bluetoothStore.getState().startMonitoring(),
       connectionStore.getState().startAutomaticConnection(),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   }
 
   return {

@@ -15,7 +15,7 @@ export type PairingStatus =
   | { kind: 'idle' }
   | { kind: 'pairing'; deviceId: string }
   | { kind: 'paired'; meter: Meter }
-  | { kind: 'failed'; deviceId: string; failure: MeterFailure };
+  | { kind: 'failed'; target: PairingTarget; failure: MeterFailure };
 
 export interface PairingState {
   status: PairingStatus;
@@ -37,22 +37,18 @@ export function createPairingStore(
     resetPairing,
   }));
 
-  async function pairMeter({ deviceId, name }: PairingTarget): Promise<void> {
+  async function pairMeter(target: PairingTarget): Promise<void> {
     if (store.getState().status.kind === 'pairing') return;
 
-    const pendingStatus: PairingStatus = { kind: 'pairing', deviceId };
+    const pendingStatus: PairingStatus = { kind: 'pairing', deviceId: target.deviceId };
     store.setState({ status: pendingStatus });
     // An attempt to reach the previous meter would otherwise have to time out first.
     session.cancelOperations();
     let status: PairingStatus;
     try {
-      status = { kind: 'paired', meter: await addMeter({ deviceId, name }) };
+      status = { kind: 'paired', meter: await addMeter(target) };
     } catch (error) {
-      status = {
-        kind: 'failed',
-        deviceId,
-        failure: classifyFailure(error, services.crashReporter),
-      };
+      status = { kind: 'failed', target, failure: classifyFailure(error, services.crashReporter) };
       // The connection status describes the active meter, which this one has not become.
       await session.runExclusive((connector) => connector.disconnect());
     }

@@ -51,7 +51,7 @@ it('times out after 10 s', async () => {
 });
 
 it.each(['unknown', 'powered_off', 'permission_denied', 'location_off'])(
-  'starts by itself once Bluetooth is no longer %s',
+  'starts automatically once Bluetooth is no longer %s',
   async (bluetoothState) => {
     const phone = await startScanningPhone([createMeter()], { bluetoothState });
 

@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getSignalStrength, type SignalStrength } from '../../domain/meter/device';
+import { combineSubscriptions } from '../../services/meter/combineSubscriptions';
 import type { Advertisement } from '../../services/meter/MeterLink';
 import { waitForDelay } from '../../services/meter/waitForDelay';
 import type { Services, Unsubscribe } from '../../services/Services';
 
-import type { BluetoothStore } from './bluetoothStore';
+import { type BluetoothStore, selectCanScan } from './bluetoothStore';
 import { classifyFailure } from './meterFailure';
 import type { PairingStore } from './pairingStore';
 
@@ -21,7 +22,7 @@ export interface ScannedMeter {
 }
 
 export interface ScanState {
-  /** In order of discovery, so that a row never moves under the user's finger. */
+  /** In order of discovery, so that a row does not move just before a tap. */
   meters: ScannedMeter[];
   /** A meter in range would have been found by now. The scan itself continues. */
   hasTimedOut: boolean;
@@ -73,9 +74,8 @@ export function createScanStore(
   }
 
   function canScan(): boolean {
-    const { bluetoothState, isForeground } = bluetoothStore.getState();
     const { kind } = pairingStore.getState().status;
-    return bluetoothState === 'ready' && isForeground && (kind === 'idle' || kind === 'failed');
+    return selectCanScan(bluetoothStore.getState()) && (kind === 'idle' || kind === 'failed');
   }
 
   function startScan(): Unsubscribe {
@@ -93,16 +93,12 @@ export function createScanStore(
 
     entriesByDeviceId.clear();
     store.setState({ meters: [], hasTimedOut: false });
-    const subscriptions = [
+    updateScan();
+    return combineSubscriptions([
       bluetoothStore.subscribe(updateScan),
       pairingStore.subscribe(updateScan),
-    ];
-    updateScan();
-
-    return () => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      abortController?.abort();
-    };
+      () => abortController?.abort(),
+    ]);
   }
 
   return store;

@@ -1,10 +1,11 @@
 import { isLinkDown } from '../../domain/meter/connectionStatus';
+import { combineSubscriptions } from '../../services/meter/combineSubscriptions';
 import { scanForDeviceIds } from '../../services/meter/findMeter';
 import { waitForDelay } from '../../services/meter/waitForDelay';
 import type { Services, Unsubscribe } from '../../services/Services';
 import type { AccountDependencies } from '../AccountDependencies';
 
-import type { BluetoothStore } from './bluetoothStore';
+import { type BluetoothStore, selectCanScan } from './bluetoothStore';
 import { classifyFailure } from './meterFailure';
 import type { MeterSession } from './MeterSession';
 import { selectActiveMeter } from './selectors';
@@ -24,22 +25,18 @@ export function watchForMeter(
   function restartScans(): void {
     abortController.abort();
     const meter = selectActiveMeter(database.cache.getState());
-    const { bluetoothState, isForeground } = bluetoothStore.getState();
-    const canScan = bluetoothState === 'ready' && isForeground;
+    const canScan = selectCanScan(bluetoothStore.getState());
     if (!meter || !canScan || !isLinkDown(session.store.getState().status)) return;
 
     abortController = new AbortController();
     void scanPeriodically(services, meter.name, abortController.signal, onFound);
   }
 
-  const subscriptions = [
+  return combineSubscriptions([
     session.store.subscribe(restartScans),
     bluetoothStore.subscribe(restartScans),
-  ];
-  return () => {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-    abortController.abort();
-  };
+    () => abortController.abort(),
+  ]);
 }
 
 async function scanPeriodically(

@@ -35,8 +35,9 @@ export async function createBlePhone(
   jest.requireMock('expo-location').hasServicesEnabledAsync.mockResolvedValue(isLocationOn);
 
   const keyValueStore = new MemoryKeyValueStore();
-  if (platform === 'ios' && isPermitted)
+  if (platform === 'ios' && isPermitted) {
     await createBleMeterLink(keyValueStore).requestPermission();
+  }
   return {
     link: createBleMeterLink(keyValueStore),
     native: mockBleModule,

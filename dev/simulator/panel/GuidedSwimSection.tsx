@@ -1,5 +1,3 @@
-import './guidedSwimSection.css';
-
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 

@@ -26,11 +26,6 @@ export function ScanResults(): ReactNode {
     return hasTimedOut ? 'not_found' : 'searching';
   }
 
-  function retryPairing(deviceId: string): void {
-    const meter = meters.find((candidate) => candidate.deviceId === deviceId);
-    if (meter) void pairMeter(meter);
-  }
-
   const stage = getStage();
   return (
     <>
@@ -59,7 +54,7 @@ export function ScanResults(): ReactNode {
       {status.kind === 'failed' && (
         <FailureSheet
           failure={status.failure}
-          onRetry={() => retryPairing(status.deviceId)}
+          onRetry={() => pairMeter(status.target)}
           onClose={resetPairing}
         />
       )}

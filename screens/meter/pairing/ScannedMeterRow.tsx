@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { MeterIllustration } from '../../../components/MeterIllustration';
-import { Text } from '../../../components/Text';
+import { TitleBlock } from '../../../components/TitleBlock';
 import { Touchable } from '../../../components/Touchable';
 import { SIZES } from '../../../context/theme';
 import { useTheme } from '../../../context/ThemeContext';
@@ -38,12 +38,13 @@ export function ScannedMeterRow({
       style={[styles.row, isPairing && styles.opaque]}
     >
       <MeterIllustration width={42} />
-      <View style={styles.texts}>
-        <Text variant="rowTitle">{meter.name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {isPairing ? t('meter.status.connecting') : t(`meter.pairing.signal.${meter.signal}`)}
-        </Text>
-      </View>
+      <TitleBlock
+        variant="rowTitle"
+        title={meter.name}
+        caption={
+          isPairing ? t('meter.status.connecting') : t(`meter.pairing.signal.${meter.signal}`)
+        }
+      />
       {isPairing ? (
         <ActivityIndicator aria-hidden color={colors.textPrimary} />
       ) : (
@@ -72,7 +73,6 @@ function SignalBars({ filledCount }: { filledCount: number }): ReactNode {
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SIZES.gap, paddingVertical: 14 },
   opaque: { opacity: 1 },
-  texts: { flex: 1 },
   bars: { alignItems: 'flex-end', flexDirection: 'row', gap: 2 },
   bar: { borderRadius: 1.5, width: 4 },
 });

@@ -37,8 +37,8 @@ export class BleConnection implements MeterConnection {
         DATA_CHARACTERISTIC_UUID,
         (error, characteristic) => {
           if (error) this.handleDrop();
-          if (this.isOpen && characteristic?.value)
-            this.frameListeners.emit(decode(characteristic.value));
+          const base64Frame = characteristic?.value;
+          if (this.isOpen && base64Frame) this.frameListeners.emit(decode(base64Frame));
         },
       ),
     ];

@@ -67,7 +67,8 @@ async function readMaxFrameBytes(device: Device): Promise<number> {
   const isNegotiationPending = Platform.OS === 'ios' && mtu === DEFAULT_MTU;
   if (isNegotiationPending) return MAX_FRAME_BYTES;
 
-  if (mtu < MIN_MTU)
+  if (mtu < MIN_MTU) {
     throw new MeterError('unreachable', `mtu must be at least ${MIN_MTU}, got ${mtu}`);
+  }
   return Math.min(MAX_FRAME_BYTES, mtu - ATT_HEADER_BYTES);
 }
