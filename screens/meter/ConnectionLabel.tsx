@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,8 +30,10 @@ export function ConnectionLabel({ batteryPct, variant }: ConnectionLabelProps): 
   const { quantities } = useFormatters();
   const bluetoothNotice = useBluetoothNotice();
   const status = useConnection((state) => state.status);
+  // A covered screen stays mounted, and must not render again for every percent of a sync.
+  const isFocused = useIsFocused();
   const syncPercent = useSync(({ phase, fraction }) =>
-    phase === 'downloading' ? quantities.formatPercent(fraction) : null,
+    isFocused && phase === 'downloading' ? quantities.formatPercent(fraction) : null,
   );
 
   function describeConnection(): { dotColor: ColorName; label: string } {
