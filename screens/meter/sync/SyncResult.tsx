@@ -2,6 +2,7 @@ import { type ComponentProps, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { useAccount } from '../../../context/AccountContext';
 import { useSync } from '../../../context/useMeterStores';
 import type { MeterFailure } from '../../../stores/meter/meterFailure';
 import type { SyncOutcome } from '../../../stores/meter/syncStore';
@@ -78,9 +79,13 @@ function FailureCard({
 
 /** Also announces its title to screen readers. */
 function ResultCard({ title, ...cardProps }: CardProps): ReactNode {
+  const { syncStore } = useAccount().meter;
+
   useEffect(() => {
+    // The screen's first render has the previous sync's result, and the next sync has started since.
+    if (syncStore.getState().phase !== 'finished') return;
     AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  }, [syncStore, title]);
 
   return <SyncCard title={title} {...cardProps} />;
 }

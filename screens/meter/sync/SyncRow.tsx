@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { MODE_ICONS } from '../../../components/modeIcons';
 import { Text } from '../../../components/Text';
+import { TitleBlock } from '../../../components/TitleBlock';
 import { Touchable } from '../../../components/Touchable';
 import { useAccountData, useSettings } from '../../../context/AccountContext';
 import { useFormatters } from '../../../context/FormatterContext';
@@ -15,6 +16,7 @@ import { type ColorName, SIZES } from '../../../context/theme';
 import { getLocalDay } from '../../../domain/calendar';
 import { getWorkoutUnit, MS_PER_SECOND } from '../../../domain/units';
 import type { WorkoutSummary } from '../../../domain/workouts/summary';
+import { isDistanceUnknown } from '../../../domain/workouts/totals';
 import { getZonedTime } from '../../../services/clock';
 import type { DownloadRow } from '../../../services/meter/downloadWorkouts';
 import { selectNotBackedUpIds } from '../../../stores/meter/selectors';
@@ -28,21 +30,16 @@ const STATUS_ICONS = {
   unreadable: { name: 'alert-circle', color: 'error' },
 } as const satisfies Partial<Record<RowStatus, { name: IconName; color: ColorName }>>;
 
-interface SyncRowProps {
-  row: DownloadRow;
-  hasPersonalBest?: boolean;
-}
-
 /** Memoised, because the list renders again for every frame that the meter sends. */
-export const SyncRow = memo(function SyncRow(props: SyncRowProps): ReactNode {
+export const SyncRow = memo(function SyncRow({ row }: { row: DownloadRow }): ReactNode {
   const navigation = useNavigation();
-  const { workoutId } = props.row;
+  const { workoutId } = row;
   const summary = useAccountData(({ summaries }) => summaries.find(({ id }) => id === workoutId));
 
   if (!summary) {
     return (
       <View accessible style={styles.row}>
-        <RowContent {...props} />
+        <RowContent row={row} />
       </View>
     );
   }
@@ -51,16 +48,12 @@ export const SyncRow = memo(function SyncRow(props: SyncRowProps): ReactNode {
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId })}
       style={styles.row}
     >
-      <RowContent {...props} summary={summary} />
+      <RowContent row={row} summary={summary} />
     </Touchable>
   );
 });
 
-function RowContent({
-  row,
-  hasPersonalBest,
-  summary,
-}: SyncRowProps & { summary?: WorkoutSummary }): ReactNode {
+function RowContent({ row, summary }: { row: DownloadRow; summary?: WorkoutSummary }): ReactNode {
   const { t } = useTranslation();
   const { dates, quantities } = useFormatters();
   const { clock } = useServices();
@@ -68,24 +61,19 @@ function RowContent({
   const isQueued = useAccountData((data) => selectNotBackedUpIds(data, [row.workoutId]).length > 0);
   const status: RowStatus = row.status === 'saved' && !isQueued ? 'backed_up' : row.status;
   const day = getLocalDay(getZonedTime(clock, row.startTs * MS_PER_SECOND));
-  const title = summary
-    ? quantities.formatDistance(summary.distanceM, getWorkoutUnit(summary, units))
-    : t(`meter.swimNames.${row.mode}`);
+  const title =
+    summary && !isDistanceUnknown(summary)
+      ? quantities.formatDistance(summary.distanceM, getWorkoutUnit(summary, units))
+      : t(`workout.titles.${row.mode}`);
 
   return (
     <>
       <IconTile icon={MODE_ICONS[row.mode]} />
-      <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text variant="rowTitle">{title}</Text>
-          {hasPersonalBest && (
-            <Icon name="trophy" size={15} color="trophy" label={t('common.personalBest')} />
-          )}
-        </View>
-        <Text variant="caption" color="textSecondary">
-          {`${dates.formatRelativeDay(day)} · ${t(`sync.rows.${status}`)}`}
-        </Text>
-      </View>
+      <TitleBlock
+        variant="rowTitle"
+        title={title}
+        caption={`${dates.formatRelativeDay(day)} · ${t(`sync.rows.${status}`)}`}
+      />
       <StatusMark status={status} fraction={row.fraction} />
     </>
   );
@@ -104,6 +92,4 @@ function StatusMark({ status, fraction }: { status: RowStatus; fraction: number 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SIZES.gap, paddingVertical: SIZES.gap },
-  texts: { flex: 1 },
-  titleLine: { alignItems: 'center', flexDirection: 'row', gap: 6 },
 });

@@ -5,15 +5,20 @@ import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { useAccount } from '../../../context/AccountContext';
 import { useServices } from '../../../context/ServicesContext';
+import { useSync } from '../../../context/useMeterStores';
 
+import { NewSwimList } from './NewSwimList';
 import { SyncActions } from './SyncActions';
 import { SyncList } from './SyncList';
+import { useAutomaticResume } from './useAutomaticResume';
 
 /** Opening the screen starts a sync, or joins the running one. Leaving it stops nothing. */
 export function SyncScreen(): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { syncStore } = useAccount().meter;
+  const isSynced = useSync(({ outcome }) => outcome === 'synced');
+  useAutomaticResume();
 
   // A layout effect, so that the previous sync's result is never painted.
   useLayoutEffect(() => {
@@ -29,7 +34,7 @@ export function SyncScreen(): ReactNode {
       header={<StackHeader title={t('sync.title')} />}
       footer={<SyncActions />}
     >
-      <SyncList />
+      {isSynced ? <NewSwimList /> : <SyncList />}
     </Screen>
   );
 }

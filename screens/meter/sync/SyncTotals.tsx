@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
 import { StatGrid } from '../../../components/StatGrid';
-import { useAccountData, useSettings } from '../../../context/AccountContext';
+import { useSettings } from '../../../context/AccountContext';
 import { useFormatters } from '../../../context/FormatterContext';
 import { calculateTotals } from '../../../domain/statistics/totals';
 import { calculateCalories } from '../../../domain/workouts/calories';
+import type { WorkoutSummary } from '../../../domain/workouts/summary';
 
-export function SyncTotals({ workoutIds }: { workoutIds: string[] }): ReactNode {
+export function SyncTotals({ summaries }: { summaries: WorkoutSummary[] }): ReactNode {
   const { t } = useTranslation();
   const { quantities } = useFormatters();
   const { weightKg } = useSettings();
-  const allSummaries = useAccountData((data) => data.summaries);
-  const summaries = allSummaries.filter(({ id }) => workoutIds.includes(id));
   const { distanceM, durationS } = calculateTotals(summaries);
   const calories = sum(summaries, (summary) => calculateCalories(summary, weightKg));
 
@@ -27,7 +26,7 @@ export function SyncTotals({ workoutIds }: { workoutIds: string[] }): ReactNode 
             value: quantities.formatTotalDistanceParts(distanceM),
           },
           { label: t('common.figures.time'), value: quantities.formatDurationParts(durationS) },
-          { label: t('common.figures.calories'), value: quantities.formatNumber(calories) },
+          { label: t('common.figures.calories'), value: quantities.formatCaloriesParts(calories) },
         ]}
       />
     </Card>
