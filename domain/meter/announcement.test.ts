@@ -9,7 +9,7 @@ it.each([
   ['pool', 30, '100', 360],
   ['open_water', 30, 'length', 400],
 ] as const)(
-  'puts the sample for %s, poolLength %d, announceEvery %s at %d',
+  'gives mode %s, poolLength %d and announceEvery %s a sample totalDistance of %d',
   (mode, poolLength, announceEvery, expectedDistance) => {
     const figures = createSampleFigures({ mode, poolLength, announceEvery });
 

@@ -1,3 +1,5 @@
+import { difference } from 'd3-array';
+
 import type { DeviceConfig, Settings } from '../entities';
 import { getDistanceUnit } from '../units';
 
@@ -24,6 +26,16 @@ export const ANNOUNCEMENT_FIELDS = [
 /** One shared array keeps two default configurations shallowly equal. */
 const DEFAULT_ANNOUNCEMENT_FIELDS: DeviceConfig['announcementFields'] = ['time', 'distance'];
 
+const SCALAR_FIELDS = [
+  'mode',
+  'poolLength',
+  'poolUnit',
+  'voiceLanguage',
+  'voiceVolume',
+  'tempoBpm',
+  'announceEvery',
+] as const satisfies (keyof ConfigValues)[];
+
 /** The fields of a configuration that the user edits and the meter receives. */
 export type ConfigValues = Omit<DeviceConfig, 'serial' | 'updatedAt'>;
 
@@ -44,4 +56,13 @@ export function createDefaultConfig(
     announcementFields: DEFAULT_ANNOUNCEMENT_FIELDS,
     updatedAt: new Date(0).toISOString(),
   };
+}
+
+/** Each announcement field that was added or removed counts as one change. */
+export function countConfigChanges(previous: ConfigValues, current: ConfigValues): number {
+  return (
+    SCALAR_FIELDS.filter((field) => previous[field] !== current[field]).length +
+    difference(previous.announcementFields, current.announcementFields).size +
+    difference(current.announcementFields, previous.announcementFields).size
+  );
 }

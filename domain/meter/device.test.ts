@@ -1,4 +1,4 @@
-import { getSignalStrength, isBatteryLow } from './device';
+import { getSignalStrength, isBatteryLow, isFlashLow } from './device';
 
 it.each([
   [-65, 'strong'],
@@ -14,4 +14,11 @@ it.each([
   [21, false],
 ])('reports a battery of %i percent as low: %s', (battery, expected) => {
   expect(isBatteryLow({ battery })).toBe(expected);
+});
+
+it.each([
+  [10, true],
+  [11, false],
+])('reports %i percent of free flash as low: %s', (flashFreePct, expected) => {
+  expect(isFlashLow({ flashFreePct })).toBe(expected);
 });

@@ -1,7 +1,10 @@
 import type { Transfer } from '../entities';
 
-/** `changed` means that the meter holds another version than the phone. */
-export type TransferStatus = { kind: 'not_sent' } | { kind: 'sent' | 'changed'; sentAt: string };
+export type TransferStatus =
+  | { kind: 'not_sent' }
+  | { kind: 'sent'; sentAt: string }
+  /** The meter holds another version. `changeCount` is set if that version's values are known. */
+  | { kind: 'changed'; sentAt: string; changeCount?: number };
 
 /** `updatedAt` is that of the record's current version. */
 export function getTransferStatus(

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPoolWorkout, START_TS } from '../../test/builders/recordBuilders';
+import { buildWorkouts } from '../../test/actions/syncActions';
+import { buildPoolWorkout } from '../../test/builders/recordBuilders';
+import { buildWorkoutFromFixes } from '../../test/builders/workoutBuilders';
 import { renderPairedApp } from '../../test/meter/renderMeterApp';
 import { pressButton, renderSignedInApp } from '../../test/renderApp';
-
-const DAY_S = 86_400;
 
 it('marks the first step as done once the configuration is sent', async () => {
   await renderPairedApp();
@@ -24,14 +24,16 @@ it("shows the last swim's distance, time, pace and calories", async () => {
   );
 });
 
-it("totals only this week's swims", async () => {
-  const workouts = [0, 1, 2, 7].map((dayCount) =>
-    buildPoolWorkout({ startTs: START_TS - dayCount * DAY_S }),
-  );
+it('shows no distance for a last swim without a GPS fix', async () => {
+  await renderSignedInApp({ workouts: [buildWorkoutFromFixes([], { durationS: 600 })] });
 
-  await renderSignedInApp({ workouts });
+  expect(screen.getByRole('button', { name: 'Last swim' })).toHaveTextContent(/No GPS/);
+});
 
-  expect(screen.getByText('1.5 km')).toBeVisible();
+it('totals only the five of seven daily swims that are in this week', async () => {
+  await renderSignedInApp({ workouts: buildWorkouts(7) });
+
+  expect(screen.getByText('2.5 km')).toBeVisible();
 });
 
 it.each([

@@ -16,6 +16,7 @@ import { calculatePace } from '../../domain/pace';
 import { getWorkoutUnit } from '../../domain/units';
 import { calculateCalories } from '../../domain/workouts/calories';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
+import { isDistanceUnknown } from '../../domain/workouts/totals';
 
 import { LastSwimLaps, LastSwimTrack } from './LastSwimPicture';
 
@@ -27,6 +28,9 @@ export function LastSwimCard({ summary }: { summary: WorkoutSummary }): ReactNod
   const { distanceM, durationS, poolLength } = summary;
   const unit = getWorkoutUnit(summary, units);
 
+  const distance = isDistanceUnknown(summary)
+    ? t('history.noDistance')
+    : quantities.formatDistanceParts(distanceM, unit);
   const venue =
     poolLength === null
       ? t('common.modes.open_water')
@@ -55,7 +59,7 @@ export function LastSwimCard({ summary }: { summary: WorkoutSummary }): ReactNod
             </Text>
           </View>
           <View style={styles.distanceRow}>
-            <Quantity variant="display" value={quantities.formatDistanceParts(distanceM, unit)} />
+            <Quantity variant="display" value={distance} />
             {summary.mode === 'open_water' && <LastSwimTrack workoutId={summary.id} />}
           </View>
         </View>

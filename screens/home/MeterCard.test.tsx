@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildConfig } from '../../test/builders/recordBuilders';
 import { createMeter, RECORDINGS } from '../../test/meter/meterHarness';
 import { changeFakeState, renderPairedApp } from '../../test/meter/renderMeterApp';
 import { advanceTime, pressButton } from '../../test/renderApp';
@@ -31,6 +32,30 @@ it('warns of a low battery', async () => {
   await renderPairedApp({ meter: createMeter({ battery: 20 }) });
 
   expect(screen.getByText('Battery low. Charge it before you swim.')).toBeOnTheScreen();
+});
+
+it('leads from a warning of low flash to Clear flash', async () => {
+  await renderPairedApp({ meter: createMeter({ flashCapacityBytes: 100 }) });
+
+  await pressButton('Flash almost full. Clear it before you swim.');
+
+  expect(screen.getByRole('button', { name: 'Clear flash' })).toBeOnTheScreen();
+});
+
+it('warns of an unsent configuration until it is sent', async () => {
+  await renderPairedApp({ configs: [buildConfig({ poolLength: 50 })] });
+  await pressButton('Configuration not sent to your meter');
+
+  await pressButton('Send to meter');
+  await pressButton('Back');
+
+  expect(screen.queryByText('Configuration not sent to your meter')).toBeNull();
+});
+
+it('does not warn of an unedited default configuration', async () => {
+  await renderPairedApp();
+
+  expect(screen.queryByText('Configuration not sent to your meter')).toBeNull();
 });
 
 it('shows that the meter has left range', async () => {

@@ -5,22 +5,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
 import { MeterIllustration } from '../../components/MeterIllustration';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SIZES } from '../../context/theme';
-import { useTheme } from '../../context/ThemeContext';
-import { useConnection } from '../../context/useMeterStores';
 import type { Meter } from '../../domain/entities';
-import { isBatteryLow } from '../../domain/meter/device';
 import { ConnectionLabel } from '../meter/ConnectionLabel';
+
+import { MeterAlerts } from './MeterAlerts';
 
 export function MeterCard({ meter }: { meter: Meter }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const newWorkoutCount = useConnection((state) => state.newWorkoutCount);
-  const unreadableCount = useConnection((state) => state.unreadableWorkoutCount);
 
   return (
     <Card style={styles.card}>
@@ -42,43 +38,8 @@ export function MeterCard({ meter }: { meter: Meter }): ReactNode {
           style={styles.button}
         />
       </View>
-      {newWorkoutCount > 0 && (
-        <MeterAlert
-          tone="accent"
-          icon="arrow-down-circle"
-          label={t('meter.newSwims', { count: newWorkoutCount })}
-        />
-      )}
-      {unreadableCount > 0 && (
-        <MeterAlert
-          tone="warning"
-          icon="alert-circle"
-          label={t('sync.unreadable.title', { count: unreadableCount })}
-        />
-      )}
-      {isBatteryLow(meter) && (
-        <MeterAlert tone="warning" icon="battery-dead" label={t('meter.lowBattery')} />
-      )}
+      <MeterAlerts meter={meter} />
     </Card>
-  );
-}
-
-interface MeterAlertProps {
-  tone: 'accent' | 'warning';
-  icon: IconName;
-  label: string;
-}
-
-function MeterAlert({ tone, icon, label }: MeterAlertProps): ReactNode {
-  const { colors } = useTheme();
-
-  return (
-    <View aria-live="polite" style={[styles.alert, { backgroundColor: colors[`${tone}Surface`] }]}>
-      <Icon name={icon} size={18} color={tone} />
-      <Text variant="captionStrong" style={styles.fill}>
-        {label}
-      </Text>
-    </View>
   );
 }
 
@@ -96,12 +57,4 @@ const styles = StyleSheet.create({
   },
   button: { flexGrow: 1 },
   fill: { flex: 1 },
-  alert: {
-    alignItems: 'center',
-    borderRadius: SIZES.controlRadius,
-    flexDirection: 'row',
-    gap: 8,
-    paddingHorizontal: SIZES.gap,
-    paddingVertical: 9,
-  },
 });

@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 
 import type { Course, DeviceConfig, Meter, Transfer } from '../../domain/entities';
-import { createDefaultConfig } from '../../domain/meter/config';
+import { countConfigChanges, createDefaultConfig } from '../../domain/meter/config';
 import {
   getTransferStatus,
   listLiveTransfers,
@@ -38,6 +38,23 @@ export function selectTransferStatus(
 
   const transfer = data.transfers[getTransferId({ serial, kind, recordId })];
   return getTransferStatus(transfer, record.updatedAt);
+}
+
+/** Like `selectTransferStatus`, and compares values if `baseline` is the version on the meter. */
+export function selectConfigStatus(
+  data: AccountData,
+  serial: string,
+  baseline: DeviceConfig | null,
+): TransferStatus {
+  const config = selectConfig(data, serial);
+  const transfer = data.transfers[getTransferId({ serial, kind: 'config', recordId: serial })];
+  const status = getTransferStatus(transfer, config.updatedAt);
+  const isBaselineOnMeter =
+    baseline?.serial === serial && baseline.updatedAt === transfer?.recordUpdatedAt;
+  if (status.kind !== 'changed' || !isBaselineOnMeter) return status;
+
+  const changeCount = countConfigChanges(baseline, config);
+  return changeCount === 0 ? { kind: 'sent', sentAt: status.sentAt } : { ...status, changeCount };
 }
 
 /** The active meter's configuration, if the meter has received its latest version. */

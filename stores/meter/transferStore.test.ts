@@ -24,13 +24,23 @@ describe('configuration', () => {
 
   it('sends the saved values with the current time', async () => {
     const { transferStore, meter } = await startPairedPhone();
-    await transferStore.getState().saveConfig(SERIAL, { poolLength: 100 / 3, tempoBpm: 64 });
+    const values = {
+      mode: 'open_water',
+      poolLength: 100 / 3,
+      poolUnit: 'yd',
+      voiceLanguage: 'ja',
+      voiceVolume: 3,
+      announceEvery: 'length',
+      announcementFields: ['pace'],
+      tempoBpm: 64,
+    };
+    await transferStore.getState().saveConfig(SERIAL, values);
 
     await transferStore.getState().sendConfig();
 
-    expect(meter.state.commands.at(-1)).toMatchObject({
+    expect(meter.state.commands.at(-1)).toEqual({
       cmd: 'config',
-      data: { mode: 'pool', poolLength: 100 / 3, tempoBpm: 64, nowTs: 1_789_128_000 },
+      data: { ...values, nowTs: 1_789_128_000 },
     });
   });
 

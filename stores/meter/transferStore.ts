@@ -16,7 +16,7 @@ import type { AccountDependencies } from '../AccountDependencies';
 
 import { classifyFailure, type MeterFailure } from './meterFailure';
 import type { MeterSession } from './MeterSession';
-import { selectActiveMeter, selectConfig } from './selectors';
+import { selectActiveMeter, selectConfig, selectSentConfig } from './selectors';
 import { deleteCourseFromMeter } from './transferRecords';
 
 export type TransferOutcome = 'sent' | MeterFailure;
@@ -30,6 +30,8 @@ export interface TransferProgress {
 /** Each transfer takes the stored record to the active meter, and connects if needed. */
 export interface TransferState {
   progress: TransferProgress | null;
+  /** The sent configuration that the user last edited. A transfer record holds no values. */
+  baselineConfig: DeviceConfig | null;
   /** Needs no meter in range. */
   saveConfig: (serial: string, changes: Partial<ConfigValues>) => Promise<void>;
   sendConfig: () => Promise<TransferOutcome>;
@@ -47,6 +49,7 @@ export function createTransferStore(
 ): TransferStore {
   const store = createStore<TransferState>(() => ({
     progress: null,
+    baselineConfig: null,
     saveConfig,
     sendConfig,
     sendProgram,
@@ -55,6 +58,9 @@ export function createTransferStore(
   }));
 
   async function saveConfig(serial: string, changes: Partial<ConfigValues>): Promise<void> {
+    const sentConfig = selectSentConfig(database.cache.getState());
+    if (sentConfig) store.setState({ baselineConfig: sentConfig });
+
     await database.saveRecord('configs', serial, () => ({
       ...selectConfig(database.cache.getState(), serial),
       ...changes,

@@ -49,7 +49,7 @@ function ConfigurationForm({ meter }: { meter: Meter }): ReactNode {
           onValidityChange={setIsPoolLengthValid}
         />
       ) : (
-        <OpenWaterCard {...editor} />
+        <OpenWaterCard poolUnit={editor.config.poolUnit} />
       )}
       <VoiceCard {...editor} />
       <TempoCard {...editor} />

@@ -18,6 +18,12 @@ import type { ConfigEditor } from './useConfigEditor';
 
 export function TempoCard({ config, changeConfig }: ConfigEditor): ReactNode {
   const { t } = useTranslation();
+  const [previousBpm, setPreviousBpm] = useState(DEFAULT_TEMPO_BPM);
+
+  function toggleTempo(isOn: boolean): void {
+    if (config.tempoBpm !== null) setPreviousBpm(config.tempoBpm);
+    changeConfig({ tempoBpm: isOn ? previousBpm : null });
+  }
 
   return (
     <Card style={styles.card}>
@@ -25,7 +31,7 @@ export function TempoCard({ config, changeConfig }: ConfigEditor): ReactNode {
         <Toggle
           label={t('configuration.tempo.title')}
           isOn={config.tempoBpm !== null}
-          onChange={(isOn) => changeConfig({ tempoBpm: isOn ? DEFAULT_TEMPO_BPM : null })}
+          onChange={toggleTempo}
         />
       </SectionHeader>
       {config.tempoBpm === null ? (

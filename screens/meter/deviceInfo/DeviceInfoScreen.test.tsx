@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPoolRecording } from '../../../test/builders/recordBuilders';
+import { buildConfig, buildPoolRecording } from '../../../test/builders/recordBuilders';
 import {
   changeFakeState,
   createPoolOnlyMeter,
@@ -15,6 +15,24 @@ async function openDeviceInfo(options?: Parameters<typeof renderPairedApp>[0]) {
 }
 
 describe('the status', () => {
+  it('shows the model, the firmware and the last sync', async () => {
+    await renderPairedApp();
+    await pressButton('Sync');
+    await pressButton('Done');
+
+    await pressButton('Meter 4F21');
+
+    expect(screen.getByText('Pool and open water')).toBeOnTheScreen();
+    expect(screen.getByText('2.4.1')).toBeOnTheScreen();
+    expect(screen.getByText('Today, 12:00')).toBeOnTheScreen();
+  });
+
+  it('marks a configuration that the meter lacks', async () => {
+    await openDeviceInfo({ configs: [buildConfig({ poolLength: 50 })] });
+
+    expect(screen.getByText('Pool · 50 m · not sent')).toBeOnTheScreen();
+  });
+
   it('reads the battery again on Refresh', async () => {
     const { meter } = await openDeviceInfo();
     meter.setState({ battery: 41 });
@@ -24,7 +42,7 @@ describe('the status', () => {
     expect(screen.getByText('41 %')).toBeOnTheScreen();
   });
 
-  it('marks the figures as old once the meter is out of range', async () => {
+  it('marks the figures as stale once the meter is out of range', async () => {
     const { meter } = await openDeviceInfo();
 
     await changeFakeState(meter, { isInRange: false });
@@ -70,6 +88,19 @@ describe('Clear flash', () => {
 
     expect(screen.getByText('100 %')).toBeOnTheScreen();
     expect(await screen.findByText('Flash cleared')).toBeOnTheScreen();
+  });
+
+  it('asks once when a FULL reply has led back to this screen', async () => {
+    const { meter } = await openDeviceInfo();
+    meter.setState({ forcedError: 'FULL' });
+    await pressButton('Configuration');
+    await pressButton('Send to meter');
+    await pressButton('Open Device info');
+
+    await pressButton('Clear flash');
+
+    const titles = screen.getAllByText('Clear Meter 4F21?', { includeHiddenElements: true });
+    expect(titles).toHaveLength(1);
   });
 
   it('erases nothing if the link drops during the download', async () => {

@@ -70,7 +70,7 @@ function UnreadableWorkoutRow({ workout }: { workout: ListedWorkout }): ReactNod
   return (
     <ListRow
       leading={<IconTile icon={MODE_ICONS[workout.mode]} color="error" />}
-      title={t(`meter.swimNames.${workout.mode}`)}
+      title={t(`workout.titles.${workout.mode}`)}
       subtitle={dates.formatDayAndTime(getZonedTime(clock, workout.startTs * MS_PER_SECOND))}
     />
   );

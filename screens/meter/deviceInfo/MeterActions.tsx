@@ -9,6 +9,7 @@ import { useAccount, useAccountData } from '../../../context/AccountContext';
 import { useFormatters } from '../../../context/FormatterContext';
 import { useConfig, useConnection } from '../../../context/useMeterStores';
 import { selectNotBackedUpIds } from '../../../stores/meter/selectors';
+import { useHasUnsentConfig } from '../transfer/useTransferStatus';
 
 export function MeterActions({ serial }: { serial: string }): ReactNode {
   return (
@@ -24,10 +25,12 @@ function ConfigurationRow({ serial }: { serial: string }): ReactNode {
   const navigation = useNavigation();
   const { quantities } = useFormatters();
   const { mode, poolLength, poolUnit, tempoBpm } = useConfig(serial);
+  const hasUnsentConfig = useHasUnsentConfig(serial);
   const summaryParts = [
     t(`common.modes.${mode}`),
     mode === 'pool' && quantities.formatPoolLength(poolLength, poolUnit),
     tempoBpm !== null && t('configuration.tempo.summary', { bpm: tempoBpm }),
+    hasUnsentConfig && t('configuration.notSent'),
   ];
 
   return (

@@ -9,24 +9,24 @@ import { Quantity } from '../../../components/Quantity';
 import { Text } from '../../../components/Text';
 import { type ColorName, SIZES } from '../../../context/theme';
 import type { Meter } from '../../../domain/entities';
-import { isBatteryLow } from '../../../domain/meter/device';
+import { isBatteryLow, isFlashLow } from '../../../domain/meter/device';
 
 export function MeterGauges({ meter }: { meter: Meter }): ReactNode {
   const { t } = useTranslation();
-  const isLow = isBatteryLow(meter);
+  const hasLowBattery = isBatteryLow(meter);
 
   return (
     <View style={styles.gauges}>
       <Gauge
-        icon={isLow ? 'battery-dead' : 'battery-half'}
-        label={isLow ? t('meter.device.batteryLow') : t('meter.device.battery')}
-        color={isLow ? 'error' : 'success'}
+        icon={hasLowBattery ? 'battery-dead' : 'battery-half'}
+        label={hasLowBattery ? t('meter.device.batteryLow') : t('meter.device.battery')}
+        color={hasLowBattery ? 'error' : 'success'}
         percent={meter.battery}
       />
       <Gauge
         icon="hardware-chip-outline"
         label={t('meter.device.freeFlash')}
-        color="accent"
+        color={isFlashLow(meter) ? 'error' : 'accent'}
         percent={meter.flashFreePct}
       />
     </View>

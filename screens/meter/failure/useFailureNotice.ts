@@ -37,7 +37,8 @@ export function useFailureNotice(failure: MeterFailure, onRetry?: () => void): N
       case 'full':
         return {
           label: t('meter.openDeviceInfo'),
-          onPress: () => navigation.navigate('DeviceInfo'),
+          // A second instance of the screen would show every Clear flash dialog twice.
+          onPress: () => navigation.navigate('DeviceInfo', undefined, { pop: true }),
         };
       case 'unsupported':
         return undefined;

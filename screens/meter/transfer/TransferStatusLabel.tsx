@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { DotLabel } from '../../../components/DotLabel';
-import { useAccountData } from '../../../context/AccountContext';
 import { useFormatters } from '../../../context/FormatterContext';
 import type { Transfer } from '../../../domain/entities';
-import { selectTransferStatus } from '../../../stores/meter/selectors';
+
+import { useTransferStatus } from './useTransferStatus';
 
 /** The line above a send button that says whether the active meter has the stored version. */
 export function TransferStatusLabel({
@@ -16,15 +15,21 @@ export function TransferStatusLabel({
 }: Pick<Transfer, 'kind' | 'recordId'>): ReactNode {
   const { t } = useTranslation();
   const { dates } = useFormatters();
-  const status = useAccountData(useShallow((data) => selectTransferStatus(data, kind, recordId)));
-  const label =
-    status.kind === 'not_sent'
-      ? t('meter.transfer.not_sent')
-      : t(`meter.transfer.${status.kind}`, { time: dates.formatTimestamp(status.sentAt) });
+  const status = useTransferStatus(kind, recordId);
+
+  function getLabel(): string {
+    if (status.kind === 'not_sent') return t('meter.transfer.not_sent');
+    if (status.kind === 'sent') {
+      return t('meter.transfer.sent', { time: dates.formatTimestamp(status.sentAt) });
+    }
+    const time = dates.formatInlineTimestamp(status.sentAt);
+    if (status.changeCount === undefined) return t('meter.transfer.changed', { time });
+    return t('meter.transfer.changeCount', { count: status.changeCount, time });
+  }
 
   return (
     <View aria-live="polite" style={styles.line}>
-      <DotLabel dotColor={status.kind === 'sent' ? 'success' : 'warning'} label={label} />
+      <DotLabel dotColor={status.kind === 'sent' ? 'success' : 'warning'} label={getLabel()} />
     </View>
   );
 }

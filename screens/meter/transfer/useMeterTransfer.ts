@@ -10,7 +10,6 @@ interface TransferRequest {
   sendRecord: (transfers: TransferState) => Promise<TransferOutcome>;
   /** The text of the toast that confirms the transfer. */
   successTitle: string;
-  onSent?: () => void;
   /** Replaces the default explanation of a FULL reply. */
   onFull?: () => void;
 }
@@ -50,7 +49,6 @@ export function useMeterTransfer(): MeterTransfer {
   function reportOutcome(outcome: TransferOutcome, request: TransferRequest): void {
     if (outcome === 'sent') {
       showToast({ tone: 'success', title: request.successTitle });
-      request.onSent?.();
     } else if (outcome === 'full' && request.onFull) {
       request.onFull();
     } else if (outcome !== 'cancelled') {
