@@ -27,9 +27,11 @@ it.each([
 
 it.each([
   ['en', '2026-08-31', '2026-09-06', 'Aug 31 – Sep 6'],
-  ['en', '2025-09-01', '2025-09-07', 'Sep 1 – Sep 7, 2025'],
+  ['en', '2025-09-01', '2025-09-07', 'Sep 1 – 7, 2025'],
+  ['en', '2025-09-29', '2025-10-05', 'Sep 29 – Oct 5, 2025'],
   ['en', '2025-12-29', '2026-01-04', 'Dec 29, 2025 – Jan 4'],
-  ['ja', '2025-09-01', '2025-09-07', '2025年9月1日〜9月7日'],
+  ['ja', '2025-09-01', '2025-09-07', '2025年9月1日〜7日'],
+  ['es', '2025-12-01', '2025-12-07', '1 – 7 dic 2025'],
 ])('formats a range in %s from %s to %s as "%s"', (language, first, last, expected) => {
   expect(createFormatter({ language }).formatDayRange(parseDay(first), parseDay(last))).toBe(
     expected,

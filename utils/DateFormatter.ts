@@ -54,7 +54,7 @@ export class DateFormatter {
     return this.formatDay(day, style, contextDay);
   }
 
-  /** "Aug 31 – Sep 6", with the year once for a range inside another year. */
+  /** "Aug 31 – Sep 6". Inside another year: "Aug 26 – Sep 1, 2024" or "Sep 2 – 8, 2024". */
   formatDayRange(firstDay: EpochDay, lastDay: EpochDay): string {
     const { t, today } = this.options;
     const year = getYear(lastDay);
@@ -62,6 +62,17 @@ export class DateFormatter {
       return t('common.dayRange', {
         first: this.formatDay(firstDay, 'short'),
         last: this.formatDay(lastDay, 'short'),
+      });
+    }
+
+    const firstDate = convertDayToUtcDate(firstDay);
+    const lastDate = convertDayToUtcDate(lastDay);
+    if (firstDate.getUTCMonth() === lastDate.getUTCMonth()) {
+      return t('common.dayRangeInMonth', {
+        first: firstDate.getUTCDate(),
+        last: lastDate.getUTCDate(),
+        month: this.formatUtcDate(lastDate, { month: 'short' }),
+        year,
       });
     }
     return t('common.dayRangeInYear', {
