@@ -15,6 +15,16 @@ describe('applyWaypointEdit', () => {
     expect(applyWaypointEdit(Object.freeze([FIRST, SECOND]), edit)).toEqual(expected);
   });
 
+  it.each([
+    [0, [THIRD, SECOND, THIRD]],
+    [1, [FIRST, THIRD, FIRST]],
+    [2, [THIRD, SECOND, THIRD]],
+  ])('keeps a loop closed when index %d moves', (index, expected) => {
+    const loop = [FIRST, SECOND, FIRST];
+
+    expect(applyWaypointEdit(loop, { kind: 'move', index, coordinate: THIRD })).toEqual(expected);
+  });
+
   it.each([19, 20])('has 20 waypoints after adding to %d', (waypointCount) => {
     const waypoints = applyWaypointEdit(buildWaypoints(waypointCount), {
       kind: 'add',

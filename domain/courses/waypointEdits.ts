@@ -45,9 +45,7 @@ export function applyWaypointEdit(waypoints: Coordinate[], edit: WaypointEdit): 
         ? [...waypoints, normalizeCoordinate(edit.coordinate)]
         : waypoints;
     case 'move':
-      return waypoints.map((waypoint, index) =>
-        index === edit.index ? normalizeCoordinate(edit.coordinate) : waypoint,
-      );
+      return moveWaypoint(waypoints, edit.index, normalizeCoordinate(edit.coordinate));
     case 'delete':
       return waypoints.filter((_, index) => index !== edit.index);
     case 'reverse':
@@ -55,6 +53,20 @@ export function applyWaypointEdit(waypoints: Coordinate[], edit: WaypointEdit): 
     case 'close_loop':
       return canCloseLoop(waypoints) ? [...waypoints, ...waypoints.slice(0, 1)] : waypoints;
   }
+}
+
+/** The start and finish of a loop share one marker, so they move together. */
+function moveWaypoint(
+  waypoints: Coordinate[],
+  movedIndex: number,
+  destination: Coordinate,
+): Coordinate[] {
+  const endIndexes = [0, waypoints.length - 1];
+  const isLoopEnd = isLoop(waypoints) && endIndexes.includes(movedIndex);
+  const movedIndexes = isLoopEnd ? endIndexes : [movedIndex];
+  return waypoints.map((waypoint, index) =>
+    movedIndexes.includes(index) ? destination : waypoint,
+  );
 }
 
 function normalizeCoordinate({ lat, lon }: Coordinate): Coordinate {
