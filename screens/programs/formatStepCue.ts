@@ -6,9 +6,19 @@ type VoiceFormatters = Pick<MeterVoice, 't' | 'quantities'>;
 
 /** What the meter says as `step` begins: "4 times 50 metres backstroke. Rest 20 seconds after each." */
 export function formatStepCue(voice: VoiceFormatters, step: Step, unit: DistanceUnit): string {
+  return formatCueSentences(voice, step, unit).join(' ');
+}
+
+export function formatCueSentences(
+  voice: VoiceFormatters,
+  step: Step,
+  unit: DistanceUnit,
+): string[] {
   const { t, quantities } = voice;
   const { kind, repeats, paceS100, restDurationS } = step;
-  if (kind === 'rest') return t('programs.cues.rest', { time: formatDuration(voice, step.value) });
+  if (kind === 'rest') {
+    return [t('programs.cues.rest', { time: formatDuration(voice, step.value) })];
+  }
 
   const style = t(`programs.cues.styles.${step.style}`);
   const amount =
@@ -27,7 +37,7 @@ export function formatStepCue(voice: VoiceFormatters, step: Step, unit: Distance
     const time = formatDuration(voice, restDurationS);
     sentences.push(t(`programs.cues.restAfter.${repetition}`, { time }));
   }
-  return sentences.join(' ');
+  return sentences;
 }
 
 /** "20 seconds", "2 minutes", "1 minute 35.3 seconds". */

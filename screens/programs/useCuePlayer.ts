@@ -3,10 +3,10 @@ import { useState } from 'react';
 import type { ProgramContent } from '../../domain/programs/steps';
 import { useMeterVoice } from '../meter/voice/useMeterVoice';
 
-import { formatStepCue } from './formatStepCue';
+import { formatCueSentences, formatStepCue } from './formatStepCue';
 
 interface CuePlayer {
-  /** One for each step, in the meter's voice language. */
+  /** One for each step, in the meter's voice language, with one sentence on each line. */
   cues: string[];
   /** The index of the cue that is being spoken. */
   activeIndex: number | null;
@@ -17,12 +17,12 @@ interface CuePlayer {
 export function useCuePlayer({ steps, distanceUnit }: ProgramContent): CuePlayer {
   const voice = useMeterVoice();
   const [latestIndex, setLatestIndex] = useState(0);
-  const cues = steps.map((step) => formatStepCue(voice, step, distanceUnit));
+  const cues = steps.map((step) => formatCueSentences(voice, step, distanceUnit).join('\n'));
 
   async function playCues(startIndex: number): Promise<void> {
-    for (const [offset, cue] of cues.slice(startIndex).entries()) {
+    for (const [offset, step] of steps.slice(startIndex).entries()) {
       setLatestIndex(startIndex + offset);
-      const isCompleted = await voice.speakText(cue);
+      const isCompleted = await voice.speakText(formatStepCue(voice, step, distanceUnit));
       if (!isCompleted) return;
     }
   }
