@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { DEMO_COURSES } from '../../dev/demo/demoCourses';
+import { pressButton } from '../browser/pressButton';
 import { longPressElement, removeMap } from '../browser/previewMap';
+import { setMeterState } from '../browser/simulator';
 import { buildPlanTransfer } from '../builders/planBuilders';
 import { buildMeter } from '../builders/recordBuilders';
 
@@ -18,10 +18,6 @@ const RECORDS = {
     buildPlanTransfer(ZIGZAG, { recordUpdatedAt: EARLIER, sentAt: EARLIER }),
   ],
 };
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('a first course', async ({ account, captureScreen, page, t }) => {
   await account.openApp(page);
@@ -82,7 +78,7 @@ test('the course editor', async ({ account, captureScreen, page, t }) => {
   await captureScreen('courses-editor-long-press');
   await pressButton(page, t('common.cancel'));
 
-  await page.evaluate(() => meterLink.meters[0].setState({ forcedError: 'FULL' }));
+  await setMeterState(page, { forcedError: 'FULL' });
   await pressButton(page, t('courses.publish'));
   await page.getByText(t('courses.full.message')).waitFor();
   await captureScreen('courses-editor-meter-full');
@@ -131,4 +127,16 @@ test('the course editor without a map', async ({ account, captureScreen, page, t
   await pressButton(page, /^North buoys/);
   await page.getByText(t('courses.waypoints.add')).waitFor();
   await captureScreen('courses-editor-no-map');
+});
+
+test('a published course', async ({ account, captureScreen, page, t }) => {
+  await account.pushRecords(RECORDS);
+  await account.openApp(page);
+  await page.getByRole('tab', { name: t('common.tabs.Courses') }).click();
+  await pressButton(page, /^Bay loop/);
+  await page.getByRole('img', { name: t('courses.editor.map') }).waitFor();
+  await captureScreen('courses-editor-mode-needed');
+
+  await pressButton(page, t('plans.menu.open', { name: BAY_LOOP.name }));
+  await captureScreen('courses-editor-menu');
 });

@@ -1,11 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { DEMO_PROGRAMS } from '../../dev/demo/demoPrograms';
 import type { ChangeSet } from '../../services/api/syncApi';
+import { pressButton } from '../browser/pressButton';
 import { setLinkState, setMeterState } from '../browser/simulator';
 import { dragStep } from '../browser/stepList';
-import { buildPlanTransfer } from '../builders/planBuilders';
-import { buildMeter, buildProgram, buildStep } from '../builders/recordBuilders';
+import { buildConfigTransfer, buildPlanTransfer } from '../builders/planBuilders';
+import { buildConfig, buildMeter, buildProgram, buildStep } from '../builders/recordBuilders';
 
 import { test as screenshotTest } from './fixtures';
 
@@ -29,10 +28,6 @@ const test = screenshotTest.extend<{ openPrograms: (records?: ChangeSet) => Prom
       await page.getByRole('tab', { name: t('common.tabs.Programs') }).click();
     }),
 });
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('a first program', async ({ captureScreen, openPrograms, page, t }) => {
   await openPrograms();
@@ -155,4 +150,18 @@ test('changes on another phone', async ({ account, captureScreen, openPrograms, 
   await account.pushRecords({ programs: [{ ...THRESHOLD, deleted: true, updatedAt: LATER }] });
   await page.getByText(t('plans.notices.deleted.title')).waitFor();
   await captureScreen('programs-editor-deleted');
+});
+
+test('a meter in open water mode', async ({ captureScreen, openPrograms, page, t }) => {
+  const config = buildConfig({ mode: 'open_water' });
+  const transfers = [...RECORDS.transfers, buildConfigTransfer(config)];
+  await openPrograms({ ...RECORDS, configs: [config], transfers });
+  await page.getByText(t('plans.mode.pool.title')).waitFor();
+  await captureScreen('programs-list-mode-needed');
+
+  await pressButton(page, /^Threshold 100s/);
+  await setMeterState(page, { isSilent: true });
+  await pressButton(page, t('plans.mode.action'));
+  await page.getByRole('button', { name: t('plans.mode.action'), disabled: true }).waitFor();
+  await captureScreen('programs-editor-switching-mode');
 });
