@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { roundHalfUp } from './rounding';
 
 it.each([
@@ -9,4 +11,14 @@ it.each([
   [0.04, 1, 0],
 ])('rounds %d at %d fraction digits to %d', (value, fractionDigits, expected) => {
   expect(roundHalfUp(value, fractionDigits)).toBe(expected);
+});
+
+it('rounds every decimal that ends in 5 upwards', () => {
+  const property = fc.property(fc.nat(), fc.nat(3), (digits, fractionDigits) => {
+    const value = Number(`${digits}.5e-${fractionDigits}`);
+
+    expect(roundHalfUp(value, fractionDigits)).toBe(Number(`${digits + 1}e-${fractionDigits}`));
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 1000 });
 });
