@@ -17,12 +17,15 @@ export function listLaps(segments: Segment[]): Lap[] {
 }
 
 export function sumLaps(laps: LapTotals[]): LapTotals {
-  const durationS = laps.reduce((total, lap) => total + lap.durationS, 0);
-  return {
-    durationS: roundHalfUp(durationS, DURATION_FRACTION_DIGITS),
-    strokes: laps.reduce((total, lap) => total + lap.strokes, 0),
-    lengths: laps.reduce((total, lap) => total + lap.lengths, 0),
-  };
+  let durationS = 0;
+  let strokes = 0;
+  let lengths = 0;
+  for (const lap of laps) {
+    durationS += lap.durationS;
+    strokes += lap.strokes;
+    lengths += lap.lengths;
+  }
+  return { durationS: roundHalfUp(durationS, DURATION_FRACTION_DIGITS), strokes, lengths };
 }
 
 export function calculatePoolDistanceM(lengthCount: number, pool: Pool): number {

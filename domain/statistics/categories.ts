@@ -1,6 +1,6 @@
 import { greatest, sort } from 'd3-array';
 
-import { type Style, STYLES } from '../entities';
+import { DISTANCE_UNITS, type Style, STYLES } from '../entities';
 import type { Pool } from '../laps/lapFigures';
 import type { WorkoutSummary } from '../workouts/summary';
 
@@ -15,10 +15,6 @@ export type Venue = Pool | 'open_water';
 export interface Category {
   style: Style;
   venue: Venue;
-}
-
-function getVenue({ poolLength, poolUnit }: WorkoutSummary): Venue {
-  return poolLength === null ? 'open_water' : { poolLength, poolUnit };
 }
 
 export function isSameVenue(left: Venue, right: Venue): boolean {
@@ -36,19 +32,15 @@ export function filterByVenue(summaries: WorkoutSummary[], venue: Venue): Workou
 
 /** Metre pools, then yard pools, each from short to long, then open water. */
 export function listVenues(summaries: WorkoutSummary[]): Venue[] {
-  const venues: Venue[] = [];
-  for (const venue of summaries.map(getVenue)) {
-    if (!venues.some((listedVenue) => isSameVenue(listedVenue, venue))) venues.push(venue);
-  }
-  const pools = venues.filter((venue) => venue !== 'open_water');
-  return [
-    ...sort(
-      pools,
-      ({ poolUnit }) => poolUnit,
-      ({ poolLength }) => poolLength,
-    ),
-    ...venues.filter((venue) => venue === 'open_water'),
-  ];
+  const pools = DISTANCE_UNITS.flatMap((poolUnit) => {
+    const unitSummaries = summaries.filter((summary) => summary.poolUnit === poolUnit);
+    const poolLengths = sort(new Set(unitSummaries.map(({ poolLength }) => poolLength)));
+    return poolLengths.flatMap((poolLength) =>
+      poolLength === null ? [] : { poolLength, poolUnit },
+    );
+  });
+  const hasOpenWater = summaries.some(({ mode }) => mode === 'open_water');
+  return hasOpenWater ? [...pools, 'open_water'] : pools;
 }
 
 /** The styles that have a pace in `summaries`. A style that was only kicked has none. */

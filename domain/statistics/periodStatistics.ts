@@ -2,7 +2,6 @@ import { sum } from 'd3-array';
 
 import type { EpochDay } from '../calendar';
 import type { Settings } from '../entities';
-import { getDistanceUnit } from '../units';
 import { sumValuesByStyle, type ValuesByStyle } from '../valuesByStyle';
 import type { WorkoutSummary } from '../workouts/summary';
 
@@ -10,7 +9,7 @@ import { type DayRange, groupByRange, splitRange } from './dayRanges';
 import { filterByRange } from './filters';
 import { listStyleShares, type Metric, type StyleShare, sumMetricByStyle } from './metrics';
 import { BUCKET_UNITS, getComparisonRange, type Period } from './periods';
-import { calculateAveragePace, calculateTotals, type Totals } from './totals';
+import { calculateTotals, type Totals } from './totals';
 
 /** One bar: a day, week, month or year of a period. Values are in the chosen metric. */
 interface Bucket extends DayRange {
@@ -24,8 +23,8 @@ export interface PeriodStatistics extends Totals {
   value: number;
   /** The same total over `getComparisonRange`. Null for all time. */
   previousValue: number | null;
-  /** Per 100 of the user's distance unit. */
-  paceS100: number | null;
+  /** The day of the last swim before the period, if there is one. */
+  previousSwimDay: EpochDay | null;
   buckets: Bucket[];
   styleShares: StyleShare[];
 }
@@ -34,9 +33,10 @@ interface PeriodStatisticsOptions {
   period: Period;
   metric: Metric;
   today: EpochDay;
-  settings: Pick<Settings, 'firstWeekday' | 'units' | 'weightKg'>;
+  settings: Pick<Settings, 'firstWeekday' | 'weightKg'>;
 }
 
+/** `summaries` are newest first. */
 export function calculatePeriodStatistics(
   summaries: WorkoutSummary[],
   options: PeriodStatisticsOptions,
@@ -48,6 +48,7 @@ export function calculatePeriodStatistics(
     createBucket(group.range, group.summaries, options),
   );
   const previousRange = getComparisonRange(period, today, settings.firstWeekday);
+  const previousSwim = summaries.find(({ localDay }) => localDay < period.startDay);
 
   return {
     ...calculateTotals(periodSummaries),
@@ -55,7 +56,7 @@ export function calculatePeriodStatistics(
     previousValue:
       previousRange &&
       createBucket(previousRange, filterByRange(summaries, previousRange), options).value,
-    paceS100: calculateAveragePace(periodSummaries, getDistanceUnit(settings.units)),
+    previousSwimDay: previousSwim?.localDay ?? null,
     buckets,
     styleShares: listStyleShares(sumValuesByStyle(buckets, ({ valuesByStyle }) => valuesByStyle)),
   };

@@ -46,6 +46,13 @@ describe('findLongestSwims', () => {
     ]);
   });
 
+  it('leaves a tie with the earlier swim', () => {
+    const later = buildPoolSummary('2026-09-09');
+    const earlier = buildPoolSummary('2026-09-07');
+
+    expect(findLongestSwims([later, earlier])).toEqual([earlier]);
+  });
+
   it('ignores a swim without a GPS fix', () => {
     expect(findLongestSwims([buildOpenWaterSummary('2026-09-10', { distanceM: 0 })])).toEqual([]);
   });

@@ -1,10 +1,8 @@
-import { flatGroup } from 'd3-array';
-
 import { type Mode, type Style, STYLES } from '../entities';
 import { BEST_EFFORT_DISTANCES } from '../workouts/bestEfforts';
 import type { WorkoutSummary } from '../workouts/summary';
 
-import { type Category, filterByVenue } from './categories';
+import { type Category, filterByVenue, listVenues } from './categories';
 
 interface BestEffort {
   style: Style;
@@ -18,7 +16,10 @@ export interface PersonalBest {
   summary: WorkoutSummary;
 }
 
-/** The fastest effort of `category` at each distance, shortest distance first. */
+/**
+ * The fastest effort of `category` at each distance, shortest distance first. Throughout this file,
+ * `summaries` are newest first, and a tie leaves a best with the earlier swim.
+ */
 export function findPersonalBests(summaries: WorkoutSummary[], category: Category): PersonalBest[] {
   return findStyleBests(filterByVenue(summaries, category.venue), category.style);
 }
@@ -26,9 +27,10 @@ export function findPersonalBests(summaries: WorkoutSummary[], category: Categor
 /** The longest pool swim and the longest open water swim, as far as they exist. */
 export function findLongestSwims(summaries: WorkoutSummary[]): WorkoutSummary[] {
   const longestByMode: Partial<Record<Mode, WorkoutSummary>> = {};
-  for (const summary of listOldestFirst(summaries)) {
-    if (summary.distanceM > (longestByMode[summary.mode]?.distanceM ?? 0)) {
-      longestByMode[summary.mode] = summary;
+  for (const summary of summaries) {
+    const { distanceM, mode } = summary;
+    if (distanceM >= (longestByMode[mode]?.distanceM ?? 0) && distanceM > 0) {
+      longestByMode[mode] = summary;
     }
   }
   return [longestByMode.pool, longestByMode.open_water].filter((summary) => summary !== undefined);
@@ -36,12 +38,9 @@ export function findLongestSwims(summaries: WorkoutSummary[]): WorkoutSummary[] 
 
 /** The workouts that hold a best time in any style and pool, or are a longest swim. */
 export function findPersonalBestWorkoutIds(summaries: WorkoutSummary[]): Set<string> {
-  const poolGroups = flatGroup(
-    summaries,
-    ({ poolUnit }) => poolUnit,
-    ({ poolLength }) => poolLength,
+  const bests = listVenues(summaries).flatMap((venue) =>
+    findPoolBests(filterByVenue(summaries, venue)),
   );
-  const bests = poolGroups.flatMap(([, , poolSummaries]) => findPoolBests(poolSummaries));
   const bestSummaries = [...bests.map(({ summary }) => summary), ...findLongestSwims(summaries)];
   return new Set(bestSummaries.map(({ id }) => id));
 }
@@ -51,24 +50,18 @@ export function findPoolBests(summaries: WorkoutSummary[]): PersonalBest[] {
   return STYLES.flatMap((style) => findStyleBests(summaries, style));
 }
 
-/** One pass over the summaries: a pass per distance misses the CPU cache in a long history. */
 function findStyleBests(summaries: WorkoutSummary[], style: Style): PersonalBest[] {
   const distances = summaries[0] ? BEST_EFFORT_DISTANCES[summaries[0].poolUnit] : [];
   const minDurationsS = distances.map(() => Infinity);
   const bestSummaries: WorkoutSummary[] = [];
 
-  function isFaster(durationS: number | null, index: number): durationS is number {
-    return durationS !== null && durationS < (minDurationsS[index] ?? 0);
-  }
-
-  for (const summary of listOldestFirst(summaries)) {
-    const durationsS = summary.bestDurationsS[style];
-    if (!durationsS?.some(isFaster)) continue;
-    for (const [index, durationS] of durationsS.entries()) {
-      if (!isFaster(durationS, index)) continue;
-      minDurationsS[index] = durationS;
-      bestSummaries[index] = summary;
-    }
+  for (const summary of summaries) {
+    summary.bestDurationsS[style]?.forEach((durationS, index) => {
+      if (durationS !== null && durationS <= (minDurationsS[index] ?? Infinity)) {
+        minDurationsS[index] = durationS;
+        bestSummaries[index] = summary;
+      }
+    });
   }
 
   return distances.flatMap((distance, index) => {
@@ -76,9 +69,4 @@ function findStyleBests(summaries: WorkoutSummary[], style: Style): PersonalBest
     const durationS = minDurationsS[index];
     return summary && durationS ? { effort: { style, distance, durationS }, summary } : [];
   });
-}
-
-/** `summaries` are newest first, and a tie leaves a best with the swim that set it. */
-function listOldestFirst(summaries: WorkoutSummary[]): WorkoutSummary[] {
-  return [...summaries].reverse();
 }

@@ -8,33 +8,34 @@ export interface Totals {
   swimCount: number;
   distanceM: number;
   durationS: number;
+  /** The part of `durationS` from swims without a GPS fix, which have no distance. */
+  untrackedDurationS: number;
 }
 
 export type RangeTotals = DayRange & Totals;
 
 export function calculateTotals(summaries: WorkoutSummary[]): Totals {
-  return {
-    swimCount: summaries.length,
-    distanceM: summaries.reduce((total, summary) => total + summary.distanceM, 0),
-    durationS: summaries.reduce((total, summary) => total + summary.durationS, 0),
-  };
+  let distanceM = 0;
+  let durationS = 0;
+  let untrackedDurationS = 0;
+  for (const summary of summaries) {
+    distanceM += summary.distanceM;
+    durationS += summary.durationS;
+    if (summary.distanceM === 0) untrackedDurationS += summary.durationS;
+  }
+  return { swimCount: summaries.length, distanceM, durationS, untrackedDurationS };
 }
 
 export function calculateRangeTotals(
   summaries: WorkoutSummary[],
   ranges: DayRange[],
 ): RangeTotals[] {
-  return groupByRange(summaries, ranges).map((group) => ({
-    ...group.range,
-    ...calculateTotals(group.summaries),
-  }));
+  return groupByRange(summaries, ranges).map((group) =>
+    Object.assign(calculateTotals(group.summaries), group.range),
+  );
 }
 
-/** Total time over total distance. A swim without a GPS fix has no distance, and is left out. */
-export function calculateAveragePace(
-  summaries: WorkoutSummary[],
-  unit: DistanceUnit,
-): number | null {
-  const totals = calculateTotals(summaries.filter(({ distanceM }) => distanceM > 0));
-  return calculatePace(totals.durationS, totals.distanceM, unit);
+/** Total time over total distance, without the swims that have no distance. */
+export function calculateAveragePace(totals: Totals, unit: DistanceUnit): number | null {
+  return calculatePace(totals.durationS - totals.untrackedDurationS, totals.distanceM, unit);
 }

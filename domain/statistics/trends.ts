@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK } from '../calendar';
-import type { DistanceUnit, Settings, Style, UnitSystem } from '../entities';
+import type { DistanceUnit, Settings, UnitSystem } from '../entities';
 import { calculateLapPace, calculateSwolf, type LapTotals, sumLaps } from '../laps/lapFigures';
 import { roundHalfUp } from '../rounding';
 import { getDistanceUnit } from '../units';
@@ -15,12 +15,13 @@ import {
   listRecentRanges,
 } from './dayRanges';
 import { MONTHS_PER_YEAR, type PeriodKind } from './periods';
-import { calculateAveragePace } from './totals';
+import { calculateAveragePace, calculateTotals } from './totals';
 
 /** A history up to this long has too few weeks for a line, and is shown by day. */
 const MAX_DAY_COUNT = 21;
 const WEEK_COUNT = 12;
 const MONTH_COUNTS = { month: 6, year: MONTHS_PER_YEAR };
+const ZERO_TOTALS: LapTotals = { durationS: 0, strokes: 0, lengths: 0 };
 
 export const TREND_MEASURES = ['pace', 'swolf'] as const;
 export type TrendMeasure = (typeof TREND_MEASURES)[number];
@@ -63,7 +64,7 @@ export function calculateTrend(summaries: WorkoutSummary[], options: TrendOption
   const groups = groupByRange(filterByVenue(summaries, category.venue), slots);
   const points = groups.flatMap((group, slotIndex) => {
     const value = calculateTrendValue(group.summaries, options);
-    return value === null ? [] : { slotIndex, value, ...group.range };
+    return value === null ? [] : { ...group.range, slotIndex, value };
   });
   return { unit, slots, points };
 }
@@ -96,16 +97,16 @@ function calculateTrendValue(
   if (venue === 'open_water') {
     if (measure === 'swolf') return null;
     const styleSummaries = summaries.filter((summary) => summary.style === style);
-    return calculateAveragePace(styleSummaries, getPaceUnit(venue, settings.units));
+    return calculateAveragePace(
+      calculateTotals(styleSummaries),
+      getPaceUnit(venue, settings.units),
+    );
   }
 
-  const totals = sumFullStrokeLaps(summaries, style);
+  const totals = sumLaps(
+    summaries.map((summary) => summary.fullStrokeTotals[style] ?? ZERO_TOTALS),
+  );
   if (measure === 'pace') return calculateLapPace(totals, venue);
   const swolf = calculateSwolf([totals]);
   return swolf === null ? null : roundHalfUp(swolf, 1);
-}
-
-function sumFullStrokeLaps(summaries: WorkoutSummary[], style: Style): LapTotals {
-  const styleTotals = summaries.map((summary) => summary.fullStrokeTotals[style]);
-  return sumLaps(styleTotals.filter((totals) => totals !== undefined));
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -63,7 +64,9 @@ function CategorySheet({
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
-      <Text variant="label">{t('statistics.category.venue')}</Text>
+      <Text variant="label" style={styles.label}>
+        {t('statistics.category.venue')}
+      </Text>
       <ChipGroup label={t('statistics.category.venue')}>
         {listVenues(summaries).map((venue) => (
           <Chip
@@ -74,7 +77,9 @@ function CategorySheet({
           />
         ))}
       </ChipGroup>
-      <Text variant="label">{t('common.figures.style')}</Text>
+      <Text variant="label" style={styles.label}>
+        {t('common.figures.style')}
+      </Text>
       <ChipGroup label={t('common.figures.style')}>
         {listStyles(filterByVenue(summaries, category.venue)).map((style) => (
           <Chip
@@ -88,3 +93,7 @@ function CategorySheet({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { marginTop: 4, paddingHorizontal: 4 },
+});

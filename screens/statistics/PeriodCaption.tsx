@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InlineButton } from '../../components/InlineButton';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../context/FormatterContext';
 import { useToday } from '../../context/TodayContext';
@@ -18,26 +19,41 @@ interface PeriodCaptionProps {
   statistics: PeriodStatistics;
   metric: Metric;
   firstSwimDay: EpochDay;
+  onChangeDay: (day: EpochDay) => void;
 }
 
-/** Compares a period's total with the previous period's, or says when all time began. */
+/**
+ * Compares a period's total with the previous period's. The first period says when the history
+ * began instead, and a period without swims leads to the swim before it.
+ */
 export function PeriodCaption({
   period,
   statistics,
   metric,
   firstSwimDay,
+  onChangeDay,
 }: PeriodCaptionProps): ReactNode {
   const { t } = useTranslation();
   const { dates } = useFormatters();
   const { formatValue } = useMetricFormat(metric);
   const phase = isDayInRange(useToday(), period) ? 'current' : 'past';
-  const { value, previousValue } = statistics;
+  const { value, previousValue, previousSwimDay } = statistics;
 
-  if (period.kind === 'all' || previousValue === null) {
+  if (period.kind === 'all' || previousValue === null || previousSwimDay === null) {
     return (
       <Text variant="caption" color="textSecondary">
         {t('statistics.since', { day: dates.formatDay(firstSwimDay, 'short') })}
       </Text>
+    );
+  }
+  if (statistics.swimCount === 0) {
+    return (
+      <InlineButton
+        label={t('statistics.previousSwim', { day: dates.formatDay(previousSwimDay, 'short') })}
+        icon="chevron-forward"
+        color="accent"
+        onPress={() => onChangeDay(previousSwimDay)}
+      />
     );
   }
   return (

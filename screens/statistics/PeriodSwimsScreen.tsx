@@ -9,13 +9,12 @@ import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { WorkoutRow } from '../../components/WorkoutRow';
-import { useAccountData, useSettings } from '../../context/AccountContext';
+import { useAccountData } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
 import { SIZES } from '../../context/theme';
 import { filterByMode, filterByRange, type ModeFilter } from '../../domain/statistics/filters';
 import { findPersonalBestWorkoutIds } from '../../domain/statistics/personalBests';
-import { calculateAveragePace, calculateTotals } from '../../domain/statistics/totals';
-import { getDistanceUnit } from '../../domain/units';
+import { calculateTotals } from '../../domain/statistics/totals';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -71,7 +70,6 @@ function ListTotals({
 }): ReactNode {
   const { t } = useTranslation();
   const { quantities } = useFormatters();
-  const { units } = useSettings();
   const totals = calculateTotals(summaries);
 
   return (
@@ -84,11 +82,7 @@ function ListTotals({
         )}
         <Quantity variant="display" value={quantities.formatTotalDistanceParts(totals.distanceM)} />
       </View>
-      <TotalsCard
-        totals={totals}
-        paceS100={calculateAveragePace(summaries, getDistanceUnit(units))}
-        metric="durationS"
-      />
+      <TotalsCard totals={totals} metric="durationS" />
     </View>
   );
 }

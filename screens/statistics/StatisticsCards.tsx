@@ -74,13 +74,13 @@ export function StatisticsCards({ summaries, mode }: StatisticsCardsProps): Reac
             statistics={statistics}
             metric={metric}
             firstSwimDay={historyRange.startDay}
+            onChangeDay={setPeriodDay}
           />
         }
       />
       {statistics.swimCount > 0 && (
         <TotalsCard
           totals={statistics}
-          paceS100={statistics.paceS100}
           metric={metric === 'distanceM' ? 'durationS' : 'distanceM'}
         />
       )}

@@ -27,6 +27,20 @@ describe('Statistics of a period', () => {
     expect(screen.getByText('↑ 50% vs 500 m by this point last week')).toBeOnTheScreen();
   });
 
+  it('compares the first week of a history with nothing', async () => {
+    await openStatistics([buildDatedWorkout('2026-09-09')]);
+
+    expect(screen.getByText('Since Sep 9')).toBeOnTheScreen();
+  });
+
+  it('leads from a period without swims to the swim before it', async () => {
+    await openStatistics([buildDatedWorkout('2026-07-08'), buildDatedWorkout('2026-06-03')]);
+
+    await pressButton('Previous swim: Jul 8');
+
+    expect(screen.getByRole('heading', { name: 'Jul 6 – Jul 12' })).toBeOnTheScreen();
+  });
+
   it('pages back to the previous week', async () => {
     await openStatistics([buildDatedWorkout('2026-09-04')]);
 

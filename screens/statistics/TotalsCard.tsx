@@ -5,23 +5,23 @@ import { Card } from '../../components/Card';
 import { StatGrid } from '../../components/StatGrid';
 import { useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
-import type { Totals } from '../../domain/statistics/totals';
+import { calculateAveragePace, type Totals } from '../../domain/statistics/totals';
 import { getDistanceUnit } from '../../domain/units';
 
 import { METRIC_LABEL_KEYS, useMetricFormat } from './useMetricFormat';
 
 interface TotalsCardProps {
   totals: Totals;
-  paceS100: number | null;
   /** The total to show between the swim count and the pace. */
   metric: 'distanceM' | 'durationS';
 }
 
-export function TotalsCard({ totals, paceS100, metric }: TotalsCardProps): ReactNode {
+export function TotalsCard({ totals, metric }: TotalsCardProps): ReactNode {
   const { t } = useTranslation();
   const { quantities } = useFormatters();
   const { formatParts } = useMetricFormat(metric);
   const unit = getDistanceUnit(useSettings().units);
+  const paceS100 = calculateAveragePace(totals, unit);
   const stats = [
     { label: t('common.figures.swims'), value: quantities.formatNumber(totals.swimCount) },
     { label: t(METRIC_LABEL_KEYS[metric]), value: formatParts(totals[metric]) },
