@@ -18,6 +18,11 @@ def parse_database_url(url: str) -> URL:
     return make_url(url).set(drivername="postgresql+psycopg")
 
 
+def serialize_json(value: object) -> bytes:
+    """A `bytes` value is JSON already."""
+    return value if isinstance(value, bytes) else to_json(value)
+
+
 def create_database_engine(url: str, pool_size: int = 5) -> Engine:
     return create_engine(
         parse_database_url(url),
@@ -25,7 +30,7 @@ def create_database_engine(url: str, pool_size: int = 5) -> Engine:
         # Keeps user content out of exception messages, and so out of the logs.
         hide_parameters=True,
         json_deserializer=from_json,
-        json_serializer=to_json,
+        json_serializer=serialize_json,
         pool_pre_ping=True,
         pool_size=pool_size,
     )

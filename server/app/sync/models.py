@@ -22,7 +22,7 @@ class SyncedRow(SQLModel):
     updated_at: datetime
     # Assigned by the server, unique per user. Orders the pull.
     changed_at: datetime
-    # The record's size as JSON, so that a page can be bounded without reading its records.
+    # The size of the nested values as JSON, so that a page can be bounded without reading them.
     size_bytes: int
 
 

@@ -2,9 +2,9 @@ from collections.abc import Sequence
 from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
-from pydantic_core import to_json, to_jsonable_python
+from pydantic_core import to_json
 from sqlalchemy.orm import class_mapper
-from sqlmodel import Session, insert, select, tuple_, update
+from sqlmodel import ARRAY, Session, func, insert, literal, select, tuple_, update
 
 from app.auth.models import User
 from app.exports.queue import cancel_exports, queue_new_workouts
@@ -103,8 +103,14 @@ def get_key(table: type[SyncedRow], user_id: UUID, record: ApiModel) -> Key:
 def read_versions(session: Session, table: type[SyncedRow], keys: list[Key]) -> dict[Key, Version]:
     key_columns = class_mapper(table).primary_key
     version_columns = [getattr(table, name) for name in table.version_columns]
+    # With a plain IN list and outdated statistics, PostgreSQL scans all of the user's rows.
+    key_arrays = [
+        literal([key[index] for key in keys], ARRAY(column.type))
+        for index, column in enumerate(key_columns)
+    ]
+    key_query = select(*map(func.unnest, key_arrays))
     rows = session.exec(
-        select(*key_columns, *version_columns).where(tuple_(*key_columns).in_(keys))
+        select(*key_columns, *version_columns).where(tuple_(*key_columns).in_(key_query))
     )
     return {row[: len(key_columns)]: row[len(key_columns) :] for row in rows}
 
@@ -123,22 +129,23 @@ def write_records(
         rows.append(build_row_values(locked_user, record))
 
     if created_rows:
-        # Without `render_nulls`, each pattern of NULLs is a batch of its own.
-        session.exec(insert(table).execution_options(render_nulls=True), params=created_rows)
+        session.connection().execute(insert(table), created_rows)
     if updated_rows:
         session.exec(update(table), params=updated_rows)
 
 
 def build_row_values(locked_user: User, record: ApiModel) -> dict[str, Any]:
-    values = {name: convert_to_column_value(value) for name, value in record}
+    values = dict(record)
+    # Serialized here, and not by the driver, so that one pass also yields the size.
+    json_values = {
+        name: to_json(value, by_alias=True)
+        for name, value in values.items()
+        if isinstance(value, list | ApiModel)
+    }
     return {
         **values,
+        **json_values,
         "user_id": locked_user.id,
         "changed_at": allocate_changed_at(locked_user),
-        "size_bytes": len(to_json(values)),
+        "size_bytes": sum(map(len, json_values.values())),
     }
-
-
-def convert_to_column_value(value: object) -> object:
-    is_nested = isinstance(value, list | ApiModel)
-    return to_jsonable_python(value, by_alias=True) if is_nested else value

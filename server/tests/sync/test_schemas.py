@@ -1,5 +1,5 @@
 import pytest
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 
 from app.sync.schemas.changes import ChangeSet
 from app.sync.schemas.courses import Course, Waypoint
@@ -36,7 +36,7 @@ VALID_RECORDS = {
 
 def is_accepted(schema, field, value):
     try:
-        schema.model_validate({**VALID_RECORDS[schema], field: value})
+        TypeAdapter(schema).validate_python({**VALID_RECORDS[schema], field: value})
     except ValidationError:
         return False
     return True
@@ -119,10 +119,12 @@ def test_workout_with_more_than_10000_lengths_in_total_is_rejected():
     ("schema", "field", "value"),
     [
         (Course, "waypoints", [VALID_RECORDS[Waypoint]]),
+        (Lap, "durationS", float("nan")),
         (Program, "name", ""),
         (Program, "name", " \u3000"),
         (Program, "steps", []),
         (Step, "paceS100", 0),
+        (TrackPoint, "ts", "2026-02-31T07:05:00.000Z"),
         (Workout, "id", "a/b"),
         (Workout, "startAt", "1969-12-31T23:59:59.999Z"),
         (Workout, "startAt", "2200-01-01T00:00:00.000Z"),

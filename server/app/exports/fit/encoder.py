@@ -64,7 +64,7 @@ def build_session_message(workout: Workout, lap_count: int) -> Message:
     fields = build_total_fields(Event.SESSION, workout) | {
         "first_lap_index": 0,
         "num_laps": lap_count,
-        # Without `weight_kg`, `calories` rests on a default weight.
+        # Without `weight_kg`, `calories` is based on a default weight.
         "total_calories": None if workout.weight_kg is None else workout.calories,
     }
     if workout.mode == "pool":

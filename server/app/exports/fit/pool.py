@@ -76,8 +76,8 @@ def split_segment(segment: Segment, pool_length_m: float) -> list[Length]:
 
 def split_lap(lap: Lap, pool_length_m: float) -> list[Length]:
     """Divide the time and strokes evenly, giving leftover strokes to the first lengths."""
-    stroke_count, remainder = divmod(lap.strokes, lap.lengths)
-    duration_s = lap.duration_s / lap.lengths
+    stroke_count, remainder = divmod(lap["strokes"], lap["lengths"])
+    duration_s = lap["durationS"] / lap["lengths"]
     return [
         Length(
             LengthType.ACTIVE,
@@ -85,9 +85,9 @@ def split_lap(lap: Lap, pool_length_m: float) -> list[Length]:
             timer_s=duration_s,
             distance_m=pool_length_m,
             stroke_count=stroke_count + 1 if index < remainder else stroke_count,
-            swim_stroke=SWIM_STROKES[lap.style],
+            swim_stroke=SWIM_STROKES[lap["style"]],
         )
-        for index in range(lap.lengths)
+        for index in range(lap["lengths"])
     ]
 
 

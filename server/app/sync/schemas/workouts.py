@@ -1,7 +1,8 @@
 import operator
-from typing import Annotated, Literal, TypeVar
+from typing import Annotated, Literal, NotRequired, TypeVar
 
 from pydantic import AfterValidator, Field, SerializeAsAny, SkipValidation
+from typing_extensions import TypedDict
 
 from app.exports.schemas import WorkoutExports
 from app.schemas import ApiModel, Text, Timestamp, UntruncatedTimestamp
@@ -36,15 +37,16 @@ RunLength = Annotated[int, Field(ge=1, le=1_000_000)]
 SparseFlag = Annotated[bool, Field(exclude_if=operator.not_)]
 
 
-class Lap(ApiModel):
+# A dict, because a push holds thousands of laps and a model takes three times as long to validate.
+class Lap(TypedDict):
     style: Style
-    duration_s: Seconds
-    strokes: int = Field(ge=0, le=1_000_000)
-    lengths: int = Field(ge=1, le=MAX_LENGTH_COUNT)
+    durationS: Seconds
+    strokes: Annotated[int, Field(ge=0, le=1_000_000)]
+    lengths: Annotated[int, Field(ge=1, le=MAX_LENGTH_COUNT)]
     # The time comes from an uneven split, not from a measurement.
-    is_estimated: SparseFlag = False
+    isEstimated: NotRequired[SparseFlag]
     # The user has set or confirmed `lengths`.
-    is_confirmed: SparseFlag = False
+    isConfirmed: NotRequired[SparseFlag]
 
 
 class SetSegment(ApiModel):
@@ -66,7 +68,7 @@ Segment = Annotated[SetSegment | RestSegment, Field(discriminator="kind")]
 
 def check_length_count(segments: list[Segment]) -> list[Segment]:
     laps = [lap for segment in segments if segment.kind == "set" for lap in segment.laps]
-    length_count = sum(lap.lengths for lap in laps)
+    length_count = sum(lap["lengths"] for lap in laps)
     if length_count > MAX_LENGTH_COUNT:
         raise ValueError(f"lengths must total at most {MAX_LENGTH_COUNT}, got {length_count}")
     return segments
