@@ -3,9 +3,8 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from app.auth.errors import InvalidTokenError
-from app.auth.models import AuthToken, User
-from app.auth.tokens import verify_token
+from app.auth.models import User
+from app.auth.tokens import VerifiedToken, verify_token
 from app.config import SettingsDep
 from app.database import SessionDep
 from app.mail import MailSender
@@ -15,18 +14,15 @@ def get_current_token(
     authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
     session: SessionDep,
     settings: SettingsDep,
-) -> AuthToken:
+) -> VerifiedToken:
     return verify_token(session, authorization.credentials, settings.secret_key)
 
 
-CurrentToken = Annotated[AuthToken, Depends(get_current_token)]
+CurrentToken = Annotated[VerifiedToken, Depends(get_current_token)]
 
 
-def get_current_user(token: CurrentToken, session: SessionDep) -> User:
-    user = session.get(User, token.user_id)
-    if user is None:
-        raise InvalidTokenError
-    return user
+async def get_current_user(token: CurrentToken) -> User:
+    return token.user
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

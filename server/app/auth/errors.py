@@ -4,10 +4,15 @@ BEARER_CHALLENGE = {"WWW-Authenticate": "Bearer"}
 
 
 class InvalidTokenError(HTTPException):
+    def __init__(self, detail: str = "Token is invalid, expired or revoked") -> None:
+        super().__init__(status.HTTP_401_UNAUTHORIZED, detail, BEARER_CHALLENGE)
+
+
+class AccountDeletedError(InvalidTokenError):
+    """The app erases its copy of the account's data when it receives this `detail`."""
+
     def __init__(self) -> None:
-        super().__init__(
-            status.HTTP_401_UNAUTHORIZED, "Token is invalid, expired or revoked", BEARER_CHALLENGE
-        )
+        super().__init__("account_deleted")
 
 
 class InvalidCredentialsError(HTTPException):

@@ -18,13 +18,15 @@ class User(SQLModel, table=True):
 
 
 class AuthToken(SQLModel, table=True):
-    """A bearer token is valid only while its row exists."""
+    """A bearer token is valid only while its row exists and names a user."""
 
     __tablename__ = "auth_tokens"
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
-    expires_at: datetime
+    # NULL once the account is deleted, which tells the token's phone to erase its copy of the data.
+    # A missing user would not prove a deletion: the database may have been restored from a backup.
+    user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL", index=True)
+    expires_at: datetime = Field(index=True)
 
 
 class PasswordReset(SQLModel, table=True):

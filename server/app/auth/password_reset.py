@@ -1,7 +1,7 @@
 """Password reset by an emailed code.
 
-A repeated request sends the same code again, so a stranger's request cannot invalidate the code
-that the owner is typing. The limits' window equals the code's lifetime, so whenever the mail limit
+A repeated request sends the same code again, so a third party's request cannot invalidate the code
+that the user is typing. The limits' window equals the code's lifetime, so whenever the mail limit
 is exhausted, the last mail still holds a valid code.
 """
 

@@ -37,10 +37,10 @@ def log_out(token: CurrentToken, accounts: AccountServiceDep) -> None:
 
 @router.post("/change-password", status_code=status.HTTP_204_NO_CONTENT)
 def change_password(
-    body: ChangePasswordRequest, user: CurrentUser, token: CurrentToken, accounts: AccountServiceDep
+    body: ChangePasswordRequest, token: CurrentToken, accounts: AccountServiceDep
 ) -> None:
     """Revokes the user's other tokens. Responds with 403 for an incorrect current password."""
-    accounts.change_password(user.email, token, body)
+    accounts.change_password(token, body)
 
 
 @router.post(

@@ -8,7 +8,7 @@ from sqlmodel import Session, select
 
 from app.auth import tokens
 from app.auth.errors import AccountExistsError, IncorrectPasswordError, InvalidCredentialsError
-from app.auth.models import AuthToken, User
+from app.auth.models import User
 from app.auth.passwords import hash_password, verify_password
 from app.auth.schemas import (
     ChangePasswordRequest,
@@ -29,7 +29,7 @@ from app.sync.pull import read_user_settings
 from app.sync.push import store_records
 from app.sync.schemas.settings import UserSettings
 
-# Keyed by client address and email, so that a stranger's guesses do not lock the owner out.
+# Keyed by client address and email, so that attempts from another address do not block the user.
 PASSWORD_LIMIT = RateLimit("password", max_attempts=10, window=timedelta(minutes=15))
 
 
@@ -57,15 +57,15 @@ class AccountService:
         user = self._authenticate_user(request.email, request.password)
         if user is None:
             raise InvalidCredentialsError
-        tokens.delete_expired_tokens(self.session, user.id)
+        tokens.delete_expired_tokens(self.session)
         return complete_login(self.session, self.settings, user)
 
-    def log_out(self, token: AuthToken) -> None:
+    def log_out(self, token: tokens.VerifiedToken) -> None:
         tokens.revoke_token(self.session, token)
         self.session.commit()
 
-    def change_password(self, email: str, token: AuthToken, request: ChangePasswordRequest) -> None:
-        user = self._authenticate_user(email, request.current_password)
+    def change_password(self, token: tokens.VerifiedToken, request: ChangePasswordRequest) -> None:
+        user = self._authenticate_user(token.user.email, request.current_password)
         if user is None:
             raise IncorrectPasswordError
         user.password_hash = hash_password(request.new_password, self.settings.bcrypt_rounds)

@@ -21,7 +21,7 @@ logger = logging.getLogger(__name__)
 def save_link(
     session: Session, user_id: UUID, platform: Platform, tokens: Tokens, secret_key: SecretStr
 ) -> ExportLink:
-    """Create or replace a link, and restart the exports that were waiting for it."""
+    """Create or replace a link, and restart its pending and `link_expired` exports."""
     lock_user(session, user_id)
     link = session.merge(
         ExportLinkRow(
@@ -32,7 +32,7 @@ def save_link(
             expires_at=tokens.expires_at,
         )
     )
-    update_waiting_exports(session, link)
+    apply_link_status(session, link)
     session.commit()
     return ExportLink.model_validate(link, from_attributes=True)
 
@@ -41,7 +41,7 @@ def expire_link(session: Session, user_id: UUID, platform: Platform) -> None:
     """Fail the link's pending exports too. The caller holds the user's lock and commits."""
     link = session.get_one(ExportLinkRow, (user_id, platform))
     link.status = "expired"
-    update_waiting_exports(session, link)
+    apply_link_status(session, link)
 
 
 def delete_link(session: Session, user_id: UUID, platform: Platform) -> ExportLinkRow | None:
@@ -69,7 +69,7 @@ def revoke_link(link: ExportLinkRow, clients: PlatformClients, secret_key: Secre
         logger.warning("Revoking a %s link failed: %s", link.platform, error)
 
 
-def load_fresh_tokens(
+def load_valid_tokens(
     session: Session, export: ExportRow, client: PlatformClient, secret_key: SecretStr
 ) -> Tokens:
     """The link's row stays locked during a refresh, because a refresh token works only once."""
@@ -84,7 +84,7 @@ def load_fresh_tokens(
     return tokens
 
 
-def update_waiting_exports(session: Session, link: ExportLinkRow) -> None:
+def apply_link_status(session: Session, link: ExportLinkRow) -> None:
     exports = [
         export
         for export in lock_unfinished_exports(session, link)

@@ -8,9 +8,9 @@ from sqlalchemy import Engine
 from sqlalchemy.orm import sessionmaker
 from sqlmodel import Session, col, select
 
-from app.auth.errors import InvalidTokenError
+from app.auth.errors import AccountDeletedError
 from app.exports.fit.encoder import encode_workout
-from app.exports.links import load_fresh_tokens
+from app.exports.links import load_valid_tokens
 from app.exports.models import ExportRow
 from app.exports.outcomes import Outcome, RetryPolicy, apply_outcome
 from app.exports.platforms.client import PlatformError, UnavailableError, Upload
@@ -82,7 +82,7 @@ class ExportProcessor:
             if client is None:
                 raise UnavailableError("the platform has no credentials configured")
             with self._sessions.begin() as session:
-                tokens = load_fresh_tokens(session, claim, client, self._secret_key)
+                tokens = load_valid_tokens(session, claim, client, self._secret_key)
             return client.send_upload(tokens, upload)
         except PlatformError as error:
             logger.warning("Export of %r to %s failed: %s", claim.workout_id, claim.platform, error)
@@ -90,7 +90,7 @@ class ExportProcessor:
 
     def _record_outcome(self, claim: ExportRow, outcome: Outcome) -> None:
         # `lock_user` raises if the account, and so the export, was deleted during the upload.
-        with suppress(InvalidTokenError), self._sessions.begin() as session:
+        with suppress(AccountDeletedError), self._sessions.begin() as session:
             lock_user(session, claim.user_id)
             export = lock_claimed_export(session, claim)
             if export is None:

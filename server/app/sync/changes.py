@@ -11,7 +11,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, func, select, update
 
-from app.auth.errors import InvalidTokenError
+from app.auth.errors import AccountDeletedError
 from app.auth.models import User
 from app.schemas import truncate_to_milliseconds
 from app.sync.models import WorkoutRow
@@ -20,7 +20,7 @@ NOTIFICATION_CHANNEL = "user_changes"
 
 
 def lock_user(session: Session, user_id: UUID) -> User:
-    """Reload the user under a row lock. Raises `InvalidTokenError` if the account was deleted."""
+    """Lock and reload the user. Raises `AccountDeletedError` after a concurrent deletion."""
     user = session.exec(
         select(User)
         .where(User.id == user_id)
@@ -29,7 +29,7 @@ def lock_user(session: Session, user_id: UUID) -> User:
         .execution_options(populate_existing=True)
     ).one_or_none()
     if user is None:
-        raise InvalidTokenError
+        raise AccountDeletedError
     return user
 
 

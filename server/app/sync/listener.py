@@ -55,7 +55,7 @@ class ChangeListener:
             keepalives_interval=KEEPALIVE_INTERVAL_S,
         ) as connection:
             await connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
-            # PostgreSQL does not keep the notifications that were sent while nobody listened.
+            # PostgreSQL does not keep the notifications that were sent without a listener.
             for user_id in self._events_by_user:
                 self._set_events(user_id)
             async for notification in connection.notifies():

@@ -88,5 +88,5 @@ async def authenticate_token(websocket: WebSocket, token: str) -> UUID:
     settings = await get_settings(websocket)
     database = await get_database(websocket)
     async with database.open_session() as session:
-        stored_token = await run_in_threadpool(verify_token, session, token, settings.secret_key)
-    return stored_token.user_id
+        verified_token = await run_in_threadpool(verify_token, session, token, settings.secret_key)
+    return verified_token.user.id

@@ -1,4 +1,4 @@
-"""Create the export tables"""
+"""Create the export tables."""
 
 import sqlalchemy as sa
 from alembic import op

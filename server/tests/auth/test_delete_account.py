@@ -1,7 +1,19 @@
-from sqlmodel import SQLModel, func, select
+from datetime import timedelta
 
+import time_machine
+from sqlmodel import SQLModel, delete, func, select
+
+from app.auth.models import AuthToken, User
 from tests.builders import build_change_set
-from tests.clients import OWNER_EMAIL, PASSWORD, pull_page, push_changes, sign_up
+from tests.clients import (
+    OTHER_EMAIL,
+    OWNER_EMAIL,
+    PASSWORD,
+    log_in,
+    pull_page,
+    push_changes,
+    sign_up,
+)
 
 
 def delete_account(client, password=PASSWORD):
@@ -16,14 +28,40 @@ def list_nonempty_tables(session):
     ]
 
 
-def test_deletion_removes_every_row_of_the_user(owner, session):
+def test_deletion_leaves_only_anonymous_rows(owner, session):
     push_changes(owner, **build_change_set())
     owner.post("/auth/request-password-reset", json={"email": OWNER_EMAIL})
 
     response = delete_account(owner)
 
     assert response.status_code == 204
-    assert list_nonempty_tables(session) == ["rate_limit_counters"]
+    assert sorted(list_nonempty_tables(session)) == ["auth_tokens", "rate_limit_counters"]
+
+
+def test_deletion_is_reported_to_the_users_other_phone(app, owner):
+    second_phone = log_in(app)
+
+    delete_account(owner)
+
+    response = second_phone.get("/sync")
+    assert (response.status_code, response.json()) == (401, {"detail": "account_deleted"})
+
+
+def test_account_missing_from_a_restored_database_is_not_reported_as_deleted(owner, session):
+    session.exec(delete(AuthToken))
+    session.exec(delete(User))
+    session.commit()
+
+    assert owner.get("/sync").json() == {"detail": "Token is invalid, expired or revoked"}
+
+
+def test_any_login_deletes_the_expired_tokens_of_a_deleted_account(app, owner, other_user, session):
+    delete_account(owner)
+
+    with time_machine.travel(timedelta(days=366)):
+        log_in(app, OTHER_EMAIL)
+
+    assert None not in session.exec(select(AuthToken.user_id)).all()
 
 
 def test_token_is_not_valid_for_a_new_account_with_the_same_email(app, owner):
