@@ -8,7 +8,7 @@ from app.exports.worker import run_worker
 from dev.platforms.settings import DEFAULT_PLATFORMS_PORT
 from dev.settings import create_development_settings
 
-# Short enough to watch a failure, a rate limit or a crash play out.
+# Short delays, so that a failure, a rate limit or a crash reaches its final status in seconds.
 RETRY_POLICY = RetryPolicy(
     max_attempt_count=3,
     first_retry_delay=timedelta(seconds=0.5),

@@ -90,13 +90,13 @@ def test_one_refusal_fails_all_pending_exports(owner, connect_platform, processo
 
 
 @pytest.mark.usefixtures("expired_athlete")
-def test_new_workout_waits_for_an_expired_link(owner, platform):
+def test_export_of_a_new_workout_fails_while_the_link_is_expired(owner, platform):
     push_changes(owner, workouts=[build_workout()])
 
     assert pull_failure_reason(owner, platform) == "link_expired"
 
 
-def test_reconnecting_sends_the_waiting_exports(
+def test_reconnecting_restarts_the_exports_that_failed_with_link_expired(
     owner, expired_athlete, connect_platform, processor, platform
 ):
     push_changes(owner, workouts=[build_workout()])

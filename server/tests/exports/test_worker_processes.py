@@ -44,10 +44,12 @@ def start_worker(settings, fake_server_port):
     worker_settings = settings.model_copy(
         update={"exports": build_export_settings(fake_server_port)}
     )
+    # The fork server imports the modules once for all workers.
+    context = multiprocessing.get_context("forkserver")
+    context.set_forkserver_preload(["app.exports.worker", "pytest"])
     workers = []
 
     def start_worker():
-        context = multiprocessing.get_context("spawn")
         worker = context.Process(target=run_worker, args=(worker_settings, RETRY_POLICY))
         worker.start()
         workers.append(worker)
