@@ -1,6 +1,6 @@
 import { StorageWriteError } from '../services/storage/UserStorage';
-import { listQueuedIds, saveProgram } from '../test/actions/syncActions';
-import { buildProgram } from '../test/builders/recordBuilders';
+import { listQueuedIds, listSummaryDistances, saveProgram } from '../test/actions/syncActions';
+import { buildPoolWorkout, buildProgram } from '../test/builders/recordBuilders';
 import { createTestDependencies } from '../test/createTestDependencies';
 import { setOnline } from '../test/createTestServices';
 
@@ -56,10 +56,10 @@ describe('automatic backup', () => {
   });
 
   it('retries with a delay that doubles', async () => {
-    const { services, database } = await startBackup();
+    const { services, store } = await startBackup();
     services.server.forcedStatus = 503;
 
-    await saveProgram(database);
+    await store.getState().runBackup();
     await jest.advanceTimersByTimeAsync(1000 + 2000 + 4000);
 
     expect(services.server.requests).toHaveLength(4);
@@ -159,6 +159,39 @@ describe('runBackup', () => {
     await store.getState().runBackup();
 
     expect(store.getState()).toMatchObject({ isRunning: false, failure: null });
+  });
+});
+
+describe('a push that keeps failing', () => {
+  async function startFailingBackup() {
+    const backup = await startBackup();
+    backup.services.server.apiServer.arePushesFailing = true;
+    await saveProgram(backup.database);
+    await jest.advanceTimersByTimeAsync(0);
+    return backup;
+  }
+
+  it('does not block the pull', async () => {
+    const { database, serverAccount, store } = await startFailingBackup();
+    serverAccount.writeRecords('workouts', [buildPoolWorkout()]);
+
+    await store.getState().runBackup();
+
+    expect(listSummaryDistances(database)).toEqual([500]);
+  });
+
+  it('stays reported after the pull has succeeded', async () => {
+    const { store } = await startFailingBackup();
+
+    expect(store.getState()).toMatchObject({ isRunning: false, failure: 'status' });
+  });
+
+  it('is retried with a delay that doubles', async () => {
+    const { services } = await startFailingBackup();
+
+    await jest.advanceTimersByTimeAsync(1000 + 2000 + 4000);
+
+    expect(services.server.requests.filter(({ method }) => method === 'post')).toHaveLength(4);
   });
 });
 

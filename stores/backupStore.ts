@@ -16,7 +16,7 @@ type BackupFailure = ApiErrorKind | 'storage' | 'unexpected';
 
 export interface BackupState {
   isRunning: boolean;
-  /** Why the last run failed. It keeps its value during retries, until a page is pulled. */
+  /** Why the last run failed. It is kept until a run has pushed the queue and pulled a page. */
   failure: BackupFailure | null;
   /** The number of records that the current pull has yet to fetch. */
   remainingCount: number;
@@ -61,26 +61,47 @@ export function createBackupStore({ services, database, http }: AccountDependenc
     await runBackup();
   }
 
+  /** Pulls even after a failed push, so that the other phones' changes still arrive. */
   async function pushAndPull(): Promise<void> {
     clearTimeout(retryTimer);
     store.setState({ isRunning: true });
-    try {
-      await pushChanges(database, http);
-      await pullChanges(database, http, ({ remainingCount }) => {
-        failureCount = 0;
-        store.setState({ failure: null, remainingCount });
-      });
-    } catch (error) {
-      if (!(error instanceof DatabaseClosedError)) handleFailure(error);
-    }
+
+    const isPushed = await runPhase(() => pushChanges(database, http));
+    const isPulled = await runPhase(() =>
+      pullChanges(database, http, ({ remainingCount }) => {
+        store.setState({ remainingCount });
+        if (isPushed) clearFailure();
+      }),
+    );
+
+    if (!isPushed || !isPulled) scheduleRetry();
     store.setState({ isRunning: false });
   }
 
-  function handleFailure(error: unknown): void {
+  /** Resolves to whether `phase` succeeded. */
+  async function runPhase(phase: () => Promise<void>): Promise<boolean> {
+    try {
+      await phase();
+      return true;
+    } catch (error) {
+      if (!(error instanceof DatabaseClosedError)) reportFailure(error);
+      return false;
+    }
+  }
+
+  function reportFailure(error: unknown): void {
     if (!(error instanceof ApiError)) services.crashReporter.recordError(error);
+    store.setState({ failure: classifyFailure(error) });
+  }
+
+  function clearFailure(): void {
+    failureCount = 0;
+    store.setState({ failure: null });
+  }
+
+  function scheduleRetry(): void {
     failureCount += 1;
     if (isAutomatic) retryTimer = setTimeout(runBackup, calculateBackoffMs(failureCount));
-    store.setState({ failure: classifyFailure(error) });
   }
 
   function runBackupIf(condition: boolean): void {

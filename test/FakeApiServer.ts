@@ -30,6 +30,8 @@ export class FakeApiServer {
   readonly accounts = new AccountRegistry();
   /** A push that holds a record with one of these IDs is answered with 422. */
   readonly rejectedIds = new Set<string>();
+  /** Answers every push with 500, while pulls keep working. */
+  arePushesFailing = false;
   /** The maximum number of records in one page of a pull. */
   pageSize = 200;
   /** The platforms for which the server has credentials. */

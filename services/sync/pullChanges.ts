@@ -22,7 +22,8 @@ export async function pullChanges(
 ): Promise<void> {
   let hasMore = true;
   while (hasMore) {
-    const page = await fetchChangePage(http, database.cache.getState().pullState.cursor);
+    const { cursor } = await database.runExclusive((records) => records.cache.getState().pullState);
+    const page = await fetchChangePage(http, cursor);
     await database.runExclusive((records) => storePage(records, page));
     onPage?.(page);
     hasMore = page.hasMore;

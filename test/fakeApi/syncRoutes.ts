@@ -39,6 +39,8 @@ function pullChanges({ server, account, query }: AccountContext): FakeResponse<C
 }
 
 function pushChanges({ server, account, body }: AccountContext<ChangeSet>): FakeResponse {
+  if (server.arePushesFailing) return { status: HttpStatusCode.InternalServerError };
+
   const items = RECORD_KINDS.flatMap((kind) => {
     const records = [body[kind] ?? []].flat() as SyncedRecord[];
     return records.map((record) => ({ kind, record }));
