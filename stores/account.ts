@@ -1,4 +1,3 @@
-import type { User } from '../services/api/authApi';
 import type { Session } from '../services/storage/sessionStorage';
 import { startLiveUpdates } from '../services/sync/liveUpdates';
 
@@ -7,25 +6,24 @@ import { type BackupStore, createBackupStore } from './backupStore';
 import { createMeterStores, type MeterStores } from './meter/meterStores';
 
 /** A signed-in user's stores. They are created at sign-in and dropped at sign-out. */
-export interface Account extends AccountDependencies {
-  user: User;
+export interface Account extends Session, AccountDependencies {
   backupStore: BackupStore;
   meter: MeterStores;
   stopBackgroundWork: () => void;
 }
 
-export function startAccount({ token, user }: Session, dependencies: AccountDependencies): Account {
+export function startAccount(session: Session, dependencies: AccountDependencies): Account {
   const backupStore = createBackupStore(dependencies);
   const meter = createMeterStores(dependencies);
   const subscriptions = [
     backupStore.getState().startAutomaticBackup(),
-    startLiveUpdates(dependencies.services, token, backupStore.getState().runBackup),
+    startLiveUpdates(dependencies.services, session.token, backupStore.getState().runBackup),
     meter.startMeterStores(),
   ];
 
   return {
+    ...session,
     ...dependencies,
-    user,
     backupStore,
     meter,
     stopBackgroundWork: () => subscriptions.forEach((unsubscribe) => unsubscribe()),

@@ -1,3 +1,4 @@
+import { StorageWriteError } from '../services/storage/UserStorage';
 import { listSummaryDistances, saveProgram } from '../test/actions/syncActions';
 import { buildPoolWorkout } from '../test/builders/recordBuilders';
 import { createTestServices, setOnline, type TestServices } from '../test/createTestServices';
@@ -132,6 +133,38 @@ describe('signOut', () => {
     expect((await restartApp(services)).getState().status).toEqual(SIGNED_OUT);
   });
 
+  it('revokes the token when the network returns', async () => {
+    const { services, signOut } = await startSignedInPhone();
+    setOnline(services, false);
+    await signOut();
+
+    setOnline(services, true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(services.server.apiServer.accounts.findByToken('token-1')).toBeUndefined();
+  });
+
+  it('revokes the token at the next launch after a server error', async () => {
+    const { services, signOut } = await startSignedInPhone();
+    services.server.forcedStatus = 503;
+    await signOut();
+    services.server.forcedStatus = null;
+
+    await restartApp(services);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(services.server.apiServer.accounts.findByToken('token-1')).toBeUndefined();
+  });
+
+  it.each([204, 401])('keeps no token in the keychain after status %i', async (status) => {
+    const { services, signOut } = await startSignedInPhone();
+    services.server.forcedStatus = status;
+
+    await signOut();
+
+    expect(await services.secureStore.getItem('unrevokedTokens')).toBe('[]');
+  });
+
   it("keeps the queue for that user's next sign-in", async () => {
     const { serverAccount, signIn, signOut } = await startPhoneWithQueue();
     await signOut();
@@ -184,7 +217,7 @@ describe('resetPassword', () => {
 });
 
 describe('deleteAccount', () => {
-  it("erases that user's data on the phone and nobody else's", async () => {
+  it("erases that user's data on the phone and no other user's", async () => {
     const { services, deleteAccount } = await startPhoneWithQueue();
     await services.keyValueStore.setItem('users/user-2/formatVersion', '1');
 
@@ -207,7 +240,28 @@ describe('deleteAccount', () => {
     await account.backupStore.getState().runBackup();
     await jest.advanceTimersByTimeAsync(500);
 
-    expect(sessionStore.getState().status).toEqual(SIGNED_OUT);
+    expect(sessionStore.getState().status).toEqual({ kind: 'account_deleted' });
+  });
+
+  it('erases the data on another signed-in phone', async () => {
+    const { services, serverAccount } = await startSignedInPhone();
+
+    services.server.apiServer.accounts.deleteAccount(serverAccount);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await services.keyValueStore.getAllKeys()).toEqual(['installMarker']);
+  });
+
+  it('completes an interrupted erasure at the next launch', async () => {
+    const { services, account, deleteAccount } = await startSignedInPhone();
+    account.stopBackgroundWork();
+    services.keyValueStore.killProcessAfter(1);
+    await expect(deleteAccount(CREDENTIALS.password)).rejects.toThrow(StorageWriteError);
+    services.keyValueStore.restartProcess();
+
+    await restartApp(services);
+
+    expect(await services.keyValueStore.getAllKeys()).toEqual(['installMarker']);
   });
 
   it('keeps the session after an incorrect password', async () => {

@@ -3,13 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Language } from '../domain/entities';
 import { createDefaultSettings } from '../domain/settings';
-import { ApiError } from '../services/api/ApiError';
 import {
   type Credentials,
   type PasswordReset,
   postDeleteAccount,
   postLogin,
-  postLogout,
   postRequestPasswordReset,
   postResetPassword,
   postSignup,
@@ -21,21 +19,24 @@ import type { PullState } from '../services/storage/AccountData';
 import { LocalDatabase } from '../services/storage/LocalDatabase';
 import {
   deleteSession,
+  deleteSessionAndData,
   readSession,
   type Session,
   writeSession,
 } from '../services/storage/sessionStorage';
 import { UserStorage } from '../services/storage/UserStorage';
 import { storeRemoteRecords } from '../services/sync/pullChanges';
+import { TokenRevoker } from '../services/sync/TokenRevoker';
 
 import { type Account, startAccount } from './account';
 
 /** A new account has nothing to restore. */
 const NEW_ACCOUNT_PULL_STATE: PullState = { cursor: null, isRestored: true, exportLinks: [] };
 
-export type SessionStatus =
+type SessionStatus =
   | { kind: 'loading' }
   | { kind: 'signed_out'; expiredEmail: string | null }
+  | { kind: 'account_deleted' }
   | { kind: 'signed_in'; account: Account };
 
 export interface SessionState {
@@ -65,6 +66,7 @@ export function selectExpiredEmail({ status }: SessionState): string | null {
 
 export function createSessionStore(services: Services): SessionStore {
   const anonymousHttp = createHttpClient(services.server);
+  const tokenRevoker = new TokenRevoker(services);
   // A session ends completely before the next starts, so a user's storage never has two writers.
   const mutex = new Mutex();
 
@@ -83,21 +85,18 @@ export function createSessionStore(services: Services): SessionStore {
     return selectAccount(store.getState());
   }
 
-  function setSignedOut(expiredEmail: string | null): void {
-    store.setState({ status: { kind: 'signed_out', expiredEmail } });
-  }
-
   function openDatabase(userId: string): Promise<LocalDatabase> {
     return LocalDatabase.open(new UserStorage(services.keyValueStore, userId), services.clock);
   }
 
   function restoreSession(): Promise<void> {
+    void tokenRevoker.revokeTokens();
     return mutex.runExclusive(async () => {
       if (getAccount()) return;
 
       const session = await readSession(services);
-      if (!session) return setSignedOut(null);
-      activateAccount(session, await openDatabase(session.user.id));
+      if (session) activateAccount(session, await openDatabase(session.user.id));
+      else store.setState({ status: { kind: 'signed_out', expiredEmail: null } });
     });
   }
 
@@ -127,8 +126,13 @@ export function createSessionStore(services: Services): SessionStore {
   function activateAccount(session: Session, database: LocalDatabase): void {
     const http = createHttpClient(services.server, {
       token: session.token,
-      onUnauthorized: () =>
-        void endSession(account, session.user.email).catch(services.crashReporter.recordError),
+      onUnauthorized: (reason) => {
+        const sessionEnd =
+          reason === 'account_deleted'
+            ? eraseAccount(account)
+            : endSession(account, session.user.email);
+        sessionEnd.catch(services.crashReporter.recordError);
+      },
     });
     const account = startAccount(session, { services, database, http });
     store.setState({ status: { kind: 'signed_in', account } });
@@ -139,12 +143,7 @@ export function createSessionStore(services: Services): SessionStore {
     if (!account) return;
 
     await endSession(account, null);
-    try {
-      await postLogout(account.http);
-    } catch (error) {
-      // Signing out works offline: the phone has discarded the token, and the server's copy expires.
-      if (!(error instanceof ApiError)) throw error;
-    }
+    await tokenRevoker.revokeTokens([account.token]);
   }
 
   async function deleteAccount(password: string): Promise<void> {
@@ -152,10 +151,7 @@ export function createSessionStore(services: Services): SessionStore {
     if (!account) return;
 
     await postDeleteAccount(account.http, { password });
-    await endSession(account, null);
-    // A concurrent request's 401 may have ended the session first, as an expired one.
-    if (!getAccount()) setSignedOut(null);
-    await new UserStorage(services.keyValueStore, account.user.id).removeAllValues();
+    await eraseAccount(account);
   }
 
   function endSession(account: Account, expiredEmail: string | null): Promise<void> {
@@ -164,10 +160,23 @@ export function createSessionStore(services: Services): SessionStore {
       if (getAccount() !== account) return;
 
       await deleteSession(services);
-      account.stopBackgroundWork();
-      setSignedOut(expiredEmail);
-      await account.database.close();
+      await deactivateAccount(account, { kind: 'signed_out', expiredEmail });
     });
+  }
+
+  function eraseAccount(account: Account): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (getAccount() !== account) return;
+
+      await deactivateAccount(account, { kind: 'account_deleted' });
+      await deleteSessionAndData(services, account);
+    });
+  }
+
+  function deactivateAccount(account: Account, status: SessionStatus): Promise<void> {
+    account.stopBackgroundWork();
+    store.setState({ status });
+    return account.database.close();
   }
 
   return store;

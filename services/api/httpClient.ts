@@ -5,12 +5,14 @@ import type { ServerConnection } from '../Services';
 import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+/** The `detail` of a 401 for a token whose account has been deleted. */
+const ACCOUNT_DELETED_DETAIL = 'account_deleted';
 
 export type HttpClient = AxiosInstance;
 
 interface Authorization {
   token: string;
-  onUnauthorized: () => void;
+  onUnauthorized?: (reason: 'invalid_token' | 'account_deleted') => void;
 }
 
 /** A client whose failed requests reject with an `ApiError`. */
@@ -28,7 +30,10 @@ export function createHttpClient(
 
   client.interceptors.response.use(undefined, (error: unknown) => {
     if (!isAxiosError(error)) throw error;
-    if (error.response?.status === HttpStatusCode.Unauthorized) authorization?.onUnauthorized();
+    if (error.response?.status === HttpStatusCode.Unauthorized) {
+      const isAccountDeleted = error.response.data?.detail === ACCOUNT_DELETED_DETAIL;
+      authorization?.onUnauthorized?.(isAccountDeleted ? 'account_deleted' : 'invalid_token');
+    }
     throw convertToApiError(error);
   });
   return client;

@@ -1,12 +1,19 @@
 import type { User } from '../api/authApi';
 import type { Services } from '../Services';
 
+import { UserStorage } from './UserStorage';
+
 const SESSION_KEY = 'session';
+const UNREVOKED_TOKENS_KEY = 'unrevokedTokens';
 const INSTALL_MARKER_KEY = 'installMarker';
 
 export interface Session {
   token: string;
   user: User;
+}
+
+interface StoredSession extends Session {
+  isAccountDeleted?: boolean;
 }
 
 type Stores = Pick<Services, 'keyValueStore' | 'secureStore'>;
@@ -18,7 +25,12 @@ export async function readSession(stores: Stores): Promise<Session | null> {
     return null;
   }
   const json = await stores.secureStore.getItem(SESSION_KEY);
-  return json === null ? null : JSON.parse(json);
+  if (json === null) return null;
+
+  const session: StoredSession = JSON.parse(json);
+  if (!session.isAccountDeleted) return session;
+  await deleteSessionAndData(stores, session);
+  return null;
 }
 
 export async function writeSession(stores: Stores, session: Session): Promise<void> {
@@ -28,4 +40,23 @@ export async function writeSession(stores: Stores, session: Session): Promise<vo
 
 export function deleteSession(stores: Stores): Promise<void> {
   return stores.secureStore.deleteItem(SESSION_KEY);
+}
+
+/** Marks the session first, so that `readSession` completes an interrupted deletion. */
+export async function deleteSessionAndData(
+  stores: Stores,
+  { token, user }: Session,
+): Promise<void> {
+  const markedSession: StoredSession = { token, user, isAccountDeleted: true };
+  await stores.secureStore.setItem(SESSION_KEY, JSON.stringify(markedSession));
+  await new UserStorage(stores.keyValueStore, user.id).removeAllValues();
+  await deleteSession(stores);
+}
+
+export async function readUnrevokedTokens(stores: Stores): Promise<string[]> {
+  return JSON.parse((await stores.secureStore.getItem(UNREVOKED_TOKENS_KEY)) ?? '[]');
+}
+
+export function writeUnrevokedTokens(stores: Stores, tokens: string[]): Promise<void> {
+  return stores.secureStore.setItem(UNREVOKED_TOKENS_KEY, JSON.stringify(tokens));
 }

@@ -10,6 +10,7 @@ const CREATED_AT = '2026-01-05T09:00:00.000Z';
 export class AccountRegistry {
   private readonly accountsByEmail = new Map<string, FakeAccount>();
   private readonly accountsByToken = new Map<string, FakeAccount>();
+  private readonly deletedAccountTokens = new Set<string>();
   private accountCount = 0;
   private tokenCount = 0;
 
@@ -26,6 +27,9 @@ export class AccountRegistry {
   }
 
   deleteAccount(account: FakeAccount): void {
+    for (const [token, owner] of this.accountsByToken) {
+      if (owner === account) this.deletedAccountTokens.add(token);
+    }
     this.revokeTokens(account);
     this.accountsByEmail.delete(account.user.email);
   }
@@ -36,6 +40,10 @@ export class AccountRegistry {
 
   findByToken(token: string): FakeAccount | undefined {
     return this.accountsByToken.get(token);
+  }
+
+  isAccountDeleted(token: string): boolean {
+    return this.deletedAccountTokens.has(token);
   }
 
   createSession(account: FakeAccount): SessionResponse {

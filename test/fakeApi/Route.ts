@@ -27,7 +27,7 @@ export interface RouteContext<Body = unknown> extends FakeRequest<Body> {
 export type AccountContext<Body = unknown> = RouteContext<Body> & { account: FakeAccount };
 
 export interface Route {
-  method: 'get' | 'post' | 'put' | 'delete';
+  method: 'get' | 'post' | 'delete';
   /** As in the OpenAPI file, where `{name}` is a path parameter. */
   path: keyof paths;
   handleRequest(context: RouteContext): FakeResponse;
@@ -38,9 +38,12 @@ export function requireAccount<Body>(
   handleRequest: (context: AccountContext<Body>) => FakeResponse,
 ): (context: RouteContext<Body>) => FakeResponse {
   return (context) => {
-    const account = context.server.accounts.findByToken(context.token);
-    if (!account) return { status: HttpStatusCode.Unauthorized };
-    return handleRequest({ ...context, account });
+    const { accounts } = context.server;
+    const account = accounts.findByToken(context.token);
+    if (account) return handleRequest({ ...context, account });
+
+    const detail = accounts.isAccountDeleted(context.token) ? 'account_deleted' : 'Invalid token';
+    return { status: HttpStatusCode.Unauthorized, body: { detail } };
   };
 }
 

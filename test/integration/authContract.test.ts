@@ -7,6 +7,7 @@ import {
   postResetPassword,
   postSignup,
 } from '../../services/api/authApi';
+import { createHttpClient } from '../../services/api/httpClient';
 import { fetchChangePage } from '../../services/api/syncApi';
 
 import { CONTRACT_SERVERS, createClient, PASSWORD, signUpUser } from './contractServers';
@@ -111,6 +112,20 @@ describe.each(CONTRACT_SERVERS)('accounts on $name', (server) => {
     await postDeleteAccount(http, { password: PASSWORD });
 
     await expect(postLogin(anonymous, credentials)).rejects.toMatchObject({ status: 401 });
+  });
+
+  it.each([
+    ['invalid_token', 'a logout', postLogout],
+    ['account_deleted', 'a deletion', (http) => postDeleteAccount(http, { password: PASSWORD })],
+  ])('gives %s as the reason of a 401 after %s', async (expectedReason, _name, endSession) => {
+    const { http, session } = await signUpUser(server);
+    const onUnauthorized = jest.fn();
+    const client = createHttpClient(server.connection, { token: session.token, onUnauthorized });
+    await endSession(http);
+
+    await expect(fetchChangePage(client, null)).rejects.toMatchObject({ status: 401 });
+
+    expect(onUnauthorized).toHaveBeenCalledWith(expectedReason);
   });
 
   it('answers 403 to a deletion with an incorrect password', async () => {

@@ -15,7 +15,7 @@ export const PASSWORD = 'tumble-turn-25';
 /** The real server refuses an empty ID. The fake validates nothing, and is told to refuse it. */
 export const INVALID_RECORD_ID = '';
 
-export interface ContractServer {
+interface ContractServer {
   name: string;
   connection: ServerConnection;
   readResetCode: (email: string) => Promise<string>;
@@ -31,18 +31,17 @@ function createFakeServer(): ContractServer {
   };
 }
 
-/** Every contract test runs against both, so that the fake cannot drift from the real server. */
-export const CONTRACT_SERVERS: ContractServer[] = [
-  createFakeServer(),
-  {
-    name: 'the real server',
-    connection: { baseUrl: API_URL, openSocket: (url) => new WebSocket(url) as unknown as Socket },
-    readResetCode: (email) => readResetCode(API_URL, email),
-  },
-];
+export const FAKE_SERVER = createFakeServer();
+export const REAL_SERVER: ContractServer = {
+  name: 'the real server',
+  connection: { baseUrl: API_URL, openSocket: (url) => new WebSocket(url) as unknown as Socket },
+  readResetCode: (email) => readResetCode(API_URL, email),
+};
+/** Every contract test runs against both, so that the fake cannot diverge from the real server. */
+export const CONTRACT_SERVERS = [FAKE_SERVER, REAL_SERVER];
 
 export function createClient({ connection }: ContractServer, token?: string) {
-  return createHttpClient(connection, token ? { token, onUnauthorized: jest.fn() } : undefined);
+  return createHttpClient(connection, token ? { token } : undefined);
 }
 
 export async function signUpUser(server: ContractServer) {

@@ -13,10 +13,9 @@ import { buildPoolWorkout } from '../builders/recordBuilders';
 import { answerFakeConsent } from '../fakeApi/exportRoutes';
 import { parseQuery, PlatformAthlete, RETURN_URL } from '../PlatformAthlete';
 
-import { CONTRACT_SERVERS, createClient, signUpUser } from './contractServers';
+import { createClient, FAKE_SERVER, REAL_SERVER, signUpUser } from './contractServers';
 import { INTEGRATION_BACKEND } from './testServer';
 
-const [FAKE_SERVER, REAL_SERVER] = CONTRACT_SERVERS;
 const PLATFORMS_URL = getLoopbackUrl(INTEGRATION_BACKEND.ports.platforms);
 const FAKE_ATHLETE = { answerConsent: answerFakeConsent, setBehavior: () => undefined };
 const WORKOUT = buildPoolWorkout();

@@ -6,6 +6,7 @@ import { detectTurnErrors } from '../../domain/laps/turnErrors';
 import { THIRD_OF_100 } from '../../domain/pool';
 import { recalculateTotals } from '../../domain/workouts/totals';
 import { changePool } from '../../domain/workouts/workoutEdits';
+import { fetchFitFile } from '../../services/api/exportsApi';
 import { postChangeSet } from '../../services/api/syncApi';
 import {
   buildLap,
@@ -16,20 +17,17 @@ import {
 } from '../builders/recordBuilders';
 import { buildWorkoutFromFixes, buildWorkoutFromLaps } from '../builders/workoutBuilders';
 
-import { CONTRACT_SERVERS, signUpUser } from './contractServers';
+import { REAL_SERVER, signUpUser } from './contractServers';
 
-const [, REAL_SERVER] = CONTRACT_SERVERS;
 const EDITED_AT = '2026-09-11T12:00:00.000Z';
 
 /** Pushes each version of one workout, then decodes its FIT file with an independent parser. */
 async function exportFitFile(...versions: Workout[]) {
   const { http } = await signUpUser(REAL_SERVER);
   for (const workout of versions) await postChangeSet(http, { workouts: [workout] });
-  const response = await http.get(`/exports/${versions[0].id}/fit`, {
-    responseType: 'arraybuffer',
-  });
+  const fitFile = await fetchFitFile(http, versions[0].id);
   // These options make the parser verify both checksums and the file's size.
-  return new FitParser({ force: false, strict: true }).parseAsync(response.data);
+  return new FitParser({ force: false, strict: true }).parseAsync(Buffer.from(fitFile));
 }
 
 describe('the FIT file of 100 m, a rest and 100 m', () => {

@@ -159,7 +159,7 @@ describe.each(CONTRACT_SERVERS)('sync on $name', (server) => {
     expect((await fetchChangePage(http, null)).programs).toEqual([]);
   });
 
-  it('keeps apart the workouts of two accounts that share a meter', async () => {
+  it('isolates the workouts of two accounts that share a meter', async () => {
     const [owner, otherUser] = [await signUpUser(server), await signUpUser(server)];
     await postChangeSet(owner.http, { workouts: [WORKOUT] });
 
