@@ -4,7 +4,7 @@ import type { components } from './schema';
 type Schemas = components['schemas'];
 
 export type Credentials = Schemas['LoginRequest'];
-export type PasswordChange = Schemas['ChangePasswordRequest'];
+type PasswordChange = Schemas['ChangePasswordRequest'];
 export type PasswordReset = Schemas['ResetPasswordRequest'];
 export type SessionResponse = Schemas['SessionResponse'];
 export type User = Schemas['UserResponse'];

@@ -7,7 +7,7 @@ import {
 } from '../../domain/records';
 import type { User } from '../../services/api/authApi';
 
-export interface Row {
+interface Row {
   kind: RecordKind;
   record: SyncedRecord;
   /** The server-assigned value that a cursor is compared with. */
