@@ -11,6 +11,7 @@ const BAR_WIDTH_FRACTION = 0.76;
 /** Narrower bars touch, because gaps of less than a pixel would show as a moiré pattern. */
 const MIN_SEPARATED_WIDTH = 2.5;
 const MAX_BAR_GAP = 4;
+const MAX_BAR_WIDTH = 32;
 const MIN_BAR_HEIGHT = 6;
 const MAX_CORNER_RADIUS = 3;
 const MIN_SELECTED_WIDTH = 3;
@@ -79,9 +80,15 @@ function buildBarPath(bar: LapBar, plot: Plot, minWidth = 0): string {
     slotWidth < MIN_SEPARATED_WIDTH
       ? 0
       : Math.min(slotWidth * (1 - BAR_WIDTH_FRACTION), MAX_BAR_GAP);
-  const width = Math.max(slotWidth - gap, minWidth);
+  const width = Math.min(Math.max(slotWidth - gap, minWidth), MAX_BAR_WIDTH);
   const radius = Math.min(MAX_CORNER_RADIUS, width / 2);
   const left = bar.position * plot.width - width / 2;
-  const arc = `a${radius} ${radius} 0 0 1 ${radius}`;
-  return `M${left} ${plot.baselineY}V${getTopY(bar, plot) + radius}${arc} ${-radius}h${width - 2 * radius}${arc} ${radius}V${plot.baselineY}Z`;
+  return [
+    `M${left} ${plot.baselineY}`,
+    `V${getTopY(bar, plot) + radius}`,
+    `a${radius} ${radius} 0 0 1 ${radius} ${-radius}`,
+    `h${width - 2 * radius}`,
+    `a${radius} ${radius} 0 0 1 ${radius} ${radius}`,
+    `V${plot.baselineY}Z`,
+  ].join('');
 }

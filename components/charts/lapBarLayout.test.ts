@@ -33,3 +33,11 @@ it('leaves a flagged lap out of the value range', () => {
 
   expect(getValueRange(bars)).toEqual({ min: 100, max: 118 });
 });
+
+it('extends the value range by a margin towards the laps of a false turn', () => {
+  const bars = layOutSets([
+    [...buildLaps(4, { durationS: 25 }), ...buildLaps(2, { durationS: 12.5, strokes: 8 })],
+  ]);
+
+  expect(getValueRange(bars)).toEqual({ min: 94, max: 118 });
+});

@@ -11,6 +11,8 @@ const MAX_TOTAL_GAP = 0.16;
 const MIN_SPAN_FRACTION = 0.15;
 /** Gives the slowest lap a visible bar on an inverted axis. */
 const PADDING_FRACTION = 0.2;
+/** Lets the bar of a false turn stand above the fastest real lap on an inverted axis. */
+const HEADROOM_FRACTION = 0.4;
 
 export type LapMetric = 'paceS100' | 'swolf' | 'strokesPerLength';
 
@@ -54,5 +56,7 @@ export function layOutLapBars({ sets, laps }: PoolAnalysis, metric: LapMetric): 
 export function getValueRange(bars: LapBar[]): { min: number; max: number } {
   const [min = 0, max = 0] = extent(bars, (bar) => (bar.isFlagged ? null : bar.value));
   const span = Math.max(max - min, max * MIN_SPAN_FRACTION);
-  return { min, max: min + span * (1 + PADDING_FRACTION) };
+  const hasLowerValue = bars.some(({ value }) => value !== null && value < min);
+  const headroom = hasLowerValue ? span * HEADROOM_FRACTION : 0;
+  return { min: Math.max(0, min - headroom), max: min + span * (1 + PADDING_FRACTION) };
 }
