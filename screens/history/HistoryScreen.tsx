@@ -8,7 +8,7 @@ import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
 import { useBackupRefreshControl } from '../../components/useBackupRefreshControl';
 import { WorkoutRow } from '../../components/WorkoutRow';
 import { useAccountData, useSettings } from '../../context/AccountContext';
-import { filterByMode, MODE_FILTERS, type ModeFilter } from '../../domain/statistics/filters';
+import { filterByMode, type ModeFilter } from '../../domain/statistics/filters';
 import { findPersonalBestWorkoutIds } from '../../domain/statistics/personalBests';
 
 import { EmptyHistory } from './EmptyHistory';

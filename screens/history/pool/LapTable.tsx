@@ -31,7 +31,7 @@ export function LapTableHeader(): ReactNode {
         <Cell {...textProps} style={styles.timeCell}>
           {t('workout.columns.time')}
         </Cell>
-        <Cell {...textProps} style={styles.timeCell}>
+        <Cell {...textProps} style={styles.paceCell}>
           {t('common.figures.pace')}
         </Cell>
         <Cell {...textProps} style={styles.countCell}>
@@ -79,7 +79,7 @@ export function LapTableRow({ lap, unit, color }: LapTableRowProps): ReactNode {
         <Cell variant="label" color={color} style={styles.timeCell}>
           {texts.time}
         </Cell>
-        <Cell color={color} style={styles.timeCell}>
+        <Cell color={color} style={styles.paceCell}>
           {texts.pace}
         </Cell>
         <Cell color={color} style={styles.countCell}>
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
   stackedStyleCell: { flexDirection: 'row' },
   distance: { marginLeft: 13 },
   figures: { flex: 2, flexDirection: 'row', alignItems: 'center', minWidth: '50%' },
-  timeCell: { flex: 6 },
-  countCell: { flex: 5 },
+  timeCell: { flex: 11, letterSpacing: -0.4 },
+  paceCell: { flex: 13, letterSpacing: -0.4 },
+  countCell: { flex: 10.5 },
 });

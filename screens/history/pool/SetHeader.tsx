@@ -36,10 +36,7 @@ export const SetHeader = memo(function SetHeader({
     distance: quantities.formatDistance(set.distanceM, unit),
     style: t(`common.stylesShort.${set.style}`).toLowerCase(),
   });
-  const details = [
-    quantities.formatLapTime(set.durationS),
-    t('workout.paceWithUnit', { pace: quantities.formatPace(set.paceS100), unit }),
-  ];
+  const details = [t('workout.paceWithUnit', { pace: quantities.formatPace(set.paceS100), unit })];
   if (roundHalfUp(set.restDurationS) > 0) {
     details.push(
       t('workout.sets.restAfter', { rest: quantities.formatClockTime(set.restDurationS) }),
@@ -57,7 +54,8 @@ export const SetHeader = memo(function SetHeader({
           <View style={styles.texts}>
             <Text variant="section">{title}</Text>
             <Text variant="caption" color="textSecondary">
-              {details.join(' · ')}
+              <Text variant="captionStrong">{quantities.formatLapTime(set.durationS)}</Text>
+              {` · ${details.join(' · ')}`}
             </Text>
             {set.target && <TargetComparison {...set.target} />}
           </View>
