@@ -1,5 +1,6 @@
 import { generateDemoWorkouts } from '../../dev/demo/demoAccount';
-import { buildPoolWorkout } from '../builders/recordBuilders';
+import { buildPoolWorkout, START_TS } from '../builders/recordBuilders';
+import { buildWorkoutFromFixes } from '../builders/workoutBuilders';
 
 import { test } from './fixtures';
 
@@ -10,17 +11,26 @@ test('History with swims', async ({ account, captureScreen, page, t }) => {
   await page.getByRole('tab', { name: t('common.tabs.History') }).click();
   await page.getByRole('group', { name: t('history.filter') }).waitFor();
   await captureScreen('history-list');
+
+  await page.getByRole('radio', { name: t('common.modes.open_water') }).click();
+  await captureScreen('history-open-water');
 });
 
-test('History with an offline edit', async ({ account, captureScreen, context, page, t }) => {
-  await account.pushRecords({ workouts: [buildPoolWorkout()] });
+test('History with an offline edit', async ({ account, captureScreen, page, t }) => {
+  const untrackedWorkout = buildWorkoutFromFixes([], {
+    startTs: START_TS - 86_400,
+    durationS: 1860,
+  });
+  await account.pushRecords({ workouts: [buildPoolWorkout(), untrackedWorkout] });
   await account.openApp(page);
   await page.getByRole('button', { name: t('home.lastSwim') }).click();
   await page.getByRole('button', { name: t('common.moreOptions') }).click();
   await page.getByRole('button', { name: t('workout.style.action') }).click();
   await page.getByRole('radio', { name: t('common.styles.back') }).click();
-  await context.setOffline(true);
+  await page.evaluate(() => phoneFaultStore.setState({ isOffline: true }));
   await page.getByRole('button', { name: t('common.save') }).click();
+  // The toast slides in over the back button.
+  await page.getByRole('button', { name: t('common.undo') }).hover();
 
   await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   await page.getByRole('tab', { name: t('common.tabs.History') }).click();

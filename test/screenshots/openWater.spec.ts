@@ -4,7 +4,8 @@ import type { TFunction } from 'i18next';
 import { FOLLOWED_DEMO_COURSE, LAKE_START } from '../../dev/demo/demoCourses';
 import { removeMap } from '../browser/previewMap';
 import { buildLakeWorkout } from '../builders/courseBuilders';
-import { buildWorkoutFromFixes } from '../builders/workoutBuilders';
+import { START_TS } from '../builders/recordBuilders';
+import { buildFixes, buildWorkoutFromFixes } from '../builders/workoutBuilders';
 
 import { test } from './fixtures';
 
@@ -15,6 +16,8 @@ const LAKE_LENGTH = [
   { lat: 45.8, lon: 6.224 },
 ];
 const THREE_LAKE_LENGTHS = [...LAKE_LENGTH, LAKE_LENGTH[2], LAKE_LENGTH[1], ...LAKE_LENGTH];
+/** Holds the best distance, so that a later swim has no trophy. */
+const LONGER_WORKOUT = buildWorkoutFromFixes(buildFixes(3000), { startTs: START_TS - 86_400 });
 
 async function openLastSwim(page: Page, t: TFunction) {
   await page.getByRole('button', { name: t('home.lastSwim') }).click();
@@ -23,7 +26,7 @@ async function openLastSwim(page: Page, t: TFunction) {
 
 test('an open water swim', async ({ account, captureScreen, page, t }) => {
   await account.pushRecords({
-    workouts: [buildLakeWorkout({ ...FOLLOWED_DEMO_COURSE, id: null })],
+    workouts: [buildLakeWorkout({ ...FOLLOWED_DEMO_COURSE, id: null }), LONGER_WORKOUT],
   });
   await account.openApp(page);
   await openLastSwim(page, t);

@@ -41,6 +41,9 @@ test('pool workout', async ({ account, page, t, openWorkout, clickButton, captur
   await openWorkout(WORKOUT);
   await captureScreen('workout-pool');
 
+  await page.getByRole('radio', { name: t('common.figures.strokes') }).click();
+  await captureScreen('workout-strokes');
+
   await page.getByRole('radio', { name: t('common.figures.swolf') }).click();
   await page.getByRole('slider').click();
   await expect(page.getByRole('button', { name: t('workout.lap.next') })).toBeVisible();
@@ -54,7 +57,7 @@ test('pool workout', async ({ account, page, t, openWorkout, clickButton, captur
   await clickButton(t('workout.sets.hideLaps'));
   await captureScreen('workout-sets');
 
-  await clickButton(t('workout.bests.title', { count: 10 }));
+  await page.getByRole('button', { expanded: false }).first().click();
   await captureScreen('workout-personal-bests');
 });
 
@@ -77,6 +80,42 @@ test('suggested fix', async ({ page, t, openWorkout, clickButton, captureScreen 
   await captureScreen('workout-restore');
 });
 
+test('false turn', async ({ page, t, openWorkout, clickButton, captureScreen }) => {
+  const halfLengths = buildLaps(2, { durationS: 15, strokes: 8 });
+  await openWorkout(buildWorkoutFromLaps([...buildLaps(3), ...halfLengths, ...buildLaps(4)]));
+  await clickButton(t('workout.turnErrors.review'));
+  await captureScreen('workout-false-turn');
+
+  await clickButton(t('common.close'));
+  await clickButton(t('common.moreOptions'));
+  await clickButton(t('workout.style.action'));
+  await page.getByRole('radio', { name: t('common.styles.fly') }).click();
+  await captureScreen('workout-style');
+});
+
+test('unreadable workout', async ({ account, page, t, clickButton, captureScreen }) => {
+  await account.pushRecords({ workouts: [WORKOUT] });
+  await account.openApp(page);
+  await page.getByRole('button', { name: t('home.lastSwim') }).waitFor();
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.get = () => {
+      throw new Error('disk I/O error');
+    };
+  });
+  await clickButton(t('home.lastSwim'));
+  await page.getByText(t('workout.loadFailed.title')).waitFor();
+  await captureScreen('workout-load-failed');
+
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  // A request that never succeeds or fails.
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.get = () => ({});
+  });
+  await clickButton(t('home.lastSwim'));
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen('workout-loading');
+});
+
 test('lap edits', async ({ page, t, openWorkout, clickButton, captureScreen }) => {
   await openWorkout(
     buildWorkoutFromLaps(buildLaps(2, { durationS: 98.6, strokes: 67, lengths: 4 })),
@@ -85,8 +124,9 @@ test('lap edits', async ({ page, t, openWorkout, clickButton, captureScreen }) =
   for (const edit of ['merge', 'style', 'split', 'lengths'] as const) {
     await clickButton(t('workout.lap.title', { number: 1 }));
     await clickButton(t(`workout.${edit}.action`));
-    if (edit === 'split' || edit === 'lengths')
+    if (edit === 'split' || edit === 'lengths') {
       await clickButton(t('common.increase', { label: '' }));
+    }
     await captureScreen(`workout-edit-${edit}`);
     await clickButton(t('common.close'));
   }
