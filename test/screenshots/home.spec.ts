@@ -8,6 +8,11 @@ test('Home on first run', async ({ account, captureScreen, page, t }) => {
 
   await page.getByText(t('home.steps.swim.title')).waitFor();
   await captureScreen('home-first-run');
+
+  await account.pushSettings({ homeChart: true });
+  await account.pushRecords({ workouts: generateDemoWorkouts(1).slice(-1) });
+  await page.getByText(t('home.lastSwim')).waitFor();
+  await captureScreen('home-first-week');
 });
 
 test('Home after a pool swim', async ({ account, captureScreen, page, t }) => {

@@ -8,6 +8,9 @@ const METERS = [
   buildMeter({ serial: 'LC-009C07', name: 'Meter 9C07', model: 'pool_only' }),
 ];
 
+/** Leaves 8% of a fake meter's flash free. */
+const LARGE_WORKOUT = { startTs: 1000, mode: 'open_water', reply: ' '.repeat(240_000) } as const;
+
 test.beforeEach(async ({ page, account, t }) => {
   await account.pushRecords({ meters: METERS, configs: [buildConfig({ tempoBpm: 60 })] });
   await account.openApp(page);
@@ -18,7 +21,7 @@ test.beforeEach(async ({ page, account, t }) => {
 test('device info', async ({ page, t, captureScreen }) => {
   await captureScreen('device-connected');
 
-  await setMeterState(page, { battery: 12 });
+  await setMeterState(page, { battery: 12, workouts: [LARGE_WORKOUT] });
   await page.getByRole('button', { name: t('meter.device.refresh') }).click();
   await page.getByRole('progressbar', { name: t('meter.device.batteryLow') }).waitFor();
   await page.getByRole('button', { name: t('meter.device.refresh'), disabled: false }).waitFor();
@@ -35,7 +38,7 @@ test('device info', async ({ page, t, captureScreen }) => {
 
   await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   await page.getByText(t('meter.lowBattery')).waitFor();
-  await captureScreen('device-home-low-battery');
+  await captureScreen('device-home-alerts');
 });
 
 test('clear flash', async ({ page, account, t, captureScreen }) => {

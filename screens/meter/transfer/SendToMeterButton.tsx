@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../../components/Button';
@@ -18,6 +19,7 @@ interface SendToMeterButtonProps extends Partial<Omit<ComponentProps<typeof Butt
 export function SendToMeterButton({
   transfer,
   label,
+  style,
   ...buttonProps
 }: SendToMeterButtonProps): ReactNode {
   const { t } = useTranslation();
@@ -33,8 +35,19 @@ export function SendToMeterButton({
 
   return (
     <>
-      <Button icon="bluetooth" {...buttonProps} label={getLabel()} isBusy={isRunning} />
+      <Button
+        icon="bluetooth"
+        {...buttonProps}
+        label={getLabel()}
+        isBusy={isRunning}
+        style={[style, isRunning && styles.running]}
+      />
       <TransferFailureSheet transfer={transfer} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the progress labels on one line in a button that shares its row at 320 pt.
+  running: { paddingHorizontal: 6 },
+});
