@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '../../components/Icon';
 import { Ripples } from '../../components/Ripples';
 import { Text } from '../../components/Text';
 import { type ColorName, SIZES } from '../../context/theme';
+
+/** In a shorter window, the large picture would push the submit button out of view. */
+const LARGE_PICTURE_MIN_WINDOW_HEIGHT = 700;
 
 interface FormIntroProps {
   icon: IconName;
@@ -14,10 +17,13 @@ interface FormIntroProps {
 }
 
 export function FormIntro({ icon, color = 'accent', heading, message }: FormIntroProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const pictureSize = height >= LARGE_PICTURE_MIN_WINDOW_HEIGHT ? 136 : 72;
+
   return (
     <View style={styles.intro}>
-      <Ripples size={136} color={color}>
-        <Icon name={icon} size={34} color={color} />
+      <Ripples size={pictureSize} color={color}>
+        <Icon name={icon} size={pictureSize / 4} color={color} />
       </Ripples>
       <Text role="heading" variant="headline" align="center" style={styles.heading}>
         {heading}
