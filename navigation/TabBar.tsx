@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: 3,
     paddingBottom: 4,
+    paddingHorizontal: 2,
     paddingTop: 8,
   },
   // Tabs have equal widths, unless a label is wider than this.

@@ -38,6 +38,12 @@ it.each([
   );
 });
 
+it('capitalises a Spanish weekday in a title', () => {
+  const dates = createFormatter({ language: 'es' });
+
+  expect(dates.formatDayTitle(parseDay('2026-09-07'), { weekday: 'long' })).toBe('Lunes');
+});
+
 it("formats a timestamp in the phone's time zone", () => {
   expect(createFormatter().formatTimestamp('2026-09-10T22:52:00.000Z')).toBe('Today, 7:52');
 });

@@ -39,6 +39,12 @@ export class DateFormatter {
     return this.formatUtcDate(convertDayToUtcDate(day), fields);
   }
 
+  /** `formatDayFields` with an initial capital, which Spanish months and weekdays lack. */
+  formatDayTitle(day: EpochDay, fields: Intl.DateTimeFormatOptions): string {
+    const text = this.formatDayFields(day, fields);
+    return text.charAt(0).toUpperCase() + text.slice(1);
+  }
+
   /** Adds the year when it is not that of `contextDay`, a date that the reader already knows. */
   formatDay(day: EpochDay, style: DateStyle = 'medium', contextDay = this.options.today): string {
     const isYearKnown = getYear(day) === getYear(contextDay);

@@ -25,7 +25,7 @@ export function DisplaySection(): ReactNode {
 
   const weekdayOptions = range(DAYS_PER_WEEK).map((weekday) => ({
     value: weekday,
-    label: dates.formatDayFields(getWeekStartDay(today, weekday), { weekday: 'long' }),
+    label: dates.formatDayTitle(getWeekStartDay(today, weekday), { weekday: 'long' }),
   }));
 
   return (
