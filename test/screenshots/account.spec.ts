@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 
 import { buildWorkouts } from '../actions/syncActions';
 import { API_URL } from '../browser/environment';
+import { pressButton } from '../browser/pressButton';
 import { buildCourse, buildMeter, buildProgram } from '../builders/recordBuilders';
 
 import { test } from './fixtures';
@@ -11,11 +12,11 @@ test('backup states', async ({ account, context, page, t, captureScreen }) => {
   await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
   await context.setOffline(true);
   await page.getByRole('switch', { name: t('settings.homeChart') }).click();
-  await page.getByRole('button', { name: t('account.signOut.label') }).click();
+  await pressButton(page, t('account.signOut.label'));
   await page.getByText(t('account.signOut.title')).waitFor();
   await captureScreen('account-sign-out');
 
-  await page.getByRole('button', { name: t('common.cancel') }).click();
+  await pressButton(page, t('common.cancel'));
   await page.getByText(account.credentials.email).scrollIntoViewIfNeeded();
   await page.getByText(t('backup.failures.offline')).waitFor();
   await captureScreen('account-backup-offline');
@@ -26,7 +27,7 @@ test('backup states', async ({ account, context, page, t, captureScreen }) => {
   await captureScreen('account-backup-rejected');
 
   await page.route(`${API_URL}/sync`, () => undefined);
-  await page.getByRole('button', { name: t('common.retry') }).click();
+  await pressButton(page, t('common.retry'));
   await page.getByText(t('backup.running')).waitFor();
   await captureScreen('account-backup-running');
 
@@ -42,21 +43,21 @@ test('account screens', async ({ account, page, t, captureScreen }) => {
   });
   await account.openApp(page);
   await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
-  await page.getByRole('button', { name: t('account.changePassword.title') }).click();
+  await pressButton(page, t('account.changePassword.title'));
   await page.getByText(t('account.changePassword.heading')).waitFor();
   await captureScreen('account-change-password');
 
-  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
-  await page.getByRole('button', { name: t('account.deleteAccount.title') }).click();
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('account.deleteAccount.title'));
   await page.getByLabel(t('auth.password'), { exact: true }).fill('incorrect');
   await captureScreen('account-delete');
 
-  await page.getByRole('button', { name: t('account.deleteAccount.submit') }).click();
+  await pressButton(page, t('account.deleteAccount.submit'));
   await page.getByText(t('auth.errors.passwordIncorrect')).waitFor();
   await captureScreen('account-delete-incorrect');
 
   await page.getByLabel(t('auth.password'), { exact: true }).fill(account.credentials.password);
-  await page.getByRole('button', { name: t('account.deleteAccount.submit') }).click();
+  await pressButton(page, t('account.deleteAccount.submit'));
   await page.getByText(t('auth.signIn.deletedTitle')).waitFor();
   await captureScreen('account-deleted');
 });

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { postChangePassword } from '../../services/api/authApi';
 import { API_URL } from '../browser/environment';
+import { pressButton } from '../browser/pressButton';
 
 import { test as screenshotTest } from './fixtures';
 
@@ -10,10 +11,6 @@ import { test as screenshotTest } from './fixtures';
 const test = screenshotTest.extend({
   locale: ({ settings }, provideFixture) => provideFixture(settings.language ?? 'en-GB'),
 });
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
@@ -56,6 +53,18 @@ test('expired session', async ({ page, account, t, captureScreen }) => {
   await postChangePassword(account.http, { currentPassword: password, newPassword: 'another-one' });
   await page.getByText(t('auth.signIn.expiredTitle')).waitFor();
   await captureScreen('auth-sign-in-expired');
+});
+
+test('launch failure', async ({ page, t, captureScreen }) => {
+  // A first launch deletes the session that an earlier installation left in the secure store.
+  await page.addInitScript(() => {
+    Storage.prototype.removeItem = () => {
+      throw new Error('The secure store is unavailable');
+    };
+  });
+  await page.goto('/');
+  await page.getByText(t('common.crash.title')).waitFor();
+  await captureScreen('auth-launch-failure');
 });
 
 test('sign up', async ({ page, account, t, captureScreen }) => {

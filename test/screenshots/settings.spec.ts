@@ -1,3 +1,4 @@
+import { pressButton } from '../browser/pressButton';
 import { buildMeter } from '../builders/recordBuilders';
 
 import { test } from './fixtures';
@@ -24,7 +25,7 @@ test('a display name of the maximum length', async ({ captureScreen, page, t }) 
   await page.getByRole('textbox').fill(name);
   await captureScreen('settings-name');
 
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await pressButton(page, t('common.save'));
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await captureScreen('settings-long-name');
 });
@@ -32,17 +33,26 @@ test('a display name of the maximum length', async ({ captureScreen, page, t }) 
 test('the weight sheet with an error', async ({ captureScreen, page, t }) => {
   await page.getByRole('button', { name: t('settings.weight.title') }).click();
   await page.getByLabel(t('settings.weight.label')).fill('7');
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await pressButton(page, t('common.save'));
 
   await page.getByRole('alert').waitFor();
   await captureScreen('settings-weight');
 });
 
-test('the weekly goal sheet', async ({ captureScreen, page, t }) => {
+test('the weekly goal sheet', async ({ captureScreen, page, settings, t }) => {
   await page.getByRole('button', { name: t('settings.weeklyGoal.title') }).click();
-  await page.getByLabel(t('settings.weeklyGoal.label')).fill('8');
+  await page
+    .getByLabel(t('settings.weeklyGoal.label'))
+    .fill(settings.units === 'imperial' ? '8000' : '8');
   await captureScreen('settings-goal');
 
-  await page.getByRole('button', { name: t('common.close'), exact: true }).click();
+  await pressButton(page, t('common.close'));
   await captureScreen('settings-discard');
+});
+
+test('the sign-out dialog with an empty queue', async ({ captureScreen, page, t }) => {
+  await pressButton(page, t('account.signOut.label'));
+
+  await page.getByText(t('account.signOut.backedUp')).waitFor();
+  await captureScreen('settings-sign-out');
 });
