@@ -42,5 +42,5 @@ export function ActiveCourseCard({ course }: { course: Course }): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 4 },
   texts: { flex: 1, gap: 2 },
-  outline: { width: '38%' },
+  outline: { width: '33%' },
 });

@@ -29,7 +29,7 @@ export function MeterFullSheet({ publishing }: { publishing: CoursePublishing })
     );
   }
   return (
-    <BottomSheet title={t('courses.full.title')} onClose={dismissMeterFull}>
+    <BottomSheet title={t('meter.failures.full.title')} onClose={dismissMeterFull}>
       <Text color="textSecondary" style={styles.message}>
         {t('courses.full.message')}
       </Text>
