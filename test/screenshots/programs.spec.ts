@@ -121,7 +121,7 @@ test('a program with warnings', async ({ captureScreen, openPrograms, page, t })
     ...Array.from({ length: 98 }, (_, index) => SPRINTS.steps[index % SPRINTS.steps.length]),
   ];
   const program = buildProgram({ name: 'Channel relay qualifier, longest version', steps });
-  await openPrograms({ meters: [buildMeter()], programs: [program] });
+  await openPrograms({ meters: [buildMeter()], configs: [buildConfig()], programs: [program] });
   await pressButton(page, /^Channel relay/);
   await page.getByRole('alert').first().waitFor();
   await captureScreen('programs-editor-long');
