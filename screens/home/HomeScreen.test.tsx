@@ -37,6 +37,17 @@ it('totals only the five of seven daily swims that are in this week', async () =
 });
 
 it.each([
+  [1, '1.0 km since your first swim'],
+  [100, '500 m in the last 8 weeks'],
+])('captions the chart of two swims %d days apart as %s', async (intervalDays, expected) => {
+  const workouts = buildWorkouts(2, intervalDays);
+
+  await renderSignedInApp({ workouts, settings: { homeChart: true } });
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
+it.each([
   [2000, '1.5 km to your 2.0 km goal'],
   [500, 'You’ve reached your 500 m goal'],
 ])('compares 500 m with a weekly goal of %d m', async (weeklyGoalM, expected) => {

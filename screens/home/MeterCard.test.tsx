@@ -37,7 +37,7 @@ it('warns of a low battery', async () => {
 it('leads from a warning of low flash to Clear flash', async () => {
   await renderPairedApp({ meter: createMeter({ flashCapacityBytes: 100 }) });
 
-  await pressButton('Flash almost full. Clear it before you swim.');
+  await pressButton('Flash almost full. Clear it soon.');
 
   expect(screen.getByRole('button', { name: 'Clear flash' })).toBeOnTheScreen();
 });

@@ -31,10 +31,12 @@ export function WeeklyDistanceChart(): ReactNode {
   );
   const distancesM = weeks.map(({ distanceM }) => distanceM);
   const selectedWeek = selectedIndex === null ? undefined : weeks[selectedIndex];
-  const summaryText = t('statistics.weeklyChart.summary', {
-    weekCount: WEEK_COUNT,
-    total: formatValue(sum(distancesM)),
-  });
+  const swimCount = sum(weeks, (week) => week.swimCount);
+  const total = formatValue(sum(distancesM));
+  const isWholeHistory = swimCount > 0 && swimCount === summaries.length;
+  const summaryText = isWholeHistory
+    ? t('home.totalSinceFirstSwim', { total })
+    : t('statistics.weeklyChart.summary', { weekCount: WEEK_COUNT, total });
 
   return (
     <>
@@ -49,9 +51,7 @@ export function WeeklyDistanceChart(): ReactNode {
         height={CHART_HEIGHT}
         valueAxis={createAxis(Math.max(...distancesM))}
         highlightedIndex={CURRENT_WEEK_INDEX}
-        emptyText={
-          weeks.some(({ swimCount }) => swimCount > 0) ? undefined : t('statistics.noSwims')
-        }
+        emptyText={swimCount > 0 ? undefined : t('statistics.noSwims')}
         accessibilityLabel={summaryText}
         selectionText={
           selectedWeek &&

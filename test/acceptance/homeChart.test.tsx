@@ -4,7 +4,7 @@ import { selectPreviousChartItem } from '../actions/chartActions';
 import { buildPoolWorkout } from '../builders/recordBuilders';
 import { openTab, pressButton, pressElement, renderSignedInApp } from '../renderApp';
 
-const CHART_NAME = '500 m in the last 8 weeks';
+const CHART_NAME = '500 m since your first swim';
 
 function renderHome({ homeChart }) {
   return renderSignedInApp({ workouts: [buildPoolWorkout()], settings: { homeChart } });

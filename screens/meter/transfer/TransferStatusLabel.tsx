@@ -22,7 +22,8 @@ export function TransferStatusLabel({
     if (status.kind === 'sent') {
       return t('meter.transfer.sent', { time: dates.formatTimestamp(status.sentAt) });
     }
-    const time = dates.formatInlineTimestamp(status.sentAt);
+    // No-break spaces keep the time in one piece when the label wraps.
+    const time = dates.formatInlineTimestamp(status.sentAt).replaceAll(' ', '\u00a0');
     if (status.changeCount === undefined) return t('meter.transfer.changed', { time });
     return t('meter.transfer.changeCount', { count: status.changeCount, time });
   }
