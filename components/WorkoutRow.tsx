@@ -56,9 +56,9 @@ export function WorkoutRow({ summary, hasPersonalBest, sectionDay }: WorkoutRowP
             {quantities.formatClockTime(summary.durationS)}
           </Text>
         </View>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.captionLine]}>
           <Text variant="caption" color="textSecondary" style={styles.fill}>
-            {`${date} · ${t(`common.modes.${summary.mode}`)}`}
+            {`${date} · ${t(`common.modesShort.${summary.mode}`)}`}
           </Text>
           <DotLabel dotColor={summary.style} label={t(`common.stylesShort.${summary.style}`)} />
         </View>
@@ -71,4 +71,5 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SIZES.gap, paddingVertical: SIZES.gap },
   fill: { flex: 1 },
   line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  captionLine: { alignItems: 'flex-start' },
 });

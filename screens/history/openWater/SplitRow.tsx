@@ -1,18 +1,20 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormatters } from '../../../context/FormatterContext';
-import { SIZES } from '../../../context/theme';
+import { MAX_FONT_SCALE, SIZES } from '../../../context/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import type { DistanceUnit } from '../../../domain/entities';
 import type { SplitBar } from '../../../domain/tracks/splitBars';
 import { convertFromMetres } from '../../../domain/units';
 
 export const NUMBER_COLUMN_WIDTH = 24;
+/** At a font scale of 1. Every row has the same columns, so that the bars share one scale. */
+const COLUMN_WIDTHS = { distance: 54, pace: 68 };
 
 interface SplitRowProps {
   bar: SplitBar;
@@ -34,6 +36,7 @@ export const SplitRow = memo(function SplitRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { quantities } = useFormatters();
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE.small);
   const pace = quantities.formatPace(split.paceS100);
   const time = quantities.formatClockTime(split.durationS);
   const distance = quantities.formatDistance(split.endDistanceM, unit);
@@ -50,7 +53,12 @@ export const SplitRow = memo(function SplitRow({
         <Text variant="captionStrong" isTabular style={styles.number}>
           {index + 1}
         </Text>
-        <Text variant="caption" color="textSecondary" isTabular style={styles.distance}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          isTabular
+          style={{ minWidth: COLUMN_WIDTHS.distance * fontScale }}
+        >
           {quantities.formatNumber(convertFromMetres(split.endDistanceM, unit))}
         </Text>
         <View style={styles.barArea}>
@@ -65,7 +73,7 @@ export const SplitRow = memo(function SplitRow({
             ]}
           />
         </View>
-        <View style={styles.figures}>
+        <View style={[styles.figures, { minWidth: COLUMN_WIDTHS.pace * fontScale }]}>
           <Text variant="label" isTabular>
             {pace}
           </Text>
@@ -96,9 +104,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
   },
   number: { minWidth: NUMBER_COLUMN_WIDTH },
-  distance: { minWidth: 52 },
   barArea: { flex: 1 },
   bar: { borderRadius: 5, height: 18 },
   mutedBar: { opacity: 0.38 },
-  figures: { alignItems: 'flex-end', minWidth: 66 },
+  figures: { alignItems: 'flex-end' },
 });

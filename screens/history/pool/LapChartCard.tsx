@@ -14,7 +14,6 @@ import {
 import { LapBars } from '../../../components/charts/LapBars';
 import { DotLabel } from '../../../components/DotLabel';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { SIZES } from '../../../context/theme';
 import { type DistanceUnit, STYLES } from '../../../domain/entities';
 import type { AnalyzedLap, PoolAnalysis } from '../../../domain/laps/poolAnalysis';
 import { MISSING_VALUE } from '../../../utils/QuantityFormatter';
@@ -111,7 +110,7 @@ function StyleLegend({ laps }: { laps: AnalyzedLap[] }): ReactNode {
 
 const styles = StyleSheet.create({
   legend: {
-    columnGap: SIZES.gap,
+    columnGap: 10,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -65,7 +65,13 @@ function FigureChange({ before, after }: { before: Stat; after: Stat }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 11 },
+  row: {
+    columnGap: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingVertical: 11,
+  },
   label: { flexGrow: 1 },
   values: {
     alignItems: 'center',
