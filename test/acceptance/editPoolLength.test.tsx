@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderWorkoutDetail } from '../actions/workoutActions';
 import { buildLaps } from '../builders/recordBuilders';
 import { buildWorkoutFromLaps } from '../builders/workoutBuilders';
-import { pressButton, pressElement } from '../renderApp';
+import { openTab, pressButton, pressElement } from '../renderApp';
 
 const WORKOUT = buildWorkoutFromLaps(buildLaps(20, { durationS: 45 }));
 
@@ -29,4 +29,14 @@ it('shows the new distance in History', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('button', { name: /Today · Pool/ })).toHaveTextContent(/1,000 m/);
+});
+
+it('shows the new distance on Home', async () => {
+  await renderWorkoutDetail(WORKOUT);
+
+  await changePoolTo50M();
+  await pressButton('Back');
+  await openTab('Home');
+
+  expect(screen.getByRole('button', { name: /Last swim/ })).toHaveTextContent(/1,000\sm/);
 });

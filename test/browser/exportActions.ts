@@ -25,5 +25,8 @@ export async function authorizeAthlete(consentPage: Page, athlete: PlatformAthle
 
 /** Waits until the worker has given the account's only workout these `exports`. */
 export async function waitForExports(account: TestAccount, exports: Workout['exports']) {
-  await expect.poll(async () => (await account.pullRecords()).workouts[0].exports).toEqual(exports);
+  // A workout that the worker changes during a pull moves to the next page.
+  await expect
+    .poll(async () => (await account.pullRecords()).workouts[0]?.exports)
+    .toEqual(exports);
 }
