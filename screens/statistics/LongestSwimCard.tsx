@@ -6,12 +6,17 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { WorkoutRow } from '../../components/WorkoutRow';
 import { SIZES } from '../../context/theme';
+import { useAccountData } from '../../context/AccountContext';
+import { filterByMode, type ModeFilter } from '../../domain/statistics/filters';
 import { findLongestSwims } from '../../domain/statistics/personalBests';
-import type { WorkoutSummary } from '../../domain/workouts/summary';
 
-export function LongestSwimCard({ summaries }: { summaries: WorkoutSummary[] }): ReactNode {
+export function LongestSwimCard({ mode }: { mode: ModeFilter }): ReactNode {
   const { t } = useTranslation();
-  const longestSwims = useMemo(() => findLongestSwims(summaries), [summaries]);
+  const candidates = useAccountData((data) => data.bestCandidates);
+  const longestSwims = useMemo(
+    () => filterByMode(findLongestSwims(candidates), mode),
+    [candidates, mode],
+  );
   if (longestSwims.length === 0) return null;
 
   return (

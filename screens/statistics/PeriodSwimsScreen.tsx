@@ -11,9 +11,9 @@ import { Text } from '../../components/Text';
 import { WorkoutRow } from '../../components/WorkoutRow';
 import { useAccountData } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
+import { usePersonalBestIds } from '../../context/usePersonalBestIds';
 import { SIZES } from '../../context/theme';
 import { filterByMode, filterByRange, type ModeFilter } from '../../domain/statistics/filters';
-import { findPersonalBestWorkoutIds } from '../../domain/statistics/personalBests';
 import { calculateTotals } from '../../domain/statistics/totals';
 import type { WorkoutSummary } from '../../domain/workouts/summary';
 import type { ScreenProps } from '../../navigation/routes';
@@ -33,7 +33,7 @@ export function PeriodSwimsScreen({
     () => filterByMode(filterByRange(allSummaries, params), params.mode),
     [allSummaries, params],
   );
-  const personalBestIds = useMemo(() => findPersonalBestWorkoutIds(allSummaries), [allSummaries]);
+  const personalBestIds = usePersonalBestIds();
 
   return (
     <Screen isScrollable={false} header={<StackHeader title={formatRangeTitle(params, dates)} />}>

@@ -94,12 +94,8 @@ export function StatisticsCards({ summaries, mode }: StatisticsCardsProps): Reac
         categoryPicker={categoryPicker}
       />
       <SwimDaysCard summaries={summaries} lastDay={lastDay} mode={mode} />
-      <PersonalBestsCard
-        summaries={summaries}
-        category={category}
-        categoryPicker={categoryPicker}
-      />
-      <LongestSwimCard summaries={summaries} />
+      <PersonalBestsCard category={category} categoryPicker={categoryPicker} />
+      <LongestSwimCard mode={mode} />
       <CriticalSpeedCard summaries={summaries} category={category} />
     </>
   );

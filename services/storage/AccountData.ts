@@ -34,10 +34,15 @@ export interface Pairing {
   unreadableWorkoutIds: string[];
 }
 
-/** Everything of an account that is held in memory. Full workouts are read on demand. */
-export interface AccountData extends CachedRecords {
-  /** Newest first, without deleted workouts. */
+/** Newest first, without deleted workouts. */
+export interface SummaryLists {
   summaries: WorkoutSummary[];
+  /** The best swims of each month. They include every personal best, and are faster to search. */
+  bestCandidates: WorkoutSummary[];
+}
+
+/** Everything of an account that is held in memory. Full workouts are read on demand. */
+export interface AccountData extends CachedRecords, SummaryLists {
   queue: QueueEntry[];
   pullState: PullState;
   pairing: Pairing;

@@ -36,7 +36,7 @@ export class RecordStorage {
     );
     const summaryIndex = await SummaryIndex.load(storage, storedKeys);
     const data = await readAccountData(storage, storedKeys);
-    const cache = createStore(() => ({ ...data, summaries: summaryIndex.listSummaries() }));
+    const cache = createStore(() => ({ ...data, ...summaryIndex.getSummaryLists() }));
     return new RecordStorage(storage, summaryIndex, cache);
   }
 
@@ -98,7 +98,7 @@ export class RecordStorage {
   }
 
   private publishSummaries(): void {
-    this.cache.setState({ summaries: this.summaryIndex.listSummaries() });
+    this.cache.setState(this.summaryIndex.getSummaryLists());
   }
 
   flushSummaries(): Promise<void> {

@@ -1,14 +1,18 @@
-import { descending, group } from 'd3-array';
+import { descending, group, permute } from 'd3-array';
 
 import type { Workout } from '../../domain/entities';
+import { findPersonalBestWorkoutIds } from '../../domain/statistics/personalBests';
 import { summarizeWorkout, type WorkoutSummary } from '../../domain/workouts/summary';
 
+import type { SummaryLists } from './AccountData';
 import { getShardKey, SHARD_KEY_PREFIX } from './layout';
 import type { UserStorage } from './UserStorage';
 
 interface Shard {
   /** Newest first. */
   summaries: WorkoutSummary[];
+  /** The `summaries` that hold a best within this shard. Without it, all are candidates. */
+  bestIndexes?: number[];
   deletedIds: string[];
 }
 
@@ -29,13 +33,14 @@ export class SummaryIndex {
     return new SummaryIndex(storage, await storage.readValues<Shard>(shardKeys));
   }
 
-  /** Newest first. */
-  listSummaries(): WorkoutSummary[] {
-    const summaryLists = [...this.shardsByKey]
+  getSummaryLists(): SummaryLists {
+    const shards = [...this.shardsByKey]
       .sort(([leftKey], [rightKey]) => descending(leftKey, rightKey))
-      .map(([, shard]) => shard.summaries);
-    // This runs after every write, and `concat` copies much faster than `flat`.
-    return new Array<WorkoutSummary>().concat(...summaryLists);
+      .map(([, shard]) => shard);
+    return {
+      summaries: concatLists(shards.map(({ summaries }) => summaries)),
+      bestCandidates: concatLists(shards.map(listBestCandidates)),
+    };
   }
 
   /** Includes the IDs of deleted workouts. */
@@ -62,6 +67,15 @@ export class SummaryIndex {
   }
 }
 
+/** This runs after every write, and `concat` copies much faster than `flat`. */
+function concatLists(lists: WorkoutSummary[][]): WorkoutSummary[] {
+  return new Array<WorkoutSummary>().concat(...lists);
+}
+
+function listBestCandidates({ summaries, bestIndexes }: Shard): WorkoutSummary[] {
+  return bestIndexes ? permute(summaries, bestIndexes) : summaries;
+}
+
 function updateShard(shard: Shard, workouts: Workout[]): Shard {
   const changedIds = new Set(workouts.map(({ id }) => id));
   const summaries = shard.summaries.filter(({ id }) => !changedIds.has(id));
@@ -70,7 +84,11 @@ function updateShard(shard: Shard, workouts: Workout[]): Shard {
     if (workout.deleted) deletedIds.push(workout.id);
     else summaries.push(summarizeWorkout(workout));
   }
-  return { summaries: summaries.sort(compareNewestFirst), deletedIds };
+  summaries.sort(compareNewestFirst);
+
+  const bestIds = findPersonalBestWorkoutIds(summaries);
+  const bestIndexes = summaries.flatMap(({ id }, index) => (bestIds.has(id) ? index : []));
+  return { summaries, bestIndexes, deletedIds };
 }
 
 function compareNewestFirst(left: WorkoutSummary, right: WorkoutSummary): number {

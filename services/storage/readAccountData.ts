@@ -1,6 +1,13 @@
 import { getRecordId, type RecordTypes } from '../../domain/records';
 
-import type { AccountData, CachedKind, Pairing, PullState, RecordReference } from './AccountData';
+import type {
+  AccountData,
+  CachedKind,
+  Pairing,
+  PullState,
+  RecordReference,
+  SummaryLists,
+} from './AccountData';
 import { getRecordKey, QUEUE_KEY_PREFIX } from './layout';
 import type { UserStorage } from './UserStorage';
 
@@ -14,7 +21,7 @@ const INITIAL_PAIRING: Pairing = {
 export async function readAccountData(
   storage: UserStorage,
   storedKeys: string[],
-): Promise<Omit<AccountData, 'summaries'>> {
+): Promise<Omit<AccountData, keyof SummaryLists>> {
   async function readValuesByPrefix<Value>(keyPrefix: string): Promise<Value[]> {
     const keys = storedKeys.filter((key) => key.startsWith(keyPrefix));
     return [...(await storage.readValues<Value>(keys)).values()];

@@ -1,0 +1,61 @@
+import { generateWorkouts } from '../../dev/demo/benchmarkHistory';
+import { findPersonalBestWorkoutIds } from '../../domain/statistics/personalBests';
+import { summarizeWorkout } from '../../domain/workouts/summary';
+import { createWorkoutTombstone } from '../../domain/workouts/tombstone';
+import { buildLaps } from '../../test/builders/recordBuilders';
+import { buildDatedWorkout } from '../../test/builders/statisticsBuilders';
+import { MemoryKeyValueStore } from '../../test/MemoryKeyValueStore';
+
+import { SummaryIndex } from './SummaryIndex';
+import { UserStorage } from './UserStorage';
+
+const FASTER_WORKOUT = buildDatedWorkout('2026-09-07', buildLaps(4, { durationS: 25 }));
+const SLOWER_WORKOUT = buildDatedWorkout('2026-09-09', buildLaps(4, { durationS: 30 }));
+
+async function loadIndex(shardsByKey = {}) {
+  const storage = new UserStorage(new MemoryKeyValueStore(), 'user-1');
+  await storage.writeValues(Object.entries(shardsByKey));
+  return SummaryIndex.load(storage, Object.keys(shardsByKey));
+}
+
+function listCandidateIds(index) {
+  return index.getSummaryLists().bestCandidates.map(({ id }) => id);
+}
+
+describe('bestCandidates', () => {
+  it('omits a workout that holds no best in its month', async () => {
+    const index = await loadIndex();
+
+    index.indexWorkouts([FASTER_WORKOUT, SLOWER_WORKOUT]);
+
+    expect(listCandidateIds(index)).toEqual([FASTER_WORKOUT.id]);
+  });
+
+  it('includes the next best workout after a deletion', async () => {
+    const index = await loadIndex();
+    index.indexWorkouts([FASTER_WORKOUT, SLOWER_WORKOUT]);
+
+    index.indexWorkouts([createWorkoutTombstone(FASTER_WORKOUT)]);
+
+    expect(listCandidateIds(index)).toEqual([SLOWER_WORKOUT.id]);
+  });
+
+  it('includes every workout of a shard that was stored without bestIndexes', async () => {
+    const summaries = [SLOWER_WORKOUT, FASTER_WORKOUT].map(summarizeWorkout);
+
+    const index = await loadIndex({ 'summaries/2026-09': { summaries, deletedIds: [] } });
+
+    expect(listCandidateIds(index)).toEqual([SLOWER_WORKOUT.id, FASTER_WORKOUT.id]);
+  });
+
+  it('gives the same personal bests as the whole history', async () => {
+    const index = await loadIndex();
+    index.indexWorkouts(generateWorkouts({ seed: 5, count: 150 }));
+
+    const { bestCandidates, summaries } = index.getSummaryLists();
+
+    expect(findPersonalBestWorkoutIds(bestCandidates)).toEqual(
+      findPersonalBestWorkoutIds(summaries),
+    );
+  });
+});
