@@ -8,8 +8,8 @@ import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
 import { useBackupRefreshControl } from '../../components/useBackupRefreshControl';
 import { WorkoutRow } from '../../components/WorkoutRow';
 import { useAccountData, useSettings } from '../../context/AccountContext';
+import { usePersonalBestIds } from '../../context/usePersonalBestIds';
 import { filterByMode, type ModeFilter } from '../../domain/statistics/filters';
-import { findPersonalBestWorkoutIds } from '../../domain/statistics/personalBests';
 
 import { EmptyHistory } from './EmptyHistory';
 import { groupByWeek } from './groupByWeek';
@@ -34,7 +34,7 @@ export function HistoryScreen(): ReactNode {
     () => groupByWeek(filterByMode(summaries, modeFilter), firstWeekday),
     [firstWeekday, modeFilter, summaries],
   );
-  const personalBestIds = useMemo(() => findPersonalBestWorkoutIds(summaries), [summaries]);
+  const personalBestIds = usePersonalBestIds();
 
   return (
     <Screen

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { WorkoutRow } from '../../components/WorkoutRow';
-import { SIZES } from '../../context/theme';
 import { useAccountData } from '../../context/AccountContext';
+import { SIZES } from '../../context/theme';
 import { filterByMode, type ModeFilter } from '../../domain/statistics/filters';
 import { findLongestSwims } from '../../domain/statistics/personalBests';
 

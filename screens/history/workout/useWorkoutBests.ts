@@ -19,11 +19,11 @@ export function useWorkoutBests(workout: Workout): WorkoutBest[] {
   const { t } = useTranslation();
   const { quantities } = useFormatters();
   const unit = getWorkoutUnit(workout, useSettings().units);
-  const summaries = useAccountData((data) => data.summaries);
+  const candidates = useAccountData((data) => data.bestCandidates);
 
   return useMemo(() => {
     const poolBests = isPoolWorkout(workout)
-      ? findPoolBests(filterByVenue(summaries, workout))
+      ? findPoolBests(filterByVenue(candidates, workout))
       : [];
     const bestTimes = poolBests
       .filter(({ summary }) => summary.id === workout.id)
@@ -34,12 +34,12 @@ export function useWorkoutBests(workout: Workout): WorkoutBest[] {
         }),
         value: quantities.formatLapTime(effort.durationS),
       }));
-    const bestDistances = findLongestSwims(summaries)
+    const bestDistances = findLongestSwims(candidates)
       .filter(({ id }) => id === workout.id)
       .map(({ distanceM }) => ({
         name: t('statistics.bests.longestSwim'),
         value: quantities.formatDistance(distanceM, unit),
       }));
     return [...bestTimes, ...bestDistances];
-  }, [quantities, summaries, t, unit, workout]);
+  }, [candidates, quantities, t, unit, workout]);
 }

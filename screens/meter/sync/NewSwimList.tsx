@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { RowGroupItem } from '../../../components/RowGroup';
@@ -7,7 +7,7 @@ import { WorkoutRow } from '../../../components/WorkoutRow';
 import { useAccountData } from '../../../context/AccountContext';
 import { SIZES } from '../../../context/theme';
 import { useSync } from '../../../context/useMeterStores';
-import { findPersonalBestWorkoutIds } from '../../../domain/statistics/personalBests';
+import { usePersonalBestIds } from '../../../context/usePersonalBestIds';
 
 import { BackupProblemBanner } from './BackupProblemBanner';
 import { SyncResult } from './SyncResult';
@@ -17,7 +17,7 @@ import { SyncTotals } from './SyncTotals';
 export function NewSwimList(): ReactNode {
   const rows = useSync((state) => state.rows);
   const allSummaries = useAccountData((data) => data.summaries);
-  const personalBestIds = useMemo(() => findPersonalBestWorkoutIds(allSummaries), [allSummaries]);
+  const personalBestIds = usePersonalBestIds();
   const workoutIds = new Set(rows.map(({ workoutId }) => workoutId));
   const summaries = allSummaries.filter(({ id }) => workoutIds.has(id));
 
