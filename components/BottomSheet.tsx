@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -10,6 +10,7 @@ import { useTheme } from '../context/ThemeContext';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { Overlay } from './Overlay';
 import { SheetHeader } from './SheetHeader';
+import { SheetScrollView } from './SheetScrollView';
 
 interface BottomSheetProps {
   title: string;
@@ -70,13 +71,7 @@ export function BottomSheet({
           dragOffset={dragOffset}
           onDismiss={requestDismissal}
         />
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView>{children}</SheetScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
       {isConfirming && (
@@ -96,6 +91,5 @@ const styles = StyleSheet.create({
     maxWidth: SIZES.maxContentWidth,
     width: '100%',
   },
-  content: { gap: SIZES.gap, paddingHorizontal: SIZES.gutter },
   footer: { gap: 8, paddingHorizontal: SIZES.gutter, paddingTop: SIZES.cardPadding },
 });
