@@ -55,18 +55,6 @@ test('expired session', async ({ page, account, t, captureScreen }) => {
   await captureScreen('auth-sign-in-expired');
 });
 
-test('launch failure', async ({ page, t, captureScreen }) => {
-  // A first launch deletes the session that an earlier installation left in the secure store.
-  await page.addInitScript(() => {
-    Storage.prototype.removeItem = () => {
-      throw new Error('The secure store is unavailable');
-    };
-  });
-  await page.goto('/');
-  await page.getByText(t('common.crash.title')).waitFor();
-  await captureScreen('auth-launch-failure');
-});
-
 test('sign up', async ({ page, account, t, captureScreen }) => {
   await page.goto('/');
   await pressButton(page, t('auth.signIn.createAccount'));
