@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useFormatters } from '../context/FormatterContext';
 import { DISTANCE_UNITS } from '../domain/entities';
 import type { Pool } from '../domain/laps/lapFigures';
 import { POOL_LENGTH_PRESETS } from '../domain/pool';
+import { createFormResolver } from '../utils/createFormResolver';
 
 import { Card } from './Card';
 import { Chip, ChipGroup } from './Chip';
@@ -90,13 +90,13 @@ function CustomLengthField({
     defaultValues: { poolLength: quantities.formatPlainNumber(pool.poolLength, 2) },
     delayError: ERROR_DELAY_MS,
     mode: 'onChange',
-    resolver: zodResolver(z.object({ poolLength: lengthSchema })),
+    resolver: createFormResolver(v.object({ poolLength: lengthSchema })),
   });
 
   function applyText(text: string): void {
-    const { data: poolLength, success } = lengthSchema.safeParse(text);
-    onValidityChange(success);
-    if (success) onChange({ poolLength });
+    const result = v.safeParse(lengthSchema, text);
+    onValidityChange(result.success);
+    if (result.success) onChange({ poolLength: result.output });
   }
 
   return (

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { createI18n } from './i18n';
 import { allowBlank, InputSchemas } from './InputSchemas';
 import { QuantityFormatter } from './QuantityFormatter';
@@ -5,12 +7,12 @@ import { QuantityFormatter } from './QuantityFormatter';
 const { t } = createI18n('en');
 const schemas = new InputSchemas(t, new QuantityFormatter(t, 'en', 'metric'));
 
-const getErrorMessage = (schema, text) => schema.safeParse(text).error?.issues[0].message;
+const getErrorMessage = (schema, text) => v.safeParse(schema, text).issues?.[0].message;
 
 it.each(['33⅓', '33 ⅓', '33 1/3', '33,3', '33.33', '33.333', '３３．３'])(
   'reads the pool length "%s" as 100/3',
   (text) => {
-    expect(schemas.createPoolLengthSchema().parse(text)).toBe(100 / 3);
+    expect(v.parse(schemas.createPoolLengthSchema(), text)).toBe(100 / 3);
   },
 );
 
@@ -25,7 +27,7 @@ it('gives the limits of a time in minutes and seconds', () => {
 });
 
 it('counts an emoji in a name as one character', () => {
-  expect(schemas.createNameSchema(1, 2).parse(' 🏊🏊 ')).toBe('🏊🏊');
+  expect(v.parse(schemas.createNameSchema(1, 2), ' 🏊🏊 ')).toBe('🏊🏊');
 });
 
 it.each([
@@ -33,7 +35,7 @@ it.each([
   ['Lane\u00004', 'Lane 4'],
   ['Lane 4\ud83c', 'Lane 4'],
 ])('removes the unprintable characters of the name %j', (text, expected) => {
-  expect(schemas.createNameSchema(1, 40).parse(text)).toBe(expected);
+  expect(v.parse(schemas.createNameSchema(1, 40), text)).toBe(expected);
 });
 
 it.each([
@@ -45,5 +47,5 @@ it.each([
 });
 
 it('reads a blank optional field as null', () => {
-  expect(allowBlank(schemas.createPoolLengthSchema()).parse(' ')).toBeNull();
+  expect(v.parse(allowBlank(schemas.createPoolLengthSchema()), ' ')).toBeNull();
 });

@@ -1,51 +1,58 @@
 import { sort, sum } from 'd3-array';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { DISTANCE_UNITS, type Segment, STYLES } from '../../domain/entities';
 import { MAX_POOL_LENGTH, MIN_POOL_LENGTH } from '../../domain/pool';
 import { encodeTrack } from '../../domain/tracks/trackEncoding';
 import { MS_PER_SECOND } from '../../domain/units';
 import type { OpenWaterRecording, PoolRecording, Recording } from '../../domain/workouts/recording';
+import { createIntegerSchema, createRangeSchema } from '../../services/meter/numberSchemas';
 
-const startAtSchema = z.iso.datetime({ offset: true });
-const secondsSchema = z.number().nonnegative();
+const startAtSchema = v.pipe(v.string(), v.isoTimestamp());
+const secondsSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 
-const intervalSchema = z.discriminatedUnion('kind', [
-  z.object({
-    kind: z.literal('length'),
-    style: z.enum(STYLES),
+const intervalSchema = v.variant('kind', [
+  v.object({
+    kind: v.literal('length'),
+    style: v.picklist(STYLES),
     durationS: secondsSchema,
-    strokes: z.int().nonnegative(),
+    strokes: createIntegerSchema(0),
   }),
-  z.object({ kind: z.literal('rest'), durationS: secondsSchema }),
+  v.object({ kind: v.literal('rest'), durationS: secondsSchema }),
 ]);
 
-const poolFileSchema = z.object({
-  mode: z.literal('pool'),
+const poolFileSchema = v.object({
+  mode: v.literal('pool'),
   startAt: startAtSchema,
-  poolLength: z.number().min(MIN_POOL_LENGTH).max(MAX_POOL_LENGTH),
-  poolUnit: z.enum(DISTANCE_UNITS),
-  intervals: z.array(intervalSchema),
+  poolLength: createRangeSchema(MIN_POOL_LENGTH, MAX_POOL_LENGTH),
+  poolUnit: v.picklist(DISTANCE_UNITS),
+  intervals: v.array(intervalSchema),
 });
 
-const openWaterFileSchema = z.object({
-  mode: z.literal('open_water'),
+const openWaterFileSchema = v.object({
+  mode: v.literal('open_water'),
   startAt: startAtSchema,
-  track: z.array(z.tuple([secondsSchema, z.number(), z.number()])),
+  track: v.array(v.strictTuple([secondsSchema, v.number(), v.number()])),
 });
 
-const fileSchema = z.discriminatedUnion('mode', [poolFileSchema, openWaterFileSchema]);
+const fileSchema = v.variant('mode', [poolFileSchema, openWaterFileSchema]);
 
 /** Converts the text of a recording file (see docs/meter-protocol.md) to what a meter would store. */
 export function parseRecordingFile(text: string): Recording {
-  const file = fileSchema.parse(JSON.parse(text));
+  const result = v.safeParse(fileSchema, JSON.parse(text), { abortEarly: true });
+  if (!result.success) throw new TypeError(v.summarize(result.issues));
+
+  const file = result.output;
   const startTs = Math.floor(Date.parse(file.startAt) / MS_PER_SECOND);
   return file.mode === 'pool'
     ? convertPoolFile(file, startTs)
     : convertOpenWaterFile(file, startTs);
 }
 
-function convertPoolFile(file: z.infer<typeof poolFileSchema>, startTs: number): PoolRecording {
+function convertPoolFile(
+  file: v.InferOutput<typeof poolFileSchema>,
+  startTs: number,
+): PoolRecording {
   return {
     mode: 'pool',
     startTs,
@@ -58,7 +65,7 @@ function convertPoolFile(file: z.infer<typeof poolFileSchema>, startTs: number):
 }
 
 /** Each length becomes one lap, and consecutive lengths form a set. */
-function groupIntervals(intervals: z.infer<typeof intervalSchema>[]): Segment[] {
+function groupIntervals(intervals: v.InferOutput<typeof intervalSchema>[]): Segment[] {
   const segments: Segment[] = [];
   for (const interval of intervals) {
     if (interval.kind === 'rest') {
@@ -78,7 +85,7 @@ function groupIntervals(intervals: z.infer<typeof intervalSchema>[]): Segment[] 
 }
 
 function convertOpenWaterFile(
-  file: z.infer<typeof openWaterFileSchema>,
+  file: v.InferOutput<typeof openWaterFileSchema>,
   startTs: number,
 ): OpenWaterRecording {
   const points = sort(file.track, ([offsetS]) => offsetS);

@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { z } from 'zod';
-
 import { parseRecordingFile } from '../replay/recordingFile';
 import { replayRecording } from '../replay/replayRecording';
 
@@ -10,7 +8,6 @@ import { replayRecording } from '../replay/replayRecording';
 const WORKING_DIRECTORY = process.env.INIT_CWD ?? process.cwd();
 
 function describeError(error: unknown): string {
-  if (error instanceof z.ZodError) return z.prettifyError({ issues: error.issues.slice(0, 1) });
   if (!(error instanceof Error)) return String(error);
   return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
 }

@@ -1,7 +1,7 @@
 import { HttpStatusCode } from 'axios';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -22,7 +22,7 @@ export function ForgotPasswordScreen({
   const { t } = useTranslation();
   const requestPasswordReset = useSession((session) => session.requestPasswordReset);
   const { form, request } = useRequestForm({
-    schema: z.object({ email: createEmailSchema(t) }),
+    schema: v.object({ email: createEmailSchema(t) }),
     defaultValues: { email: route.params.email },
     sendRequest: async ({ email }) => {
       await requestPasswordReset(email);

@@ -1,7 +1,7 @@
 import { HttpStatusCode } from 'axios';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -24,7 +24,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
   const resetPassword = useSession((session) => session.resetPassword);
   const showToast = useToast();
   const { form, request } = useRequestForm({
-    schema: z.object({ code: createResetCodeSchema(t), newPassword: createNewPasswordSchema(t) }),
+    schema: v.object({ code: createResetCodeSchema(t), newPassword: createNewPasswordSchema(t) }),
     defaultValues: { code: '', newPassword: '' },
     sendRequest: async (values) => {
       await resetPassword({ email, ...values });

@@ -2,7 +2,7 @@ import { HttpStatusCode } from 'axios';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
@@ -25,7 +25,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   const signIn = useSession((session) => session.signIn);
   const expiredEmail = useSession(selectExpiredEmail);
   const { form, request } = useRequestForm({
-    schema: z.object({ email: createEmailSchema(t), password: createPasswordSchema(t) }),
+    schema: v.object({ email: createEmailSchema(t), password: createPasswordSchema(t) }),
     defaultValues: { email: expiredEmail ?? '', password: '' },
     sendRequest: signIn,
     fieldErrors: [

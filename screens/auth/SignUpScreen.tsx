@@ -2,7 +2,7 @@ import { HttpStatusCode } from 'axios';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -24,7 +24,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
   const signUp = useSession((session) => session.signUp);
   const openPrivacyPage = usePrivacyPage();
   const { form, request } = useRequestForm({
-    schema: z.object({ email: createEmailSchema(t), password: createNewPasswordSchema(t) }),
+    schema: v.object({ email: createEmailSchema(t), password: createNewPasswordSchema(t) }),
     defaultValues: { email: route.params.email, password: '' },
     sendRequest: (credentials) => signUp(credentials, i18n.language as Language),
     fieldErrors: [

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import {
   type DefaultValues,
@@ -9,15 +8,16 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import type { z } from 'zod';
+import type * as v from 'valibot';
 
 import { useServices } from '../../context/ServicesContext';
 import type translation from '../../locales/en/translation.json';
 import { hasHttpStatus } from '../../services/api/ApiError';
 import { classifyError, type ErrorKind } from '../../utils/classifyError';
+import { createFormResolver } from '../../utils/createFormResolver';
 
 interface RequestFormOptions<Values extends FieldValues> {
-  schema: z.ZodType<Values, Values>;
+  schema: v.GenericSchema<Values>;
   defaultValues: DefaultValues<Values>;
   sendRequest: (values: Values) => Promise<void>;
   /** The HTTP statuses that are shown as the error of one field. */
@@ -44,7 +44,7 @@ export function useRequestForm<Values extends FieldValues>({
 }: RequestFormOptions<Values>): { form: UseFormReturn<Values>; request: RequestState } {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
-  const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({ resolver: createFormResolver<Values, Values>(schema), defaultValues });
   const [failure, setFailure] = useState<ErrorKind | null>(null);
   const { isSubmitting } = form.formState;
 

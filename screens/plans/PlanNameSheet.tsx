@@ -1,14 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
 import { useFormatters } from '../../context/FormatterContext';
 import { MAX_PLAN_NAME_LENGTH, type PlanKind } from '../../domain/plans';
+import { createFormResolver } from '../../utils/createFormResolver';
 
 interface PlanNameSheetProps {
   kind: PlanKind;
@@ -22,8 +22,8 @@ export function PlanNameSheet({ kind, name, onChange, onClose }: PlanNameSheetPr
   const { inputSchemas } = useFormatters();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { name },
-    resolver: zodResolver(
-      z.object({ name: inputSchemas.createNameSchema(1, MAX_PLAN_NAME_LENGTH) }),
+    resolver: createFormResolver(
+      v.object({ name: inputSchemas.createNameSchema(1, MAX_PLAN_NAME_LENGTH) }),
     ),
   });
 

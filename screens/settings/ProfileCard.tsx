@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -65,9 +66,10 @@ function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
     <SettingSheet
       title={t('settings.name.title')}
       initialText={settings.displayName}
-      schema={inputSchemas
-        .createNameSchema(0, MAX_DISPLAY_NAME_LENGTH)
-        .transform((displayName) => ({ displayName }))}
+      schema={v.pipe(
+        inputSchemas.createNameSchema(0, MAX_DISPLAY_NAME_LENGTH),
+        v.transform((displayName) => ({ displayName })),
+      )}
       field={{ label: t('settings.name.label'), autoCapitalize: 'words', autoComplete: 'name' }}
       onClose={onClose}
     />

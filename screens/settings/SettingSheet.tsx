@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import type { RecordDraft } from '../../domain/records';
+import { createFormResolver } from '../../utils/createFormResolver';
 
 import { useUpdateSettings } from './useUpdateSettings';
 
@@ -15,7 +15,7 @@ interface SettingSheetProps {
   title: string;
   initialText: string;
   /** Parses the typed text into changes of the settings record. */
-  schema: z.ZodType<Partial<RecordDraft<'settings'>>, string>;
+  schema: v.GenericSchema<string, Partial<RecordDraft<'settings'>>>;
   field: Omit<TextFieldProps<never, never>, 'control' | 'name'>;
   onClose: () => void;
 }
@@ -34,7 +34,7 @@ export function SettingSheet({
   const { control, formState, handleSubmit } = useForm({
     values: { setting: initialText },
     resetOptions: { keepDirtyValues: true },
-    resolver: zodResolver(z.object({ setting: schema })),
+    resolver: createFormResolver(v.object({ setting: schema })),
   });
 
   const saveSetting = handleSubmit(async ({ setting }) => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 
 import { useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
@@ -20,9 +21,12 @@ export function WeeklyGoalSheet({ onClose }: { onClose: () => void }): ReactNode
     weeklyGoalM === null
       ? ''
       : quantities.formatPlainNumber(convertFromMetres(weeklyGoalM, unit), limits.fractionDigits);
-  const schema = allowBlank(inputSchemas.createNumberSchema(limits)).transform((goal) => ({
-    weeklyGoalM: goal === null ? null : convertToMetres(goal, unit),
-  }));
+  const schema = v.pipe(
+    allowBlank(inputSchemas.createNumberSchema(limits)),
+    v.transform((goal) => ({
+      weeklyGoalM: goal === null ? null : convertToMetres(goal, unit),
+    })),
+  );
 
   return (
     <SettingSheet

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSettings } from '../../context/AccountContext';
@@ -21,11 +22,12 @@ export function WeightSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { weightKg, weightUnit } = useSettings();
   const [unit, setUnit] = useState(weightUnit);
 
-  const schema = allowBlank(inputSchemas.createNumberSchema(WEIGHT_LIMITS[unit])).transform(
-    (weight) => ({
+  const schema = v.pipe(
+    allowBlank(inputSchemas.createNumberSchema(WEIGHT_LIMITS[unit])),
+    v.transform((weight) => ({
       weightKg: weight === null ? null : convertToKilograms(weight, unit),
       weightUnit: unit,
-    }),
+    })),
   );
 
   return (

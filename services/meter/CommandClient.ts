@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { exchangeMessages, type ProgressListeners } from './exchangeMessages';
 import { FrameAssembler } from './frameCodec';
@@ -9,7 +9,7 @@ import type { MeterRequest } from './requests';
 export const MAX_ATTEMPT_COUNT = 3;
 
 const REFUSAL_KINDS = { FULL: 'full', UNSUPPORTED: 'unsupported' } as const;
-const refusalSchema = z.object({ ok: z.literal(false), err: z.enum(['FULL', 'UNSUPPORTED']) });
+const refusalSchema = v.object({ ok: v.literal(false), err: v.picklist(['FULL', 'UNSUPPORTED']) });
 
 interface RequestOptions extends ProgressListeners {
   maxAttemptCount?: number;
@@ -72,11 +72,11 @@ export class CommandClient {
 }
 
 function parseReply<Result>({ command, replySchema }: MeterRequest<Result>, text: string): Result {
-  let refusal: z.infer<typeof refusalSchema> | undefined;
+  let refusal: v.InferOutput<typeof refusalSchema>;
   try {
     const reply: unknown = JSON.parse(text);
-    refusal = refusalSchema.safeParse(reply).data;
-    if (!refusal) return replySchema.parse(reply);
+    if (!v.is(refusalSchema, reply)) return v.parse(replySchema, reply);
+    refusal = reply;
   } catch (cause) {
     throw new MeterError('invalid_reply', `The reply to ${command.cmd} is invalid`, { cause });
   }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isMeterError, MeterError, throwIfAborted } from './MeterError';
 import type { MeterConnection, MeterLink } from './MeterLink';
@@ -7,10 +7,11 @@ import type { MeterConnection, MeterLink } from './MeterLink';
 const SEARCH_DURATION_MS = 3000;
 
 /** Firmware commonly pads a fixed-size characteristic with NUL bytes or spaces. */
-const serialSchema = z
-  .string()
-  .overwrite((text) => text.replaceAll('\0', '').trim())
-  .regex(/^[\w.:-]{1,64}$/);
+const serialSchema = v.pipe(
+  v.string(),
+  v.transform((text) => text.replaceAll('\0', '').trim()),
+  v.regex(/^[\w.:-]{1,64}$/),
+);
 
 export interface IdentifiedConnection {
   serial: string;
@@ -27,10 +28,12 @@ export async function openConnection(
   throwIfAborted(signal);
   const connection = await link.connect(deviceId, signal);
   try {
-    const { data: serial, error: cause } = serialSchema.safeParse(await connection.readSerial());
-    if (!serial) throw new MeterError('invalid_reply', 'The serial is invalid', { cause });
+    const result = v.safeParse(serialSchema, await connection.readSerial());
+    if (!result.success) {
+      throw new MeterError('invalid_reply', 'The serial is invalid', { cause: result.issues });
+    }
     throwIfAborted(signal);
-    return { serial, deviceId, connection };
+    return { serial: result.output, deviceId, connection };
   } catch (error) {
     await connection.disconnect();
     throw error;

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MeterError } from './MeterError';
+import { createIntegerSchema } from './numberSchemas';
 
 /** UTF-8 bytes after JSON escaping, header included. */
 export const MAX_FRAME_BYTES = 180;
@@ -12,11 +13,12 @@ const MAX_HEADER_BYTES = JSON.stringify({
   data: '',
 }).length;
 
-const frameSchema = z
-  .object({ seq: z.int().nonnegative(), total: z.int(), data: z.string() })
-  .refine(({ seq, total }) => seq < total);
+const frameSchema = v.pipe(
+  v.object({ seq: createIntegerSchema(0), total: createIntegerSchema(1), data: v.string() }),
+  v.check(({ seq, total }) => seq < total),
+);
 
-export type Frame = z.infer<typeof frameSchema>;
+export type Frame = v.InferOutput<typeof frameSchema>;
 
 export function countUtf8Bytes(text: string): number {
   return new TextEncoder().encode(text).length;
@@ -52,7 +54,7 @@ function splitMessage(message: string, maxChunkBytes: number): string[] {
 export function decodeFrame(text: string): Frame | null {
   if (countUtf8Bytes(text) > MAX_FRAME_BYTES) return null;
   try {
-    return frameSchema.parse(JSON.parse(text));
+    return v.parse(frameSchema, JSON.parse(text));
   } catch {
     return null;
   }

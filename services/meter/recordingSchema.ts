@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   DISTANCE_UNITS,
@@ -13,6 +13,8 @@ import { listLaps, sumLaps } from '../../domain/laps/lapFigures';
 import { MAX_POOL_LENGTH, MIN_POOL_LENGTH } from '../../domain/pool';
 import { MS_PER_SECOND } from '../../domain/units';
 import type { Recording } from '../../domain/workouts/recording';
+
+import { createIntegerSchema, createRangeSchema, timestampSchema } from './numberSchemas';
 
 /** A style travels as its index in this list. */
 export const STYLES_BY_CODE = ['free', 'back', 'breast', 'fly', 'mixed'] as const satisfies Style[];
@@ -31,100 +33,101 @@ const LIMITS = {
   timeDeltaRunCount: 100_000,
 };
 
-export const timestampSchema = z.uint32();
-
 /** An invalid reference to a program or course is dropped, since the workout itself is intact. */
-const recordIdSchema = z
-  .string()
-  .regex(/^[\w.:-]{1,100}$/)
-  .nullable()
-  .default(null)
-  .catch(null);
-const stepIndexSchema = z.int().min(0).max(LIMITS.programStepIndex).nullable();
-const styleSchema = z.literal([0, 1, 2, 3, 4]).transform((code) => STYLES_BY_CODE[code]);
-const durationSchema = z
-  .int()
-  .min(0)
-  .max(LIMITS.durationS * MS_PER_SECOND)
-  .transform((durationMs) => durationMs / MS_PER_SECOND);
+const recordIdSchema = v.fallback(
+  v.nullable(v.pipe(v.string(), v.regex(/^[\w.:-]{1,100}$/))),
+  null,
+);
+const stepIndexSchema = v.nullable(createIntegerSchema(0, LIMITS.programStepIndex));
+const styleSchema = v.pipe(
+  v.picklist([0, 1, 2, 3, 4]),
+  v.transform((code) => STYLES_BY_CODE[code]),
+);
+const durationMsSchema = createIntegerSchema(0, LIMITS.durationS * MS_PER_SECOND);
 
-const lapSchema = z
-  .tuple([
+const lapSchema = v.pipe(
+  v.strictTuple([
     styleSchema,
-    durationSchema,
-    z.int().min(0).max(LIMITS.lapStrokes),
-    z.int().min(1).default(1),
-  ])
-  .transform(([style, durationS, strokes, lengths]): Lap => ({
+    durationMsSchema,
+    createIntegerSchema(0, LIMITS.lapStrokes),
+    v.optional(createIntegerSchema(1), 1),
+  ]),
+  v.transform(([style, durationMs, strokes, lengths]): Lap => ({
     style,
-    durationS,
+    durationS: durationMs / MS_PER_SECOND,
     strokes,
     lengths,
-  }));
+  })),
+);
 
-const setSchema = z
-  .tuple([
-    z.literal(SEGMENT_CODES.set),
+const setSchema = v.pipe(
+  v.strictTuple([
+    v.literal(SEGMENT_CODES.set),
     stepIndexSchema,
-    z.number().min(LIMITS.minPaceS100).max(LIMITS.maxPaceS100).nullable(),
-    z.array(lapSchema),
-  ])
-  .transform(([, programStepIndex, targetPaceS100, laps]): SetSegment => ({
+    v.nullable(createRangeSchema(LIMITS.minPaceS100, LIMITS.maxPaceS100)),
+    v.array(lapSchema),
+  ]),
+  v.transform(([, programStepIndex, targetPaceS100, laps]): SetSegment => ({
     kind: 'set',
     programStepIndex,
     targetPaceS100,
     laps,
-  }));
+  })),
+);
 
-const restSchema = z
-  .tuple([z.literal(SEGMENT_CODES.rest), stepIndexSchema, durationSchema])
-  .transform(([, programStepIndex, durationS]): RestSegment => ({
+const restSchema = v.pipe(
+  v.strictTuple([v.literal(SEGMENT_CODES.rest), stepIndexSchema, durationMsSchema]),
+  v.transform(([, programStepIndex, durationMs]): RestSegment => ({
     kind: 'rest',
     programStepIndex,
-    durationS,
-  }));
+    durationS: durationMs / MS_PER_SECOND,
+  })),
+);
 
-const timeDeltaRunSchema = z.union([
-  z.tuple([z.int().min(0), z.int().min(1)]),
-  z
-    .int()
-    .min(0)
-    .transform((deltaS): [number, number] => [deltaS, 1]),
+const timeDeltaRunSchema = v.union([
+  v.pipe(
+    createIntegerSchema(0),
+    v.transform((deltaS): [number, number] => [deltaS, 1]),
+  ),
+  v.strictTuple([createIntegerSchema(0), createIntegerSchema(1)]),
 ]);
 
-const commonFields = { ok: z.literal(true), id: timestampSchema, endTs: timestampSchema };
+const commonFields = { ok: v.literal(true), id: timestampSchema, endTs: timestampSchema };
 
-const poolReplySchema = z
-  .object({
+const poolReplySchema = v.pipe(
+  v.object({
     ...commonFields,
-    poolLength: z.number().min(MIN_POOL_LENGTH).max(MAX_POOL_LENGTH),
-    poolUnit: z.enum(DISTANCE_UNITS),
+    poolLength: createRangeSchema(MIN_POOL_LENGTH, MAX_POOL_LENGTH),
+    poolUnit: v.picklist(DISTANCE_UNITS),
     programId: recordIdSchema,
-    segments: z.array(z.union([setSchema, restSchema])).max(LIMITS.segmentCount),
-  })
-  .transform(({ ok, id, ...fields }): Recording => ({ ...fields, mode: 'pool', startTs: id }));
+    segments: v.pipe(v.array(v.union([setSchema, restSchema])), v.maxLength(LIMITS.segmentCount)),
+  }),
+  v.transform(({ ok, id, ...fields }): Recording => ({ ...fields, mode: 'pool', startTs: id })),
+);
 
-const openWaterReplySchema = z
-  .object({
+const openWaterReplySchema = v.pipe(
+  v.object({
     ...commonFields,
-    durationS: z.number().min(0).max(LIMITS.durationS),
+    durationS: createRangeSchema(0, LIMITS.durationS),
     style: styleSchema,
     courseId: recordIdSchema,
-    pts: z.string().regex(/^[?-~]*$/),
-    dt: z
-      .array(timeDeltaRunSchema)
-      .max(LIMITS.timeDeltaRunCount)
-      .refine((runs) => sum(runs, ([deltaS, count]) => deltaS * count) <= LIMITS.durationS),
-  })
-  .transform(({ ok, id, pts, dt, ...fields }): Recording => ({
+    pts: v.pipe(v.string(), v.regex(/^[?-~]*$/)),
+    dt: v.pipe(
+      v.array(timeDeltaRunSchema),
+      v.maxLength(LIMITS.timeDeltaRunCount),
+      v.check((runs) => sum(runs, ([deltaS, count]) => deltaS * count) <= LIMITS.durationS),
+    ),
+  }),
+  v.transform(({ ok, id, pts, dt, ...fields }): Recording => ({
     ...fields,
     mode: 'open_water',
     startTs: id,
     encodedTrack: { polyline: pts, timeDeltaRuns: dt },
-  }));
+  })),
+);
 
 /** Parses the reply to `get`. */
-export const recordingSchema = z.union([poolReplySchema, openWaterReplySchema]);
+export const recordingSchema = v.union([poolReplySchema, openWaterReplySchema]);
 
 /** Checks the limits that apply to totals, which only the imported workout has. */
 export function hasValidTotals(workout: Workout): boolean {

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { CLEAR_REQUEST, createGetRequest, createListRequest, INFO_REQUEST } from './requests';
 
 const POOL_REPLY = {
@@ -31,11 +33,16 @@ const OPEN_WATER_REPLY = {
 
 function parseWorkout(reply) {
   const context = { serial: 'LC-1', utcOffsetMin: 0, weightKg: null };
-  return createGetRequest(1000, context).replySchema.parse(reply);
+  return v.parse(createGetRequest(1000, context).replySchema, reply);
 }
 
 it('parses an info reply that has no ok field', () => {
-  const info = INFO_REQUEST.replySchema.parse({ model: 'full', fw: '2.4.1', batt: 82, flash: 64 });
+  const info = v.parse(INFO_REQUEST.replySchema, {
+    model: 'full',
+    fw: '2.4.1',
+    batt: 82,
+    flash: 64,
+  });
 
   expect(info).toEqual({ model: 'full', firmware: '2.4.1', battery: 82, flashFreePct: 64 });
 });
@@ -43,7 +50,7 @@ it('parses an info reply that has no ok field', () => {
 it('gives each listed workout its ID', () => {
   const reply = { ok: true, workouts: [[1000, 'pool', 420]] };
 
-  expect(createListRequest('LC-1').replySchema.parse(reply)).toEqual([
+  expect(v.parse(createListRequest('LC-1').replySchema, reply)).toEqual([
     { workoutId: 'LC-1-1000', startTs: 1000, mode: 'pool', sizeBytes: 420 },
   ]);
 });
@@ -51,13 +58,13 @@ it('gives each listed workout its ID', () => {
 it('sorts the listed workouts oldest first', () => {
   const reply = { ok: true, workouts: [3000, 1000, 2000].map((id) => [id, 'pool', 420]) };
 
-  const workouts = createListRequest('LC-1').replySchema.parse(reply);
+  const workouts = v.parse(createListRequest('LC-1').replySchema, reply);
 
   expect(workouts.map(({ startTs }) => startTs)).toEqual([1000, 2000, 3000]);
 });
 
 it('does not accept a list reply as an acknowledgement', () => {
-  expect(CLEAR_REQUEST.replySchema.safeParse({ ok: true, workouts: [] }).success).toBe(false);
+  expect(v.safeParse(CLEAR_REQUEST.replySchema, { ok: true, workouts: [] }).success).toBe(false);
 });
 
 describe('get', () => {

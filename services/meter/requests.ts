@@ -1,5 +1,5 @@
 import { sort } from 'd3-array';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { COORDINATE_FRACTION_DIGITS } from '../../domain/courses/limits';
 import type { Course, DeviceConfig, Meter, Mode, Program, Workout } from '../../domain/entities';
@@ -9,7 +9,8 @@ import { MS_PER_SECOND } from '../../domain/units';
 import { type ImportContext, importWorkout } from '../../domain/workouts/importWorkout';
 import { getWorkoutId } from '../../domain/workouts/recording';
 
-import { hasValidTotals, recordingSchema, timestampSchema } from './recordingSchema';
+import { createIntegerSchema, timestampSchema } from './numberSchemas';
+import { hasValidTotals, recordingSchema } from './recordingSchema';
 
 export type ProgramPayload = Pick<Program, 'id' | 'name' | 'distanceUnit' | 'steps'>;
 
@@ -31,7 +32,7 @@ export type Command =
 /** A command, with the only reply that counts as its success. */
 export interface MeterRequest<Result> {
   command: Command;
-  replySchema: z.ZodType<Result>;
+  replySchema: v.GenericSchema<unknown, Result>;
 }
 
 export type MeterInfo = Pick<Meter, 'model' | 'firmware' | 'battery' | 'flashFreePct'>;
@@ -44,24 +45,25 @@ export interface ListedWorkout {
 }
 
 /** Strict, so that the reply to `list` or `get` is never accepted as an acknowledgement. */
-const acknowledgementSchema = z.strictObject({ ok: z.literal(true) });
-const percentageSchema = z.int().min(0).max(100);
+const acknowledgementSchema = v.strictObject({ ok: v.literal(true) });
+const percentageSchema = createIntegerSchema(0, 100);
 
 export const INFO_REQUEST: MeterRequest<MeterInfo> = {
   command: { cmd: 'info' },
-  replySchema: z
-    .object({
-      model: z.enum(['full', 'pool_only']),
-      fw: z.string().regex(/^[ -~]{0,40}$/),
+  replySchema: v.pipe(
+    v.object({
+      model: v.picklist(['full', 'pool_only']),
+      fw: v.pipe(v.string(), v.regex(/^[ -~]{0,40}$/)),
       batt: percentageSchema,
       flash: percentageSchema,
-    })
-    .transform(({ model, fw, batt, flash }) => ({
+    }),
+    v.transform(({ model, fw, batt, flash }) => ({
       model,
       firmware: fw,
       battery: batt,
       flashFreePct: flash,
     })),
+  ),
 };
 
 export const CLEAR_REQUEST: MeterRequest<unknown> = {
@@ -92,29 +94,36 @@ export function createDeleteRequest(courseId: string): MeterRequest<unknown> {
   return { command: { cmd: 'delete', id: courseId }, replySchema: acknowledgementSchema };
 }
 
-const listReplySchema = z.object({
-  ok: z.literal(true),
-  workouts: z.array(z.tuple([timestampSchema, z.enum(['pool', 'open_water']), z.uint32()])),
+const listReplySchema = v.object({
+  ok: v.literal(true),
+  workouts: v.array(
+    v.strictTuple([timestampSchema, v.picklist(['pool', 'open_water']), createIntegerSchema(0)]),
+  ),
 });
 
 /** The result is oldest first, whatever the order of the workouts in the flash. */
 export function createListRequest(serial: string): MeterRequest<ListedWorkout[]> {
-  const replySchema = listReplySchema.transform(({ workouts }) =>
-    sort(workouts, ([startTs]) => startTs).map(([startTs, mode, sizeBytes]) => ({
-      workoutId: getWorkoutId(serial, startTs),
-      startTs,
-      mode,
-      sizeBytes,
-    })),
+  const replySchema = v.pipe(
+    listReplySchema,
+    v.transform(({ workouts }) =>
+      sort(workouts, ([startTs]) => startTs).map(([startTs, mode, sizeBytes]) => ({
+        workoutId: getWorkoutId(serial, startTs),
+        startTs,
+        mode,
+        sizeBytes,
+      })),
+    ),
   );
   return { command: { cmd: 'list' }, replySchema };
 }
 
 /** The import is part of the schema, so a recording that cannot be imported is an invalid reply. */
 export function createGetRequest(startTs: number, context: ImportContext): MeterRequest<Workout> {
-  const replySchema = recordingSchema
-    .refine((recording) => recording.startTs === startTs, `id must be ${startTs}`)
-    .transform((recording) => importWorkout(recording, context))
-    .refine(hasValidTotals, "The totals must be within the server's limits");
+  const replySchema = v.pipe(
+    recordingSchema,
+    v.check((recording) => recording.startTs === startTs, `id must be ${startTs}`),
+    v.transform((recording) => importWorkout(recording, context)),
+    v.check(hasValidTotals, "The totals must be within the server's limits"),
+  );
   return { command: { cmd: 'get', id: startTs }, replySchema };
 }

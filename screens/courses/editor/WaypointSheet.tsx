@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
@@ -15,6 +14,7 @@ import {
   LONGITUDE_LIMITS,
 } from '../../../domain/courses/limits';
 import type { Coordinate } from '../../../domain/entities';
+import { createFormResolver } from '../../../utils/createFormResolver';
 
 /** The numeric keypads of iOS have no minus sign. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -45,8 +45,8 @@ export function WaypointSheet({
 
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: { lat: formatDegrees(coordinate?.lat), lon: formatDegrees(coordinate?.lon) },
-    resolver: zodResolver(
-      z.object({
+    resolver: createFormResolver(
+      v.object({
         lat: inputSchemas.createNumberSchema(LATITUDE_LIMITS),
         lon: inputSchemas.createNumberSchema(LONGITUDE_LIMITS),
       }),

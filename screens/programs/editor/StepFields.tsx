@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInputProps, View } from 'react-native';
+import * as v from 'valibot';
 
 import { FieldMessage } from '../../../components/FieldMessage';
 import { Text } from '../../../components/Text';
@@ -54,8 +55,11 @@ function SwimFields({ control, unit }: StepFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { inputSchemas } = useFormatters();
   const [target, distanceText] = useWatch({ control, name: ['target', 'distance'] });
-  const distance = inputSchemas.createNumberSchema(DISTANCE_LIMITS).safeParse(distanceText).data;
-  const poolFit = usePoolFit(target === 'distance' ? distance : undefined, unit);
+  const distance = v.safeParse(inputSchemas.createNumberSchema(DISTANCE_LIMITS), distanceText);
+  const poolFit = usePoolFit(
+    target === 'distance' && distance.success ? distance.output : undefined,
+    unit,
+  );
   const timeUnit = t('programs.form.timeUnit');
 
   return (

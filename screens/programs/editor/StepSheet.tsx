@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { useFormatters } from '../../../context/FormatterContext';
 import { useServices } from '../../../context/ServicesContext';
 import type { Step } from '../../../domain/entities';
 import type { StepEntry } from '../../../domain/programs/stepEdits';
+import { createFormResolver } from '../../../utils/createFormResolver';
 
 import { StepActions } from './StepActions';
 import { StepFields } from './StepFields';
@@ -29,7 +29,7 @@ export function StepSheet({ draft, entry, onClose }: StepSheetProps): ReactNode 
   const { inputSchemas, quantities } = useFormatters();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: createFormValues(entry.step, quantities),
-    resolver: zodResolver(createStepSchema(inputSchemas)),
+    resolver: createFormResolver(createStepSchema(inputSchemas)),
   });
   const stepCount = draft.entries.length;
   const index = draft.entries.findIndex(({ key }) => key === entry.key);

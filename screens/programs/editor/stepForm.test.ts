@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { createRestStep } from '../../../domain/programs/steps';
 import { buildStep } from '../../../test/builders/recordBuilders';
 import { createI18n } from '../../../utils/i18n';
@@ -11,7 +13,7 @@ const quantities = new QuantityFormatter(t, 'en', 'metric');
 const schema = createStepSchema(new InputSchemas(t, quantities));
 
 function parseForm(changes: Partial<StepFormValues>) {
-  return schema.safeParse({ ...createFormValues(buildStep(), quantities), ...changes });
+  return v.safeParse(schema, { ...createFormValues(buildStep(), quantities), ...changes });
 }
 
 it.each([
@@ -19,7 +21,7 @@ it.each([
   buildStep({ kind: 'cooldown', target: 'time', value: 3725 }),
   createRestStep(90),
 ])('returns an untouched $kind step unchanged', (step) => {
-  expect(schema.parse(createFormValues(step, quantities))).toEqual(step);
+  expect(v.parse(schema, createFormValues(step, quantities))).toEqual(step);
 });
 
 it.each([
@@ -32,7 +34,7 @@ it.each([
   [{ pace: ' ' }, { paceS100: null }],
   [{ pace: '19.95' }, { paceS100: 20 }],
 ] as const)('reads %j as %j', (changes, expectedFields) => {
-  expect(parseForm(changes).data).toMatchObject(expectedFields);
+  expect(parseForm(changes).output).toMatchObject(expectedFields);
 });
 
 it.each([
@@ -43,13 +45,13 @@ it.each([
   ['pace', '1:75', 'Enter minutes and seconds, like 1:35, or just seconds.'],
   ['rest', '3601', 'It must be from 0:00 to 1:00:00.'],
 ])('rejects %s "%s" at its field', (fieldName, text, message) => {
-  expect(parseForm({ [fieldName]: text }).error.issues).toMatchObject([
-    { path: [fieldName], message },
+  expect(parseForm({ [fieldName]: text }).issues).toMatchObject([
+    { path: [{ key: fieldName }], message },
   ]);
 });
 
 it('ignores invalid text in the fields that a rest hides', () => {
-  const { data } = parseForm({ kind: 'rest', duration: '45', repeats: '', pace: 'fast' });
+  const { output } = parseForm({ kind: 'rest', duration: '45', repeats: '', pace: 'fast' });
 
-  expect(data).toMatchObject({ kind: 'rest', target: 'time', value: 45, paceS100: null });
+  expect(output).toMatchObject({ kind: 'rest', target: 'time', value: 45, paceS100: null });
 });

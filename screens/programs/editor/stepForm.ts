@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Step, STYLES } from '../../../domain/entities';
 import {
@@ -41,33 +41,33 @@ export function createFormValues(step: Step, quantities: QuantityFormatter): Ste
   };
 }
 
-export function createStepSchema(inputSchemas: InputSchemas): z.ZodType<Step, StepFormValues> {
+export function createStepSchema(
+  inputSchemas: InputSchemas,
+): v.GenericSchema<Partial<StepFormValues>, Step> {
   const duration = inputSchemas.createTimeSchema(DURATION_LIMITS_S);
   const distance = inputSchemas.createNumberSchema(DISTANCE_LIMITS);
-  const swimFields = z.object({
-    kind: z.enum(['warmup', 'swim', 'cooldown']),
-    style: z.enum(STYLES),
+  const swimFields = {
+    kind: v.picklist(['warmup', 'swim', 'cooldown']),
+    style: v.picklist(STYLES),
     repeats: inputSchemas.createNumberSchema(REPEAT_LIMITS),
     pace: allowBlank(inputSchemas.createTimeSchema(PACE_LIMITS_S100)),
     rest: allowBlank(inputSchemas.createTimeSchema(REST_LIMITS_S)),
-  });
+  };
 
-  return z
-    .transform((values: StepFormValues): unknown => values)
-    .pipe(
-      z.discriminatedUnion('kind', [
-        z.object({ kind: z.literal('rest'), duration }),
-        z.discriminatedUnion('target', [
-          swimFields.extend({ target: z.literal('distance'), distance }),
-          swimFields.extend({ target: z.literal('time'), duration }),
-        ]),
+  return v.pipe(
+    v.variant('kind', [
+      v.object({ kind: v.literal('rest'), duration }),
+      v.variant('target', [
+        v.object({ ...swimFields, target: v.literal('distance'), distance }),
+        v.object({ ...swimFields, target: v.literal('time'), duration }),
       ]),
-    )
-    .transform((fields): Step => {
+    ]),
+    v.transform((fields): Step => {
       if (fields.kind === 'rest') return createRestStep(fields.duration);
       const { kind, target, style, repeats, pace, rest } = fields;
       const value = fields.target === 'distance' ? fields.distance : fields.duration;
       const restDurationS = rest === 0 ? null : rest;
       return { kind, target, value, style, paceS100: pace, repeats, restDurationS };
-    });
+    }),
+  );
 }

@@ -1,7 +1,7 @@
 import { HttpStatusCode } from 'axios';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
@@ -20,7 +20,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const { http } = useAccount();
   const showToast = useToast();
   const { form, request } = useRequestForm({
-    schema: z.object({
+    schema: v.object({
       currentPassword: createPasswordSchema(t),
       newPassword: createNewPasswordSchema(t),
     }),

@@ -1,7 +1,7 @@
 import { HttpStatusCode } from 'axios';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
@@ -18,7 +18,7 @@ export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const deleteAccount = useSession((session) => session.deleteAccount);
   const { form, request } = useRequestForm({
-    schema: z.object({ password: createPasswordSchema(t) }),
+    schema: v.object({ password: createPasswordSchema(t) }),
     defaultValues: { password: '' },
     sendRequest: ({ password }) => deleteAccount(password),
     fieldErrors: [
