@@ -2,7 +2,7 @@ import { greatest, sort } from 'd3-array';
 
 import { DISTANCE_UNITS, type Style, STYLES } from '../entities';
 import type { Pool } from '../laps/lapFigures';
-import type { WorkoutSummary } from '../workouts/summary';
+import type { WorkoutAggregate, WorkoutSummary } from '../workouts/summary';
 
 import { sumMetricByStyle } from './metrics';
 
@@ -22,12 +22,10 @@ export function isSameVenue(left: Venue, right: Venue): boolean {
   return left.poolLength === right.poolLength && left.poolUnit === right.poolUnit;
 }
 
-export function filterByVenue(summaries: WorkoutSummary[], venue: Venue): WorkoutSummary[] {
-  if (venue === 'open_water') return summaries.filter(({ mode }) => mode === 'open_water');
+export function filterByVenue<Item extends WorkoutAggregate>(items: Item[], venue: Venue): Item[] {
+  if (venue === 'open_water') return items.filter(({ mode }) => mode === 'open_water');
   const { poolLength, poolUnit } = venue;
-  return summaries.filter(
-    (summary) => summary.poolLength === poolLength && summary.poolUnit === poolUnit,
-  );
+  return items.filter((item) => item.poolLength === poolLength && item.poolUnit === poolUnit);
 }
 
 /** Metre pools, then yard pools, each from short to long, then open water. */

@@ -7,7 +7,7 @@ import {
   type EpochDay,
   getWeekStartDay,
 } from '../calendar';
-import type { WorkoutSummary } from '../workouts/summary';
+import type { WorkoutAggregate } from '../workouts/summary';
 
 export type CalendarUnit = 'day' | 'week' | 'month' | 'year';
 
@@ -19,7 +19,7 @@ export interface DayRange {
 
 interface RangeGroup {
   range: DayRange;
-  summaries: WorkoutSummary[];
+  aggregates: WorkoutAggregate[];
 }
 
 /** The day, week, month or year that holds `day`. */
@@ -83,21 +83,21 @@ export function isDayInRange(day: EpochDay, range: DayRange): boolean {
   return day >= range.startDay && day <= range.endDay;
 }
 
-/** Gives each of `ranges`, which must be ascending and disjoint, the summaries of its days. */
-export function groupByRange(summaries: WorkoutSummary[], ranges: DayRange[]): RangeGroup[] {
-  const groups = ranges.map((range): RangeGroup => ({ range, summaries: [] }));
+/** Gives each of `ranges`, which must be ascending and disjoint, the aggregates of its days. */
+export function groupByRange(aggregates: WorkoutAggregate[], ranges: DayRange[]): RangeGroup[] {
+  const groups = ranges.map((range): RangeGroup => ({ range, aggregates: [] }));
   const startDay = ranges[0]?.startDay ?? 0;
   const endDay = ranges.at(-1)?.endDay ?? 0;
 
-  // Without a JIT compiler, a lookup table is several times faster than a search for each summary.
+  // Without a JIT compiler, a lookup table is several times faster than a search for each aggregate.
   const groupsByDayOffset = new Array<RangeGroup>(countDays({ startDay, endDay }));
   for (const group of groups) {
     const { range } = group;
     groupsByDayOffset.fill(group, range.startDay - startDay, range.endDay - startDay + 1);
   }
-  summaries.forEach((summary) => {
-    const dayOffset = summary.localDay - startDay;
-    if (dayOffset >= 0) groupsByDayOffset[dayOffset]?.summaries.push(summary);
+  aggregates.forEach((aggregate) => {
+    const dayOffset = aggregate.localDay - startDay;
+    if (dayOffset >= 0) groupsByDayOffset[dayOffset]?.aggregates.push(aggregate);
   });
   return groups;
 }

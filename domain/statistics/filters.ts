@@ -1,5 +1,5 @@
 import type { Mode } from '../entities';
-import type { WorkoutSummary } from '../workouts/summary';
+import type { WorkoutAggregate } from '../workouts/summary';
 
 import type { DayRange } from './dayRanges';
 
@@ -7,11 +7,17 @@ export type ModeFilter = Mode | 'all';
 
 export const MODE_FILTERS = ['all', 'pool', 'open_water'] as const satisfies ModeFilter[];
 
-export function filterByMode(summaries: WorkoutSummary[], mode: ModeFilter): WorkoutSummary[] {
-  return mode === 'all' ? summaries : summaries.filter((summary) => summary.mode === mode);
+export function filterByMode<Item extends WorkoutAggregate>(
+  items: Item[],
+  mode: ModeFilter,
+): Item[] {
+  return mode === 'all' ? items : items.filter((item) => item.mode === mode);
 }
 
-export function filterByRange(summaries: WorkoutSummary[], range: DayRange): WorkoutSummary[] {
+export function filterByRange<Item extends WorkoutAggregate>(
+  items: Item[],
+  range: DayRange,
+): Item[] {
   const { startDay, endDay } = range;
-  return summaries.filter(({ localDay }) => localDay >= startDay && localDay <= endDay);
+  return items.filter(({ localDay }) => localDay >= startDay && localDay <= endDay);
 }

@@ -5,7 +5,7 @@ import { type Style, STYLES } from '../entities';
 import { SECONDS_PER_HOUR } from '../units';
 import { sumValuesByStyle, type ValuesByStyle } from '../valuesByStyle';
 import { calculateCaloriesPerHour } from '../workouts/calories';
-import type { WorkoutSummary } from '../workouts/summary';
+import type { WorkoutAggregate } from '../workouts/summary';
 
 export const METRICS = ['distanceM', 'durationS', 'calories'] as const;
 export type Metric = (typeof METRICS)[number];
@@ -19,17 +19,17 @@ export interface StyleShare {
 
 /** A workout's calories follow from its own style, so its lap styles share them by time. */
 export function sumMetricByStyle(
-  summaries: WorkoutSummary[],
+  aggregates: WorkoutAggregate[],
   metric: Metric,
   currentWeightKg: number | null,
 ): ValuesByStyle {
   if (metric !== 'calories') {
-    return sumValuesByStyle(summaries, (summary) => summary.styleTotals[metric]);
+    return sumValuesByStyle(aggregates, (aggregate) => aggregate.styleTotals[metric]);
   }
   return sumValuesByStyle(
-    summaries,
-    (summary) => summary.styleTotals.durationS,
-    (summary) => calculateCaloriesPerHour(summary, currentWeightKg) / SECONDS_PER_HOUR,
+    aggregates,
+    (aggregate) => aggregate.styleTotals.durationS,
+    (aggregate) => calculateCaloriesPerHour(aggregate, currentWeightKg) / SECONDS_PER_HOUR,
   );
 }
 

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 
 import {
   buildDatedOpenWaterWorkout,
+  buildSummaryLists,
   parseDay,
   STATISTICS_SETTINGS,
 } from '../../test/builders/statisticsBuilders';
@@ -89,7 +90,12 @@ const caseArbitrary = fc
         kind === 'all' || (localDay >= period.startDay && localDay <= period.endDay),
     );
     return {
-      statistics: calculatePeriodStatistics(summaries, { period, metric, today, settings }),
+      statistics: calculatePeriodStatistics(buildSummaryLists(summaries), {
+        period,
+        metric,
+        today,
+        settings,
+      }),
       expectedSwimCount: periodSwims.length,
       expectedTotal: sum(periodSwims, ({ workout }) =>
         metric === 'calories' ? calculateCalories(workout, null) : workout[metric],

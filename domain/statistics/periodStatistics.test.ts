@@ -2,6 +2,7 @@ import { buildLap, buildLaps, buildPoolWorkout } from '../../test/builders/recor
 import {
   buildOpenWaterSummary,
   buildPoolSummary,
+  buildSummaryLists,
   parseDay,
   parseRange,
   STATISTICS_SETTINGS,
@@ -17,7 +18,7 @@ function calculateStatistics(
 ) {
   const today = parseDay(date);
   const period = getPeriod(kind, today, parseRange(date, date), STATISTICS_SETTINGS.firstWeekday);
-  return calculatePeriodStatistics(summaries, {
+  return calculatePeriodStatistics(buildSummaryLists(summaries), {
     period,
     metric,
     today,

@@ -3,12 +3,13 @@ import { sum } from 'd3-array';
 import type { EpochDay } from '../calendar';
 import type { Settings } from '../entities';
 import { sumValuesByStyle, type ValuesByStyle } from '../valuesByStyle';
-import type { WorkoutSummary } from '../workouts/summary';
+import type { WorkoutAggregate } from '../workouts/summary';
 
 import { type DayRange, groupByRange, splitRange } from './dayRanges';
 import { filterByRange } from './filters';
 import { listStyleShares, type Metric, type StyleShare, sumMetricByStyle } from './metrics';
 import { BUCKET_UNITS, getComparisonRange, type Period } from './periods';
+import { selectAggregates, type SummaryLists } from './summaryLists';
 import { calculateTotals, type Totals } from './totals';
 
 /** One bar: a day, week, month or year of a period. Values are in the chosen metric. */
@@ -36,26 +37,26 @@ interface PeriodStatisticsOptions {
   settings: Pick<Settings, 'firstWeekday' | 'weightKg'>;
 }
 
-/** `summaries` are newest first. */
 export function calculatePeriodStatistics(
-  summaries: WorkoutSummary[],
+  lists: SummaryLists,
   options: PeriodStatisticsOptions,
 ): PeriodStatistics {
   const { period, today, settings } = options;
-  const periodSummaries = filterByRange(summaries, period);
-  const bucketRanges = splitRange(period, BUCKET_UNITS[period.kind], settings.firstWeekday);
-  const buckets = groupByRange(periodSummaries, bucketRanges).map((group) =>
-    createBucket(group.range, group.summaries, options),
+  const bucketUnit = BUCKET_UNITS[period.kind];
+  const aggregates = filterByRange(selectAggregates(lists, bucketUnit), period);
+  const bucketRanges = splitRange(period, bucketUnit, settings.firstWeekday);
+  const buckets = groupByRange(aggregates, bucketRanges).map((group) =>
+    createBucket(group.range, group.aggregates, options),
   );
   const previousRange = getComparisonRange(period, today, settings.firstWeekday);
-  const previousSwim = summaries.find(({ localDay }) => localDay < period.startDay);
+  const previousSwim = lists.summaries.find(({ localDay }) => localDay < period.startDay);
 
   return {
-    ...calculateTotals(periodSummaries),
+    ...calculateTotals(aggregates),
     value: sum(buckets, ({ value }) => value),
     previousValue:
       previousRange &&
-      createBucket(previousRange, filterByRange(summaries, previousRange), options).value,
+      createBucket(previousRange, filterByRange(lists.summaries, previousRange), options).value,
     previousSwimDay: previousSwim?.localDay ?? null,
     buckets,
     styleShares: listStyleShares(sumValuesByStyle(buckets, ({ valuesByStyle }) => valuesByStyle)),
@@ -64,13 +65,13 @@ export function calculatePeriodStatistics(
 
 function createBucket(
   range: DayRange,
-  summaries: WorkoutSummary[],
+  aggregates: WorkoutAggregate[],
   { metric, settings }: PeriodStatisticsOptions,
 ): Bucket {
-  const valuesByStyle = sumMetricByStyle(summaries, metric, settings.weightKg);
+  const valuesByStyle = sumMetricByStyle(aggregates, metric, settings.weightKg);
   return {
     ...range,
-    swimCount: summaries.length,
+    swimCount: calculateTotals(aggregates).swimCount,
     value: sum(Object.values(valuesByStyle)),
     valuesByStyle,
   };

@@ -1,6 +1,6 @@
 import type { DistanceUnit } from '../entities';
 import { calculatePace } from '../pace';
-import type { WorkoutSummary } from '../workouts/summary';
+import type { WorkoutAggregate } from '../workouts/summary';
 
 import { type DayRange, groupByRange } from './dayRanges';
 
@@ -14,24 +14,26 @@ export interface Totals {
 
 export type RangeTotals = DayRange & Totals;
 
-export function calculateTotals(summaries: WorkoutSummary[]): Totals {
+export function calculateTotals(aggregates: WorkoutAggregate[]): Totals {
+  let swimCount = 0;
   let distanceM = 0;
   let durationS = 0;
   let untrackedDurationS = 0;
-  for (const summary of summaries) {
-    distanceM += summary.distanceM;
-    durationS += summary.durationS;
-    if (summary.distanceM === 0) untrackedDurationS += summary.durationS;
+  for (const aggregate of aggregates) {
+    swimCount += aggregate.swimCount ?? 1;
+    distanceM += aggregate.distanceM;
+    durationS += aggregate.durationS;
+    if (aggregate.distanceM === 0) untrackedDurationS += aggregate.durationS;
   }
-  return { swimCount: summaries.length, distanceM, durationS, untrackedDurationS };
+  return { swimCount, distanceM, durationS, untrackedDurationS };
 }
 
 export function calculateRangeTotals(
-  summaries: WorkoutSummary[],
+  aggregates: WorkoutAggregate[],
   ranges: DayRange[],
 ): RangeTotals[] {
-  return groupByRange(summaries, ranges).map((group) =>
-    Object.assign(calculateTotals(group.summaries), group.range),
+  return groupByRange(aggregates, ranges).map((group) =>
+    Object.assign(calculateTotals(group.aggregates), group.range),
   );
 }
 

@@ -2,6 +2,7 @@ import { buildLaps } from '../../test/builders/recordBuilders';
 import {
   buildOpenWaterSummary,
   buildPoolSummary,
+  buildSummaryLists,
   FREE_25_M,
   parseRange,
   STATISTICS_SETTINGS,
@@ -18,14 +19,16 @@ const OPTIONS = {
 };
 
 function listValues(summaries, overrides = {}) {
-  return calculateTrend(summaries, { ...OPTIONS, ...overrides }).points.map(({ value }) => value);
+  return calculateTrend(buildSummaryLists(summaries), { ...OPTIONS, ...overrides }).points.map(
+    ({ value }) => value,
+  );
 }
 
 describe('calculateTrend', () => {
   it('keeps the slot of a month without swims', () => {
     const summaries = [buildPoolSummary('2026-03-02'), buildPoolSummary('2026-01-05')];
 
-    expect(calculateTrend(summaries, OPTIONS).points).toMatchObject([
+    expect(calculateTrend(buildSummaryLists(summaries), OPTIONS).points).toMatchObject([
       { slotIndex: 0 },
       { slotIndex: 2 },
     ]);
@@ -85,7 +88,11 @@ describe('calculateTrend', () => {
     ({ periodKind, firstDate, ...expected }) => {
       const range = parseRange(firstDate, '2026-12-31');
 
-      const { unit, slots } = calculateTrend([], { ...OPTIONS, periodKind, range });
+      const { unit, slots } = calculateTrend(buildSummaryLists([]), {
+        ...OPTIONS,
+        periodKind,
+        range,
+      });
 
       expect({ unit, slotCount: slots.length }).toEqual(expected);
     },
@@ -103,7 +110,7 @@ describe('calculateImprovement', () => {
       buildPoolSummary('2026-05-04', buildLaps(4, { durationS: 31 })),
       buildPoolSummary('2026-01-05'),
     ];
-    const trend = calculateTrend(summaries, OPTIONS);
+    const trend = calculateTrend(buildSummaryLists(summaries), OPTIONS);
 
     expect(calculateImprovement(trend, trend.points[pointIndex])).toBe(expected);
   });

@@ -3,7 +3,7 @@ import type { DistanceUnit, Settings, UnitSystem } from '../entities';
 import { calculateLapPace, calculateSwolf, type LapTotals, sumLaps } from '../laps/lapFigures';
 import { roundHalfUp } from '../rounding';
 import { getDistanceUnit } from '../units';
-import type { WorkoutSummary } from '../workouts/summary';
+import type { WorkoutAggregate } from '../workouts/summary';
 
 import { type Category, filterByVenue, type Venue } from './categories';
 import {
@@ -15,6 +15,7 @@ import {
   listRecentRanges,
 } from './dayRanges';
 import { MONTHS_PER_YEAR, type PeriodKind } from './periods';
+import { selectAggregates, type SummaryLists } from './summaryLists';
 import { calculateAveragePace, calculateTotals } from './totals';
 
 /** A history up to this long has too few weeks for a line, and is shown by day. */
@@ -57,13 +58,13 @@ export function getPaceUnit(venue: Venue, units: UnitSystem): DistanceUnit {
   return venue === 'open_water' ? getDistanceUnit(units) : venue.poolUnit;
 }
 
-export function calculateTrend(summaries: WorkoutSummary[], options: TrendOptions): Trend {
+export function calculateTrend(lists: SummaryLists, options: TrendOptions): Trend {
   const { category, periodKind, range, settings } = options;
   const { unit, slotCount } = selectTrendWindow(periodKind, range);
   const slots = listRecentRanges(unit, slotCount, range.endDay, settings.firstWeekday);
-  const groups = groupByRange(filterByVenue(summaries, category.venue), slots);
-  const points = groups.flatMap((group, slotIndex) => {
-    const value = calculateTrendValue(group.summaries, options);
+  const aggregates = filterByVenue(selectAggregates(lists, unit), category.venue);
+  const points = groupByRange(aggregates, slots).flatMap((group, slotIndex) => {
+    const value = calculateTrendValue(group.aggregates, options);
     return value === null ? [] : { ...group.range, slotIndex, value };
   });
   return { unit, slots, points };
@@ -91,20 +92,20 @@ function selectTrendWindow(periodKind: PeriodKind, range: DayRange): TrendWindow
 }
 
 function calculateTrendValue(
-  summaries: WorkoutSummary[],
+  aggregates: WorkoutAggregate[],
   { category: { style, venue }, measure, settings }: TrendOptions,
 ): number | null {
   if (venue === 'open_water') {
     if (measure === 'swolf') return null;
-    const styleSummaries = summaries.filter((summary) => summary.style === style);
+    const styleAggregates = aggregates.filter((aggregate) => aggregate.style === style);
     return calculateAveragePace(
-      calculateTotals(styleSummaries),
+      calculateTotals(styleAggregates),
       getPaceUnit(venue, settings.units),
     );
   }
 
   const totals = sumLaps(
-    summaries.map((summary) => summary.fullStrokeTotals[style] ?? ZERO_TOTALS),
+    aggregates.map((aggregate) => aggregate.fullStrokeTotals[style] ?? ZERO_TOTALS),
   );
   if (measure === 'pace') return calculateLapPace(totals, venue);
   const swolf = calculateSwolf([totals]);

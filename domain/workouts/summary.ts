@@ -20,28 +20,25 @@ interface StyleTotals {
   durationS: ValuesByStyle;
 }
 
-type CopiedField =
-  | 'id'
-  | 'serial'
-  | 'mode'
-  | 'startAt'
-  | 'utcOffsetMin'
-  | 'durationS'
-  | 'elapsedDurationS'
-  | 'distanceM'
-  | 'poolLength'
-  | 'poolUnit'
-  | 'style'
-  | 'weightKg'
-  | 'programId'
-  | 'courseId';
+type AggregateField =
+  'mode' | 'durationS' | 'distanceM' | 'poolLength' | 'poolUnit' | 'style' | 'weightKg';
 
-/** What lists, Statistics and the CSV export need of a workout, so that they read no laps or tracks. */
-export interface WorkoutSummary extends Pick<Workout, CopiedField> {
+/** What totals and trends need of one workout, or of several that `aggregateByMonth` summed. */
+export interface WorkoutAggregate extends Pick<Workout, AggregateField> {
+  /** Absent for one workout. */
+  swimCount?: number;
+  /** The day of the newest workout. */
   localDay: EpochDay;
   styleTotals: StyleTotals;
   /** Without kicks and drills, for the pace and SWOLF trends. Empty for open water. */
   fullStrokeTotals: Partial<Record<Style, LapTotals>>;
+}
+
+type SummaryField =
+  'id' | 'serial' | 'startAt' | 'utcOffsetMin' | 'elapsedDurationS' | 'programId' | 'courseId';
+
+/** What lists, Statistics and the CSV export need of a workout, so that they read no laps or tracks. */
+export interface WorkoutSummary extends WorkoutAggregate, Pick<Workout, SummaryField> {
   /** Empty for open water. */
   bestDurationsS: BestDurationsS;
 }

@@ -5,18 +5,13 @@ import { StyleSheet } from 'react-native';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { WorkoutRow } from '../../components/WorkoutRow';
-import { useAccountData } from '../../context/AccountContext';
 import { SIZES } from '../../context/theme';
-import { filterByMode, type ModeFilter } from '../../domain/statistics/filters';
 import { findLongestSwims } from '../../domain/statistics/personalBests';
+import type { WorkoutSummary } from '../../domain/workouts/summary';
 
-export function LongestSwimCard({ mode }: { mode: ModeFilter }): ReactNode {
+export function LongestSwimCard({ summaries }: { summaries: WorkoutSummary[] }): ReactNode {
   const { t } = useTranslation();
-  const candidates = useAccountData((data) => data.bestCandidates);
-  const longestSwims = useMemo(
-    () => filterByMode(findLongestSwims(candidates), mode),
-    [candidates, mode],
-  );
+  const longestSwims = useMemo(() => findLongestSwims(summaries), [summaries]);
   if (longestSwims.length === 0) return null;
 
   return (

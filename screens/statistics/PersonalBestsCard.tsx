@@ -4,25 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
-import { useAccountData } from '../../context/AccountContext';
 import { useToday } from '../../context/TodayContext';
 import { DAYS_PER_WEEK } from '../../domain/calendar';
 import type { Category } from '../../domain/statistics/categories';
 import { findPersonalBests } from '../../domain/statistics/personalBests';
+import type { WorkoutSummary } from '../../domain/workouts/summary';
 
 import { BestTimeList } from './BestTimeList';
 
 interface PersonalBestsCardProps {
+  summaries: WorkoutSummary[];
   category: Category;
   categoryPicker: ReactNode;
 }
 
 /** All-time bests, whatever the period on screen. */
-export function PersonalBestsCard({ category, categoryPicker }: PersonalBestsCardProps): ReactNode {
+export function PersonalBestsCard({
+  summaries,
+  category,
+  categoryPicker,
+}: PersonalBestsCardProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const candidates = useAccountData((data) => data.bestCandidates);
-  const bests = useMemo(() => findPersonalBests(candidates, category), [candidates, category]);
+  const bests = useMemo(() => findPersonalBests(summaries, category), [category, summaries]);
 
   return (
     <Card>

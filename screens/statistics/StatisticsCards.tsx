@@ -11,7 +11,7 @@ import {
   type PeriodKind,
 } from '../../domain/statistics/periods';
 import { calculatePeriodStatistics } from '../../domain/statistics/periodStatistics';
-import type { WorkoutSummary } from '../../domain/workouts/summary';
+import type { SummaryLists } from '../../domain/statistics/summaryLists';
 
 import { CategoryPicker } from './CategoryPicker';
 import { CriticalSpeedCard } from './CriticalSpeedCard';
@@ -28,11 +28,12 @@ import { useCategory } from './useCategory';
 
 interface StatisticsCardsProps {
   /** Already filtered by `mode`. */
-  summaries: WorkoutSummary[];
+  lists: SummaryLists;
   mode: ModeFilter;
 }
 
-export function StatisticsCards({ summaries, mode }: StatisticsCardsProps): ReactNode {
+export function StatisticsCards({ lists, mode }: StatisticsCardsProps): ReactNode {
+  const { summaries, bestCandidates } = lists;
   const settings = useSettings();
   const today = useToday();
   const [periodKind, setPeriodKind] = useState<PeriodKind>('week');
@@ -42,7 +43,7 @@ export function StatisticsCards({ summaries, mode }: StatisticsCardsProps): Reac
 
   const historyRange = useMemo(() => getHistoryRange(summaries, today), [summaries, today]);
   const period = getPeriod(periodKind, periodDay, historyRange, settings.firstWeekday);
-  const statistics = calculatePeriodStatistics(summaries, { period, metric, today, settings });
+  const statistics = calculatePeriodStatistics(lists, { period, metric, today, settings });
   const lastDay = Math.min(period.endDay, historyRange.endDay);
   const categoryPicker = (
     <CategoryPicker summaries={summaries} category={category} onChange={setCategory} />
@@ -86,7 +87,7 @@ export function StatisticsCards({ summaries, mode }: StatisticsCardsProps): Reac
       )}
       {statistics.value > 0 && <StylesCard statistics={statistics} metric={metric} />}
       <TrendCard
-        summaries={summaries}
+        lists={lists}
         category={category}
         periodKind={periodKind}
         startDay={historyRange.startDay}
@@ -94,8 +95,12 @@ export function StatisticsCards({ summaries, mode }: StatisticsCardsProps): Reac
         categoryPicker={categoryPicker}
       />
       <SwimDaysCard summaries={summaries} lastDay={lastDay} mode={mode} />
-      <PersonalBestsCard category={category} categoryPicker={categoryPicker} />
-      <LongestSwimCard mode={mode} />
+      <PersonalBestsCard
+        summaries={bestCandidates}
+        category={category}
+        categoryPicker={categoryPicker}
+      />
+      <LongestSwimCard summaries={bestCandidates} />
       <CriticalSpeedCard summaries={summaries} category={category} />
     </>
   );

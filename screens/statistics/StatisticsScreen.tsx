@@ -1,5 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Chip, ChipGroup } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
@@ -7,7 +8,8 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { useBackupRefreshControl } from '../../components/useBackupRefreshControl';
 import { useAccountData } from '../../context/AccountContext';
-import { filterByMode, type ModeFilter } from '../../domain/statistics/filters';
+import type { ModeFilter } from '../../domain/statistics/filters';
+import { filterListsByMode } from '../../domain/statistics/summaryLists';
 import { EmptyHistory } from '../history/EmptyHistory';
 
 import { ModeFilterSheet } from './ModeFilterSheet';
@@ -15,16 +17,22 @@ import { StatisticsCards } from './StatisticsCards';
 
 export function StatisticsScreen(): ReactNode {
   const { t } = useTranslation();
-  const allSummaries = useAccountData((data) => data.summaries);
+  const allLists = useAccountData(
+    useShallow(({ summaries, bestCandidates, monthlyAggregates }) => ({
+      summaries,
+      bestCandidates,
+      monthlyAggregates,
+    })),
+  );
   const refreshControl = useBackupRefreshControl();
   const [mode, setMode] = useState<ModeFilter>('all');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const summaries = useMemo(() => filterByMode(allSummaries, mode), [allSummaries, mode]);
+  const lists = useMemo(() => filterListsByMode(allLists, mode), [allLists, mode]);
   const isFiltered = mode !== 'all';
 
   const header = (
     <StackHeader title={t('common.statistics')}>
-      {allSummaries.length > 0 && (
+      {allLists.summaries.length > 0 && (
         <IconButton
           icon={isFiltered ? 'funnel' : 'funnel-outline'}
           color={isFiltered ? 'accent' : 'textPrimary'}
@@ -47,8 +55,8 @@ export function StatisticsScreen(): ReactNode {
           />
         </ChipGroup>
       )}
-      {summaries.length > 0 ? (
-        <StatisticsCards summaries={summaries} mode={mode} />
+      {lists.summaries.length > 0 ? (
+        <StatisticsCards lists={lists} mode={mode} />
       ) : (
         <EmptyHistory
           message={t('statistics.empty')}

@@ -9,20 +9,20 @@ import { useSettings } from '../../context/AccountContext';
 import type { Category } from '../../domain/statistics/categories';
 import type { DayRange } from '../../domain/statistics/dayRanges';
 import type { PeriodKind } from '../../domain/statistics/periods';
+import type { SummaryLists } from '../../domain/statistics/summaryLists';
 import { calculateTrend, TREND_MEASURES, type TrendMeasure } from '../../domain/statistics/trends';
-import type { WorkoutSummary } from '../../domain/workouts/summary';
 
 import { TrendChart } from './TrendChart';
 
 interface TrendCardProps extends DayRange {
-  summaries: WorkoutSummary[];
+  lists: SummaryLists;
   category: Category;
   categoryPicker: ReactNode;
   periodKind: PeriodKind;
 }
 
 export function TrendCard({
-  summaries,
+  lists,
   category,
   categoryPicker,
   periodKind,
@@ -36,8 +36,8 @@ export function TrendCard({
   const measure = isPool ? poolMeasure : 'pace';
   const trend = useMemo(() => {
     const range = { startDay, endDay };
-    return calculateTrend(summaries, { category, measure, periodKind, range, settings });
-  }, [category, endDay, measure, periodKind, settings, startDay, summaries]);
+    return calculateTrend(lists, { category, measure, periodKind, range, settings });
+  }, [category, endDay, measure, periodKind, settings, startDay, lists]);
 
   return (
     <Card>

@@ -15,10 +15,7 @@ export function formatRangeTitle(range: DayRange, dates: DateFormatter): string 
   if (dayCount === 1) return dates.formatDay(startDay);
   if (dayCount <= DAYS_PER_WEEK) return dates.formatDayRange(startDay, endDay);
   if (dayCount > MAX_DAYS_PER_MONTH) return dates.formatDayFields(startDay, { year: 'numeric' });
-
-  // Spanish month names are in lower case.
-  const month = dates.formatDayFields(startDay, { month: 'long', year: 'numeric' });
-  return month.charAt(0).toUpperCase() + month.slice(1);
+  return dates.formatDayTitle(startDay, { month: 'long', year: 'numeric' });
 }
 
 /** The text under a bar: "Fri", "7–13", "S" or "2026". */

@@ -1,6 +1,6 @@
 import type { ExportLink } from '../../domain/entities';
 import type { RecordKind, RecordTypes } from '../../domain/records';
-import type { WorkoutSummary } from '../../domain/workouts/summary';
+import type { SummaryLists } from '../../domain/statistics/summaryLists';
 
 /** The kinds that are small enough to keep in memory whole. */
 export type CachedKind = Exclude<RecordKind, 'workouts'>;
@@ -32,13 +32,6 @@ export interface Pairing {
   deviceIdsBySerial: Record<string, string>;
   /** The workouts whose download to this phone has failed. */
   unreadableWorkoutIds: string[];
-}
-
-/** Newest first, without deleted workouts. */
-export interface SummaryLists {
-  summaries: WorkoutSummary[];
-  /** The best swims of each month. They include every personal best, and are faster to search. */
-  bestCandidates: WorkoutSummary[];
 }
 
 /** Everything of an account that is held in memory. Full workouts are read on demand. */

@@ -1,5 +1,6 @@
 import { generateWorkouts } from '../../dev/demo/benchmarkHistory';
 import { findPersonalBestWorkoutIds } from '../../domain/statistics/personalBests';
+import { calculateTotals } from '../../domain/statistics/totals';
 import { summarizeWorkout } from '../../domain/workouts/summary';
 import { createWorkoutTombstone } from '../../domain/workouts/tombstone';
 import { buildLaps } from '../../test/builders/recordBuilders';
@@ -57,5 +58,27 @@ describe('bestCandidates', () => {
     expect(findPersonalBestWorkoutIds(bestCandidates)).toEqual(
       findPersonalBestWorkoutIds(summaries),
     );
+  });
+});
+
+describe('monthlyAggregates', () => {
+  it('leaves out a deleted workout', async () => {
+    const index = await loadIndex();
+    index.indexWorkouts([FASTER_WORKOUT, SLOWER_WORKOUT]);
+
+    index.indexWorkouts([createWorkoutTombstone(FASTER_WORKOUT)]);
+
+    expect(index.getSummaryLists().monthlyAggregates).toMatchObject([{ durationS: 120 }]);
+  });
+
+  it('covers a shard that was stored without aggregates', async () => {
+    const summaries = [SLOWER_WORKOUT, FASTER_WORKOUT].map(summarizeWorkout);
+
+    const index = await loadIndex({ 'summaries/2026-09': { summaries, deletedIds: [] } });
+
+    expect(calculateTotals(index.getSummaryLists().monthlyAggregates)).toMatchObject({
+      swimCount: 2,
+      durationS: 220,
+    });
   });
 });

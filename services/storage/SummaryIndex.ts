@@ -1,18 +1,25 @@
 import { descending, group, permute } from 'd3-array';
 
 import type { Workout } from '../../domain/entities';
+import { aggregateByMonth } from '../../domain/statistics/aggregates';
 import { findPersonalBestWorkoutIds } from '../../domain/statistics/personalBests';
-import { summarizeWorkout, type WorkoutSummary } from '../../domain/workouts/summary';
+import type { SummaryLists } from '../../domain/statistics/summaryLists';
+import {
+  summarizeWorkout,
+  type WorkoutAggregate,
+  type WorkoutSummary,
+} from '../../domain/workouts/summary';
 
-import type { SummaryLists } from './AccountData';
 import { getShardKey, SHARD_KEY_PREFIX } from './layout';
 import type { UserStorage } from './UserStorage';
 
+/** The optional fields are derived. Where one is absent, `summaries` give the same figures. */
 interface Shard {
   /** Newest first. */
   summaries: WorkoutSummary[];
-  /** The `summaries` that hold a best within this shard. Without it, all are candidates. */
+  /** The `summaries` that hold a best within this shard. */
   bestIndexes?: number[];
+  aggregates?: WorkoutAggregate[];
   deletedIds: string[];
 }
 
@@ -40,6 +47,7 @@ export class SummaryIndex {
     return {
       summaries: concatLists(shards.map(({ summaries }) => summaries)),
       bestCandidates: concatLists(shards.map(listBestCandidates)),
+      monthlyAggregates: concatLists(shards.map((shard) => shard.aggregates ?? shard.summaries)),
     };
   }
 
@@ -68,8 +76,8 @@ export class SummaryIndex {
 }
 
 /** This runs after every write, and `concat` copies much faster than `flat`. */
-function concatLists(lists: WorkoutSummary[][]): WorkoutSummary[] {
-  return new Array<WorkoutSummary>().concat(...lists);
+function concatLists<Item>(lists: Item[][]): Item[] {
+  return new Array<Item>().concat(...lists);
 }
 
 function listBestCandidates({ summaries, bestIndexes }: Shard): WorkoutSummary[] {
@@ -88,7 +96,7 @@ function updateShard(shard: Shard, workouts: Workout[]): Shard {
 
   const bestIds = findPersonalBestWorkoutIds(summaries);
   const bestIndexes = summaries.flatMap(({ id }, index) => (bestIds.has(id) ? index : []));
-  return { summaries, bestIndexes, deletedIds };
+  return { summaries, bestIndexes, aggregates: aggregateByMonth(summaries), deletedIds };
 }
 
 function compareNewestFirst(left: WorkoutSummary, right: WorkoutSummary): number {

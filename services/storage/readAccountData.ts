@@ -1,13 +1,7 @@
 import { getRecordId, type RecordTypes } from '../../domain/records';
+import type { SummaryLists } from '../../domain/statistics/summaryLists';
 
-import type {
-  AccountData,
-  CachedKind,
-  Pairing,
-  PullState,
-  RecordReference,
-  SummaryLists,
-} from './AccountData';
+import type { AccountData, CachedKind, Pairing, PullState, RecordReference } from './AccountData';
 import { getRecordKey, QUEUE_KEY_PREFIX } from './layout';
 import type { UserStorage } from './UserStorage';
 

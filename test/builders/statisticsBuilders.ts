@@ -1,7 +1,8 @@
 import { convertUtcDateToDay } from '../../domain/calendar';
 import type { Lap, Workout } from '../../domain/entities';
+import { aggregateByMonth } from '../../domain/statistics/aggregates';
 import type { PoolRecording } from '../../domain/workouts/recording';
-import { summarizeWorkout } from '../../domain/workouts/summary';
+import { summarizeWorkout, type WorkoutSummary } from '../../domain/workouts/summary';
 
 import { buildLaps, buildPoolWorkout, buildSet } from './recordBuilders';
 import { buildWorkoutFromFixes } from './workoutBuilders';
@@ -42,4 +43,8 @@ export function buildPoolSummary(...parameters: Parameters<typeof buildDatedWork
 
 export function buildOpenWaterSummary(date: string, overrides: Partial<Workout> = {}) {
   return summarizeWorkout(buildDatedOpenWaterWorkout(date, overrides));
+}
+
+export function buildSummaryLists(summaries: WorkoutSummary[]) {
+  return { summaries, bestCandidates: summaries, monthlyAggregates: aggregateByMonth(summaries) };
 }
