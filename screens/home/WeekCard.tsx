@@ -38,7 +38,10 @@ export function WeekCard(): ReactNode {
       value: quantities.formatTotalDistanceParts(totals.distanceM),
     },
     { label: t('common.figures.time'), value: quantities.formatDurationParts(totals.durationS) },
-    { label: t('common.figures.swims'), value: quantities.formatNumber(totals.swimCount) },
+    {
+      label: t('common.figures.swims', { count: totals.swimCount }),
+      value: quantities.formatNumber(totals.swimCount),
+    },
   ];
 
   return (

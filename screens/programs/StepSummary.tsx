@@ -30,7 +30,7 @@ export function StepSummary({ step, unit }: { step: Step; unit: DistanceUnit }):
               {quantities.formatPace(step.paceS100)}
             </Text>
             <Text variant="caption" color="textSecondary" align="right">
-              {t('programs.step.per100', { unit })}
+              {t('common.units.per100', { unit })}
             </Text>
           </View>
         )}

@@ -34,7 +34,7 @@ export function CriticalSpeedCard({ summaries, category }: CriticalSpeedCardProp
   );
   if (category.venue === 'open_water') return null;
 
-  const unit = t('statistics.per100', { unit: category.venue.poolUnit });
+  const unit = t('common.units.per100', { unit: category.venue.poolUnit });
   return (
     <Card isInverse={speed !== null}>
       <SectionHeader

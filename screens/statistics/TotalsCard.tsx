@@ -23,7 +23,10 @@ export function TotalsCard({ totals, metric }: TotalsCardProps): ReactNode {
   const unit = getDistanceUnit(useSettings().units);
   const paceS100 = calculateAveragePace(totals, unit);
   const stats = [
-    { label: t('common.figures.swims'), value: quantities.formatNumber(totals.swimCount) },
+    {
+      label: t('common.figures.swims', { count: totals.swimCount }),
+      value: quantities.formatNumber(totals.swimCount),
+    },
     { label: t(METRIC_LABEL_KEYS[metric]), value: formatParts(totals[metric]) },
     { label: t('common.figures.pacePer100', { unit }), value: quantities.formatPace(paceS100) },
   ];

@@ -48,7 +48,7 @@ export function useTrendFormat(trend: Trend, measure: TrendMeasure, venue: Venue
     valueAxis: createTrendAxis(trend, measure, quantities),
     formatParts: (value) => [
       measure === 'pace'
-        ? { value: quantities.formatPace(value), unit: t('statistics.per100', { unit }) }
+        ? { value: quantities.formatPace(value), unit: t('common.units.per100', { unit }) }
         : { value: quantities.formatNumber(value, 1), unit: '' },
     ],
   };
