@@ -24,7 +24,7 @@ interface PeriodCaptionProps {
 
 /**
  * Compares a period's total with the previous period's. The first period says when the history
- * began instead, and a period without swims leads to the swim before it.
+ * began instead, and a period without swims links to the swim before it, else to the first swim.
  */
 export function PeriodCaption({
   period,
@@ -39,21 +39,23 @@ export function PeriodCaption({
   const phase = isDayInRange(useToday(), period) ? 'current' : 'past';
   const { value, previousValue, previousSwimDay } = statistics;
 
+  if (statistics.swimCount === 0) {
+    const swimDay = previousSwimDay ?? firstSwimDay;
+    const labelKey = previousSwimDay === null ? 'firstSwim' : 'previousSwim';
+    return (
+      <InlineButton
+        label={t(`statistics.${labelKey}`, { day: dates.formatDay(swimDay, 'short') })}
+        icon="chevron-forward"
+        color="accent"
+        onPress={() => onChangeDay(swimDay)}
+      />
+    );
+  }
   if (period.kind === 'all' || previousValue === null || previousSwimDay === null) {
     return (
       <Text variant="caption" color="textSecondary">
         {t('statistics.since', { day: dates.formatDay(firstSwimDay, 'short') })}
       </Text>
-    );
-  }
-  if (statistics.swimCount === 0) {
-    return (
-      <InlineButton
-        label={t('statistics.previousSwim', { day: dates.formatDay(previousSwimDay, 'short') })}
-        icon="chevron-forward"
-        color="accent"
-        onPress={() => onChangeDay(previousSwimDay)}
-      />
     );
   }
   return (

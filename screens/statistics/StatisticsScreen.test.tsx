@@ -6,7 +6,7 @@ import {
   buildDatedOpenWaterWorkout,
   buildDatedWorkout,
 } from '../../test/builders/statisticsBuilders';
-import { pressButton, pressElement, renderSignedInApp } from '../../test/renderApp';
+import { openTab, pressButton, pressElement, renderSignedInApp } from '../../test/renderApp';
 
 /** The test clock's date, a Friday. */
 const TODAY = '2026-09-11';
@@ -16,6 +16,15 @@ async function openStatistics(workouts, settings = {}) {
   await pressButton('Statistics');
   return app;
 }
+
+it('opens from History', async () => {
+  await renderSignedInApp({ workouts: [buildDatedWorkout(TODAY)] });
+  await openTab('History');
+
+  await pressButton('Statistics');
+
+  expect(screen.getByRole('heading', { name: 'Statistics' })).toBeOnTheScreen();
+});
 
 describe('Statistics of a period', () => {
   it('compares this week with the same point of last week', async () => {
@@ -39,6 +48,17 @@ describe('Statistics of a period', () => {
     await pressButton('Previous swim: Jul 8');
 
     expect(screen.getByRole('heading', { name: 'Jul 6 – Jul 12' })).toBeOnTheScreen();
+  });
+
+  it('leads from a period before the first swim of a mode to that swim', async () => {
+    await openStatistics([buildDatedOpenWaterWorkout(TODAY), buildDatedWorkout('2026-09-04')]);
+    await pressButton('Previous period');
+    await pressButton('Filter by mode');
+    await pressElement('radio', 'Open water');
+
+    await pressButton('First swim: Sep 11');
+
+    expect(screen.getByRole('heading', { name: 'Sep 7 – Sep 13' })).toBeOnTheScreen();
   });
 
   it('pages back to the previous week', async () => {
