@@ -1,7 +1,14 @@
 import { buildLaps } from '../../test/builders/recordBuilders';
-import { buildOpenWaterSummary, buildPoolSummary } from '../../test/builders/statisticsBuilders';
+import {
+  buildOpenWaterSummary,
+  buildPoolSummary,
+  parseDay,
+} from '../../test/builders/statisticsBuilders';
 
-import { calculateAveragePace, calculateTotals } from './totals';
+import { listRecentRanges } from './dayRanges';
+import { calculateAveragePace, calculateRangeTotals, calculateTotals } from './totals';
+
+const MONDAY = 1;
 
 it('averages pace as total time over total distance', () => {
   const totals = calculateTotals([
@@ -18,6 +25,18 @@ it('gives the pace per 100 yd', () => {
   ]);
 
   expect(calculateAveragePace(totals, 'yd')).toBe(120);
+});
+
+it('totals recent weeks oldest first, with 0 for a week without a swim', () => {
+  const dates = ['2026-09-09', '2026-09-07', '2026-08-30', '2026-08-23'];
+  const summaries = dates.map((date) => buildPoolSummary(date));
+  const weeks = listRecentRanges('week', 3, parseDay('2026-09-11'), MONDAY);
+
+  expect(calculateRangeTotals(summaries, weeks)).toMatchObject([
+    { startDay: parseDay('2026-08-24'), distanceM: 500 },
+    { startDay: parseDay('2026-08-31'), distanceM: 0 },
+    { startDay: parseDay('2026-09-07'), distanceM: 1000 },
+  ]);
 });
 
 describe('with a swim without a GPS fix', () => {

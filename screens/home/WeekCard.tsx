@@ -9,7 +9,8 @@ import { StatGrid } from '../../components/StatGrid';
 import { useAccountData, useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
 import { useToday } from '../../context/TodayContext';
-import { getWeekStartDay } from '../../domain/calendar';
+import { getCalendarRange } from '../../domain/statistics/dayRanges';
+import { filterByRange } from '../../domain/statistics/filters';
 import { calculateTotals } from '../../domain/statistics/totals';
 
 import { WeeklyDistanceChart } from './WeeklyDistanceChart';
@@ -21,16 +22,11 @@ export function WeekCard(): ReactNode {
   const { quantities } = useFormatters();
   const { firstWeekday, homeChart, weeklyGoalM } = useSettings();
   const summaries = useAccountData((data) => data.summaries);
-  const weekStartDay = getWeekStartDay(useToday(), firstWeekday);
+  const today = useToday();
 
   const totals = useMemo(
-    () =>
-      calculateTotals(
-        summaries.filter(
-          ({ localDay }) => getWeekStartDay(localDay, firstWeekday) === weekStartDay,
-        ),
-      ),
-    [firstWeekday, summaries, weekStartDay],
+    () => calculateTotals(filterByRange(summaries, getCalendarRange('week', today, firstWeekday))),
+    [firstWeekday, summaries, today],
   );
   const stats = [
     {

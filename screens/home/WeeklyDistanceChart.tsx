@@ -7,7 +7,8 @@ import { Text } from '../../components/Text';
 import { useAccountData, useSettings } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
 import { useToday } from '../../context/TodayContext';
-import { calculateWeeklyDistances } from '../../domain/statistics/weeklyDistances';
+import { listRecentRanges } from '../../domain/statistics/dayRanges';
+import { calculateRangeTotals } from '../../domain/statistics/totals';
 import { RangeCaption } from '../statistics/RangeCaption';
 import { formatRangeTitle } from '../statistics/rangeLabels';
 import { useMetricFormat } from '../statistics/useMetricFormat';
@@ -26,7 +27,8 @@ export function WeeklyDistanceChart(): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   const weeks = useMemo(
-    () => calculateWeeklyDistances(summaries, { today, firstWeekday, weekCount: WEEK_COUNT }),
+    () =>
+      calculateRangeTotals(summaries, listRecentRanges('week', WEEK_COUNT, today, firstWeekday)),
     [firstWeekday, summaries, today],
   );
   const distancesM = weeks.map(({ distanceM }) => distanceM);
