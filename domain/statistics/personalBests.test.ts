@@ -9,12 +9,12 @@ import { findLongestSwims, findPersonalBests, findPersonalBestWorkoutIds } from 
 
 describe('findPersonalBests', () => {
   it('takes each distance from the swim that was fastest over it', () => {
-    const sprint = buildPoolSummary('2026-09-09', buildLaps(2, { durationS: 20 }));
-    const steady = buildPoolSummary('2026-09-07', buildLaps(4));
+    const shortSwim = buildPoolSummary('2026-09-09', buildLaps(2, { durationS: 20 }));
+    const longSwim = buildPoolSummary('2026-09-07', buildLaps(4));
 
-    expect(findPersonalBests([sprint, steady], FREE_25_M)).toEqual([
-      { effort: { style: 'free', distance: 50, durationS: 40 }, summary: sprint },
-      { effort: { style: 'free', distance: 100, durationS: 120 }, summary: steady },
+    expect(findPersonalBests([shortSwim, longSwim], FREE_25_M)).toEqual([
+      { effort: { style: 'free', distance: 50, durationS: 40 }, summary: shortSwim },
+      { effort: { style: 'free', distance: 100, durationS: 120 }, summary: longSwim },
     ]);
   });
 
@@ -36,13 +36,13 @@ describe('findPersonalBests', () => {
 
 describe('findLongestSwims', () => {
   it('finds the longest swim of each mode', () => {
-    const lakeSwim = buildOpenWaterSummary('2026-09-10');
+    const openWaterSwim = buildOpenWaterSummary('2026-09-10');
     const longPoolSwim = buildPoolSummary('2026-09-09', buildLaps(30));
     const shortPoolSwim = buildPoolSummary('2026-09-07', buildLaps(20));
 
-    expect(findLongestSwims([lakeSwim, longPoolSwim, shortPoolSwim])).toEqual([
+    expect(findLongestSwims([openWaterSwim, longPoolSwim, shortPoolSwim])).toEqual([
       longPoolSwim,
-      lakeSwim,
+      openWaterSwim,
     ]);
   });
 
@@ -76,8 +76,8 @@ describe('findPersonalBestWorkoutIds', () => {
   });
 
   it('includes the longest open water swim', () => {
-    const lakeSwim = buildOpenWaterSummary('2026-09-10');
+    const openWaterSwim = buildOpenWaterSummary('2026-09-10');
 
-    expect(findPersonalBestWorkoutIds([lakeSwim])).toEqual(new Set([lakeSwim.id]));
+    expect(findPersonalBestWorkoutIds([openWaterSwim])).toEqual(new Set([openWaterSwim.id]));
   });
 });

@@ -4,7 +4,7 @@ import { calculateTotals } from '../../domain/statistics/totals';
 import { summarizeWorkout } from '../../domain/workouts/summary';
 import { createWorkoutTombstone } from '../../domain/workouts/tombstone';
 import { buildLaps } from '../../test/builders/recordBuilders';
-import { buildDatedWorkout } from '../../test/builders/statisticsBuilders';
+import { buildDatedWorkout, parseDay } from '../../test/builders/statisticsBuilders';
 import { MemoryKeyValueStore } from '../../test/MemoryKeyValueStore';
 
 import { SummaryIndex } from './SummaryIndex';
@@ -49,6 +49,16 @@ describe('bestCandidates', () => {
     expect(listCandidateIds(index)).toEqual([SLOWER_WORKOUT.id, FASTER_WORKOUT.id]);
   });
 
+  it('leaves a tie between two shards with the earlier workout', async () => {
+    const earlierWorkout = buildDatedWorkout('2026-08-31');
+    const index = await loadIndex();
+    index.indexWorkouts([earlierWorkout, buildDatedWorkout('2026-09-01')]);
+
+    const bestIds = findPersonalBestWorkoutIds(index.getSummaryLists().bestCandidates);
+
+    expect(bestIds).toEqual(new Set([earlierWorkout.id]));
+  });
+
   it('gives the same personal bests as the whole history', async () => {
     const index = await loadIndex();
     index.indexWorkouts(generateWorkouts({ seed: 5, count: 150 }));
@@ -69,6 +79,18 @@ describe('monthlyAggregates', () => {
     index.indexWorkouts([createWorkoutTombstone(FASTER_WORKOUT)]);
 
     expect(index.getSummaryLists().monthlyAggregates).toMatchObject([{ durationS: 120 }]);
+  });
+
+  it('separates the local months within one UTC month', async () => {
+    const augustWorkout = { ...buildDatedWorkout('2026-09-01'), utcOffsetMin: -480 };
+    const index = await loadIndex();
+
+    index.indexWorkouts([augustWorkout, FASTER_WORKOUT]);
+
+    expect(index.getSummaryLists().monthlyAggregates).toMatchObject([
+      { localDay: parseDay('2026-09-07'), distanceM: 100 },
+      { localDay: parseDay('2026-08-31'), distanceM: 500 },
+    ]);
   });
 
   it('covers a shard that was stored without aggregates', async () => {
