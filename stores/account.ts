@@ -1,3 +1,4 @@
+import { combineSubscriptions } from '../services/combineSubscriptions';
 import type { Session } from '../services/storage/sessionStorage';
 import { startLiveUpdates } from '../services/sync/liveUpdates';
 
@@ -15,17 +16,11 @@ export interface Account extends Session, AccountDependencies {
 export function startAccount(session: Session, dependencies: AccountDependencies): Account {
   const backupStore = createBackupStore(dependencies);
   const meter = createMeterStores(dependencies);
-  const subscriptions = [
+  const stopBackgroundWork = combineSubscriptions([
     backupStore.getState().startAutomaticBackup(),
     startLiveUpdates(dependencies.services, session.token, backupStore.getState().runBackup),
     meter.startMeterStores(),
-  ];
+  ]);
 
-  return {
-    ...session,
-    ...dependencies,
-    backupStore,
-    meter,
-    stopBackgroundWork: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
-  };
+  return { ...session, ...dependencies, backupStore, meter, stopBackgroundWork };
 }

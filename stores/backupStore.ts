@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError, type ApiErrorKind } from '../services/api/ApiError';
+import { combineSubscriptions } from '../services/combineSubscriptions';
 import type { Unsubscribe } from '../services/Services';
 import type { AccountData } from '../services/storage/AccountData';
 import { DatabaseClosedError } from '../services/storage/LocalDatabase';
@@ -110,17 +111,17 @@ export function createBackupStore({ services, database, http }: AccountDependenc
 
   function startAutomaticBackup(): Unsubscribe {
     isAutomatic = true;
-    const subscriptions = [
+    const unsubscribe = combineSubscriptions([
       database.cache.subscribe((data, previous) => runBackupIf(hasNewQueueEntry(data, previous))),
       services.deviceEvents.subscribeToNetwork(runBackupIf),
       services.deviceEvents.subscribeToForeground(runBackupIf),
-    ];
+    ]);
     void runBackup();
 
     return () => {
       isAutomatic = false;
       clearTimeout(retryTimer);
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
     };
   }
 

@@ -1,7 +1,7 @@
 import axios, { AxiosError, getAdapter } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { combineSubscriptions } from '../../services/meter/combineSubscriptions';
+import { combineSubscriptions } from '../../services/combineSubscriptions';
 import type { DeviceEvents, ServerConnection, Services } from '../../services/Services';
 import type { KeyValueStore } from '../../services/storage/KeyValueStore';
 

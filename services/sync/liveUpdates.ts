@@ -1,4 +1,5 @@
 import { getServerUrl } from '../api/httpClient';
+import { combineSubscriptions } from '../combineSubscriptions';
 import type { Services, Socket, Unsubscribe } from '../Services';
 
 import { calculateBackoffMs } from './backoff';
@@ -49,7 +50,8 @@ export function startLiveUpdates(
     if (isForeground) openSocket();
   }
 
-  const subscriptions = [
+  resetSocket();
+  return combineSubscriptions([
     deviceEvents.subscribeToForeground((isForegroundNow) => {
       isForeground = isForegroundNow;
       resetSocket();
@@ -58,11 +60,6 @@ export function startLiveUpdates(
     deviceEvents.subscribeToNetwork((isOnline) => {
       if (isOnline) resetSocket();
     }),
-  ];
-  resetSocket();
-
-  return () => {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-    closeSocket();
-  };
+    closeSocket,
+  ]);
 }

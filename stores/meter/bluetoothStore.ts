@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { combineSubscriptions } from '../../services/meter/combineSubscriptions';
+import { combineSubscriptions } from '../../services/combineSubscriptions';
 import { allowsConnection, type BluetoothState } from '../../services/meter/MeterLink';
 import type { Services, Unsubscribe } from '../../services/Services';
 

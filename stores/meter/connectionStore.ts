@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { combineSubscriptions } from '../../services/meter/combineSubscriptions';
+import { combineSubscriptions } from '../../services/combineSubscriptions';
 import type { Unsubscribe } from '../../services/Services';
 import type { AccountData } from '../../services/storage/AccountData';
 import type { AccountDependencies } from '../AccountDependencies';

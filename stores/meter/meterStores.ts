@@ -1,4 +1,4 @@
-import { combineSubscriptions } from '../../services/meter/combineSubscriptions';
+import { combineSubscriptions } from '../../services/combineSubscriptions';
 import type { Unsubscribe } from '../../services/Services';
 import type { AccountDependencies } from '../AccountDependencies';
 

@@ -1,5 +1,5 @@
 import { isLinkDown } from '../../domain/meter/connectionStatus';
-import { combineSubscriptions } from '../../services/meter/combineSubscriptions';
+import { combineSubscriptions } from '../../services/combineSubscriptions';
 import { scanForDeviceIds } from '../../services/meter/findMeter';
 import { waitForDelay } from '../../services/meter/waitForDelay';
 import type { Services, Unsubscribe } from '../../services/Services';

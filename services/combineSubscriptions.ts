@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../Services';
+import type { Unsubscribe } from './Services';
 
 /** Returns one function that ends all of `subscriptions`, in order. */
 export function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
