@@ -25,10 +25,10 @@ describe('getExportState', () => {
     expect(getExportState(WORKOUT, 'strava', { isBackedUp: false })).toBe('not_backed_up');
   });
 
-  it('is outdated after an edit of an exported workout', () => {
+  it('reports an edit after the export', () => {
     const workout = { ...addExport(WORKOUT, 'done'), updatedAt: '2026-09-12T12:00:00.000Z' };
 
-    expect(getExportState(workout, 'strava', { isBackedUp: false })).toBe('outdated');
+    expect(getExportState(workout, 'strava', { isBackedUp: false })).toBe('edited');
   });
 });
 

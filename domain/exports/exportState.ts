@@ -7,9 +7,9 @@ type FailureReason = NonNullable<Workout['exportDetails'][string]['failureReason
 
 export type LinkState = ExportLink['status'] | 'disconnected';
 
-/** `outdated` is a done export whose workout has been edited since. */
+/** `edited` is a done export followed by an edit, which need not have changed any figure. */
 export type ExportState =
-  'not_backed_up' | 'not_sent' | 'pending' | 'done' | 'outdated' | FailureReason;
+  'not_backed_up' | 'not_sent' | 'pending' | 'done' | 'edited' | FailureReason;
 
 export function getLinkState(links: ExportLink[], platform: ExportPlatform): LinkState {
   return links.find((link) => link.platform === platform)?.status ?? 'disconnected';
@@ -27,7 +27,7 @@ export function getExportState(
   if (status === undefined) return isBackedUp ? 'not_sent' : 'not_backed_up';
   if (status === 'pending') return 'pending';
   if (status === 'failed') return detail?.failureReason ?? 'unavailable';
-  return detail?.workoutUpdatedAt === workout.updatedAt ? 'done' : 'outdated';
+  return detail?.workoutUpdatedAt === workout.updatedAt ? 'done' : 'edited';
 }
 
 /** The platforms of `links` and `otherPlatforms`, without those that only a newer app knows. */

@@ -18,7 +18,7 @@ const STATE_ICONS: Record<ExportState, StatusIcon> = {
   not_sent: { name: 'paper-plane-outline', color: 'textSecondary' },
   pending: { name: 'time', color: 'accent' },
   done: { name: 'checkmark-circle', color: 'success' },
-  outdated: { name: 'information-circle', color: 'accent' },
+  edited: { name: 'information-circle', color: 'accent' },
   link_expired: { name: 'unlink', color: 'warning' },
   rejected: { name: 'alert-circle', color: 'error' },
   unavailable: { name: 'alert-circle', color: 'error' },

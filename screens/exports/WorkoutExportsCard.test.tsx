@@ -90,12 +90,12 @@ it('restarts a link_expired export by reconnecting', async () => {
   expect(screen.getByText('Sending to Strava…')).toBeOnTheScreen();
 });
 
-it('says after an edit that the platform has the earlier version', async () => {
+it('reports that the export preceded an edit', async () => {
   await renderLinkedWorkout(addExport(POOL_WORKOUT, 'done'));
   await chooseWorkoutAction('Change style');
   await pressElement('radio', 'Butterfly');
 
   await pressButton('Save');
 
-  expect(screen.getByText('Strava has the earlier version')).toBeOnTheScreen();
+  expect(screen.getByText('Sent to Strava before your last edit')).toBeOnTheScreen();
 });

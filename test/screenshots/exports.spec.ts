@@ -128,7 +128,12 @@ test('an expired link', async ({ account, captureScreen, page, t }) => {
   await captureScreen('exports-sheet-expired');
 });
 
-test('a failed and an outdated export', async ({ account, captureScreen, page, t }) => {
+test('a failed export, and one that preceded an edit', async ({
+  account,
+  captureScreen,
+  page,
+  t,
+}) => {
   const athlete = createAthlete();
   await athlete.linkAccount(account.http, 'intervals_icu');
   await athlete.setBehavior('rejecting');
@@ -141,7 +146,7 @@ test('a failed and an outdated export', async ({ account, captureScreen, page, t
   await account.openApp(page);
   await clickButton(page, t('home.lastSwim'));
   await scrollToCenter(page.getByRole('button', { name: t('common.retry') }));
-  await captureScreen('exports-workout-outdated-and-failed');
+  await captureScreen('exports-workout-edited-and-failed');
 
   await clickButton(page, t('exports.share.title'));
   await captureScreen('exports-share-pool');
