@@ -87,6 +87,8 @@ export interface Services {
   MapView: ComponentType<MapViewProps> | null;
   browser: Browser;
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Deletes the copies that `shareFile` leaves in the app's cache. */
+  deleteSharedFiles: () => void;
   /** Sets the appearance of system views inside the app, such as the keyboard and pickers. */
   setSystemAppearance: (appearance: Settings['appearance']) => void;
   /** Keeps the screen on until the returned function is called. */

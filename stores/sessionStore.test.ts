@@ -252,6 +252,14 @@ describe('deleteAccount', () => {
     expect(await services.keyValueStore.getAllKeys()).toEqual(['installMarker']);
   });
 
+  it('deletes the shared files', async () => {
+    const { services, deleteAccount } = await startSignedInPhone();
+
+    await deleteAccount(CREDENTIALS.password);
+
+    expect(services.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
   it('completes an interrupted erasure at the next launch', async () => {
     const { services, account, deleteAccount } = await startSignedInPhone();
     account.stopBackgroundWork();

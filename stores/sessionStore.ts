@@ -169,7 +169,7 @@ export function createSessionStore(services: Services): SessionStore {
       if (getAccount() !== account) return;
 
       await deactivateAccount(account, { kind: 'account_deleted' });
-      await deleteSessionAndData(services, account);
+      await deleteSessionAndData(services, account).finally(services.deleteSharedFiles);
     });
   }
 

@@ -72,6 +72,7 @@ function createDefaultServices() {
     },
     MapView: FakeMapView as Services['MapView'],
     shareFile: jest.fn().mockResolvedValue(undefined),
+    deleteSharedFiles: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),
     openSystemSettings: jest.fn().mockResolvedValue(undefined),
   } satisfies Services;

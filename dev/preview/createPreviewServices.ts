@@ -47,6 +47,7 @@ export function createPreviewServices(meterLink: MeterLink): Services {
     MapView: localStorage.getItem(HAS_MAP_STORAGE_KEY) === 'false' ? null : PreviewMap,
     browser: createBrowser(`${window.location.origin}/`),
     shareFile: downloadFile,
+    deleteSharedFiles: doNothing,
     setSystemAppearance: doNothing,
     keepScreenAwake: () => doNothing,
     openSystemSettings: async (page) => console.info(`A phone opens its ${page} settings here`),

@@ -3,6 +3,9 @@ import type { Workout } from '../entities';
 
 import { formatIsoParts } from './formatIsoParts';
 
+/** Identifies the shared files in the app's cache. */
+export const FILE_NAME_PREFIX = 'lanecall-';
+
 const MIME_TYPES = {
   csv: 'text/csv',
   fit: 'application/vnd.ant.fit',
@@ -20,12 +23,12 @@ interface FileMetadata {
 export function getWorkoutFileMetadata(workout: Workout, format: FileFormat): FileMetadata {
   const { date, time } = formatIsoParts(getWallClockDate(getStartTime(workout)));
   return {
-    name: `lanecall-${date}-${time.replace(':', '')}.${format}`,
+    name: `${FILE_NAME_PREFIX}${date}-${time.replace(':', '')}.${format}`,
     mimeType: MIME_TYPES[format],
   };
 }
 
 export function getHistoryFileMetadata(today: EpochDay): FileMetadata {
   const { date } = formatIsoParts(convertDayToUtcDate(today));
-  return { name: `lanecall-history-${date}.csv`, mimeType: MIME_TYPES.csv };
+  return { name: `${FILE_NAME_PREFIX}history-${date}.csv`, mimeType: MIME_TYPES.csv };
 }

@@ -15,7 +15,7 @@ import { locationProvider } from './locationProvider';
 import { selectMapView } from './map/selectMapView';
 import { getRegionalSettings, uses24HourClock } from './region';
 import { secureStore } from './secureStore';
-import { shareFile } from './shareFile';
+import { deleteSharedFiles, shareFile } from './sharedFiles';
 import { speech } from './speech';
 import { openSystemSettings } from './systemSettings';
 
@@ -37,6 +37,7 @@ export function createNativeServices(apiUrl: string): Services {
     MapView: selectMapView(),
     browser: createBrowser(),
     shareFile,
+    deleteSharedFiles,
     setSystemAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     keepScreenAwake,

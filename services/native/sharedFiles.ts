@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { FILE_NAME_PREFIX } from '../../domain/exports/fileMetadata';
 import type { SharedFile } from '../Services';
 
 /** The file stays in the cache: on Android the receiving app reads it after the sheet has closed. */
@@ -9,4 +10,10 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   file.create({ overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType });
+}
+
+export function deleteSharedFiles(): void {
+  for (const entry of Paths.cache.list()) {
+    if (entry.name.startsWith(FILE_NAME_PREFIX)) entry.delete();
+  }
 }
