@@ -3,7 +3,7 @@ import { buildConfigTransfer, buildPlanTransfer } from '../test/builders/planBui
 import { buildConfig, buildMeter, buildProgram } from '../test/builders/recordBuilders';
 import { createTestDependencies } from '../test/createTestDependencies';
 
-import { selectNeedsModeSwitch } from './plans';
+import { selectModeWarning } from './plans';
 
 const POOL_CONFIG = buildConfig();
 const OPEN_WATER_CONFIG = buildConfig({ mode: 'open_water' });
@@ -28,28 +28,41 @@ async function buildAccountData({ model = 'full', storedConfig, sentConfig }: Me
   return database.cache.getState();
 }
 
-describe('selectNeedsModeSwitch', () => {
+describe('selectModeWarning', () => {
   const inOpenWaterMode = { storedConfig: OPEN_WATER_CONFIG, sentConfig: OPEN_WATER_CONFIG };
 
   it.each([
-    [true, 'a meter in open water mode', inOpenWaterMode],
-    [true, 'an unsent pool mode', { ...inOpenWaterMode, storedConfig: EDITED_POOL_CONFIG }],
-    [false, 'a meter in pool mode', { storedConfig: POOL_CONFIG, sentConfig: POOL_CONFIG }],
-    [false, 'a meter that has received no configuration', { storedConfig: OPEN_WATER_CONFIG }],
+    ['wrong_mode', 'a meter in open water mode', inOpenWaterMode],
     [
-      false,
+      'unsent_config',
+      'an unsent pool mode',
+      { ...inOpenWaterMode, storedConfig: EDITED_POOL_CONFIG },
+    ],
+    [null, 'a meter in pool mode', { storedConfig: POOL_CONFIG, sentConfig: POOL_CONFIG }],
+    [null, 'a meter that has received no configuration', { storedConfig: OPEN_WATER_CONFIG }],
+    [
+      null,
       'a pool-only meter with unsent changes',
       { model: 'pool_only', storedConfig: EDITED_POOL_CONFIG, sentConfig: POOL_CONFIG },
     ],
   ])('is %s for the active program and %s', async (expected, _description, setup) => {
     const data = await buildAccountData(setup);
 
-    expect(selectNeedsModeSwitch(data, 'programs', 'program-1')).toBe(expected);
+    expect(selectModeWarning(data, 'programs', 'program-1')).toBe(expected);
   });
 
-  it('is false for a program that is not active', async () => {
+  it.each([
+    [null, POOL_CONFIG],
+    ['wrong_mode', OPEN_WATER_CONFIG],
+  ])('is %s for unsent changes, according to the sent baseline', async (expected, sentConfig) => {
+    const data = await buildAccountData({ storedConfig: EDITED_POOL_CONFIG, sentConfig });
+
+    expect(selectModeWarning(data, 'programs', 'program-1', sentConfig)).toBe(expected);
+  });
+
+  it('is null for a program that is not active', async () => {
     const data = await buildAccountData(inOpenWaterMode);
 
-    expect(selectNeedsModeSwitch(data, 'programs', 'program-2')).toBe(false);
+    expect(selectModeWarning(data, 'programs', 'program-2')).toBeNull();
   });
 });

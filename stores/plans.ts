@@ -1,6 +1,6 @@
 import { greatest } from 'd3-array';
 
-import type { Mode } from '../domain/entities';
+import type { DeviceConfig } from '../domain/entities';
 import { supportsOpenWater } from '../domain/meter/device';
 import { listLiveTransfers, type TransferStatus } from '../domain/meter/transfers';
 import { PLAN_MODES, type PlanKind } from '../domain/plans';
@@ -8,9 +8,17 @@ import type { RecordTypes } from '../domain/records';
 import type { AccountData, CachedRecords } from '../services/storage/AccountData';
 import type { LocalDatabase } from '../services/storage/LocalDatabase';
 
-import { selectActiveMeter, selectSentConfig, selectTransferStatus } from './meter/selectors';
+import {
+  selectActiveMeter,
+  selectConfig,
+  selectSentConfig,
+  selectTransferStatus,
+} from './meter/selectors';
 
 const TRANSFER_KINDS = { programs: 'program', courses: 'course' } as const;
+
+/** `unsent_config`: the stored mode suits the plan, but the mode last sent is unknown. */
+export type ModeWarning = 'wrong_mode' | 'unsent_config';
 
 /** The plan that the active meter follows, which is the one sent last, unless it is deleted. */
 export function selectActivePlan<Kind extends PlanKind>(
@@ -34,17 +42,23 @@ export function selectPlanStatus(
   return selectTransferStatus(data, TRANSFER_KINDS[kind], id).kind;
 }
 
-/** True if the plan is active, but the meter is not known to be in the mode that follows it. */
-export function selectNeedsModeSwitch(data: AccountData, kind: PlanKind, id: string): boolean {
-  return selectActivePlan(data, kind)?.id === id && selectMeterMode(data) !== PLAN_MODES[kind];
-}
-
-/** A meter starts in pool mode. Undefined while its configuration has unsent changes. */
-function selectMeterMode(data: AccountData): Mode | undefined {
+/** Null unless the plan is active. `baseline` is the transfer store's `baselineConfig`. */
+export function selectModeWarning(
+  data: AccountData,
+  kind: PlanKind,
+  id: string,
+  baseline?: DeviceConfig,
+): ModeWarning | null {
   const meter = selectActiveMeter(data);
-  if (!meter) return undefined;
+  if (!meter || selectActivePlan(data, kind)?.id !== id) return null;
+
   const isConfigured = selectTransferStatus(data, 'config', meter.serial).kind !== 'not_sent';
-  return isConfigured && supportsOpenWater(meter) ? selectSentConfig(data)?.mode : 'pool';
+  // A meter starts in pool mode.
+  const knownMode =
+    isConfigured && supportsOpenWater(meter) ? selectSentConfig(data, baseline)?.mode : 'pool';
+  const mode = knownMode ?? selectConfig(data, meter.serial).mode;
+  if (mode !== PLAN_MODES[kind]) return 'wrong_mode';
+  return knownMode ? null : 'unsent_config';
 }
 
 /**

@@ -38,6 +38,29 @@ describe('for a program', () => {
   });
 });
 
+describe('for a program, after an unsent change of volume', () => {
+  const config = buildConfig({ voiceVolume: 2, updatedAt: '2026-09-03T12:00:00.000Z' });
+  const records = {
+    configs: [config],
+    transfers: [buildConfigTransfer(buildConfig()), buildPlanTransfer(buildProgram())],
+  };
+
+  it('does not report a wrong mode', async () => {
+    await renderPrograms(records);
+
+    expect(screen.queryByText('Pool mode needed')).not.toBeOnTheScreen();
+  });
+
+  it('sends the configuration without editing it', async () => {
+    const { meter, serverAccount } = await renderPrograms(records);
+
+    await pressButton('Send to meter');
+
+    expect(meter.state.config.voiceVolume).toBe(2);
+    expect(serverAccount.listRecords('configs')).toEqual([config]);
+  });
+});
+
 describe('for a course', () => {
   const withPublishedCourse = { transfers: [buildPlanTransfer(buildCourse())] };
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import { MODE_ICONS } from '../../components/modeIcons';
@@ -9,7 +10,7 @@ import { useFormatters } from '../../context/FormatterContext';
 import { useActiveMeter, useConfig } from '../../context/useMeterStores';
 import type { Mode } from '../../domain/entities';
 import { PLAN_MODES, type PlanKind } from '../../domain/plans';
-import { selectNeedsModeSwitch } from '../../stores/plans';
+import { type ModeWarning, selectModeWarning } from '../../stores/plans';
 import { TransferFailureSheet } from '../meter/transfer/TransferFailureSheet';
 import { useMeterTransfer } from '../meter/transfer/useMeterTransfer';
 
@@ -23,22 +24,32 @@ interface MeterModeBannerProps {
 /** Sending a plan does not change the meter's mode, so this offers the mode that the plan needs. */
 export function MeterModeBanner({ kind, id, fallback }: MeterModeBannerProps): ReactNode {
   const meter = useActiveMeter();
-  const needsModeSwitch = useAccountData((data) => selectNeedsModeSwitch(data, kind, id));
+  const baseline = useStore(useAccount().meter.transferStore, (state) => state.baselineConfig);
+  const warning = useAccountData((data) => selectModeWarning(data, kind, id, baseline));
 
-  if (!meter || !needsModeSwitch) return fallback;
-  return <ModeSwitchBanner serial={meter.serial} mode={PLAN_MODES[kind]} />;
+  if (!meter || !warning) return fallback;
+  return <WarningBanner serial={meter.serial} mode={PLAN_MODES[kind]} warning={warning} />;
 }
 
-function ModeSwitchBanner({ serial, mode }: { serial: string; mode: Mode }): ReactNode {
+interface WarningBannerProps {
+  serial: string;
+  mode: Mode;
+  warning: ModeWarning;
+}
+
+function WarningBanner({ serial, mode, warning }: WarningBannerProps): ReactNode {
   const { t } = useTranslation();
   const { quantities } = useFormatters();
   const { transferStore } = useAccount().meter;
-  const { poolLength, poolUnit } = useConfig(serial);
+  const config = useConfig(serial);
   const runAction = useGuardedAction();
   const transfer = useMeterTransfer();
+  const isWrongMode = warning === 'wrong_mode';
+  const pool = quantities.formatPoolLength(config.poolLength, config.poolUnit);
 
-  async function switchMode(): Promise<void> {
-    if (!(await runAction(() => transferStore.getState().saveConfig(serial, { mode })))) return;
+  async function sendMode(): Promise<void> {
+    // Saving an unchanged configuration could overwrite another phone's edit.
+    if (config.mode !== mode) await transferStore.getState().saveConfig(serial, { mode });
     await transfer.startTransfer({
       sendRecord: (transfers) => transfers.sendConfig(),
       successTitle: t(`plans.mode.${mode}.done`),
@@ -49,14 +60,12 @@ function ModeSwitchBanner({ serial, mode }: { serial: string; mode: Mode }): Rea
     <>
       <Banner
         icon={MODE_ICONS[mode]}
-        title={t(`plans.mode.${mode}.title`)}
-        message={t(`plans.mode.${mode}.message`, {
-          pool: quantities.formatPoolLength(poolLength, poolUnit),
-        })}
+        title={isWrongMode ? t(`plans.mode.${mode}.title`) : t('meter.unsentConfig')}
+        message={isWrongMode ? t(`plans.mode.${mode}.message`, { pool }) : undefined}
         action={{
-          label: t('plans.mode.action'),
+          label: isWrongMode ? t('plans.mode.action') : t('meter.transfer.send'),
           isBusy: transfer.attempt.kind === 'running',
-          onPress: switchMode,
+          onPress: () => runAction(sendMode),
         }}
       />
       <TransferFailureSheet transfer={transfer} />

@@ -40,28 +40,33 @@ export function selectTransferStatus(
   return getTransferStatus(transfer, record.updatedAt);
 }
 
+/** The stored configuration or `baseline`, whichever the active meter holds. */
+export function selectSentConfig(
+  data: AccountData,
+  baseline?: DeviceConfig,
+): DeviceConfig | undefined {
+  const serial = selectActiveMeter(data)?.serial;
+  if (!serial) return undefined;
+
+  const transfer = data.transfers[getTransferId({ serial, kind: 'config', recordId: serial })];
+  return [selectConfig(data, serial), baseline].find(
+    (config) =>
+      config?.serial === serial && getTransferStatus(transfer, config.updatedAt).kind === 'sent',
+  );
+}
+
 /** Like `selectTransferStatus`, and compares values if `baseline` is the version on the meter. */
 export function selectConfigStatus(
   data: AccountData,
   serial: string,
-  baseline: DeviceConfig | null,
+  baseline?: DeviceConfig,
 ): TransferStatus {
-  const config = selectConfig(data, serial);
-  const transfer = data.transfers[getTransferId({ serial, kind: 'config', recordId: serial })];
-  const status = getTransferStatus(transfer, config.updatedAt);
-  const isBaselineOnMeter =
-    baseline?.serial === serial && baseline.updatedAt === transfer?.recordUpdatedAt;
-  if (status.kind !== 'changed' || !isBaselineOnMeter) return status;
+  const status = selectTransferStatus(data, 'config', serial);
+  const sentConfig = selectSentConfig(data, baseline);
+  if (status.kind !== 'changed' || !sentConfig) return status;
 
-  const changeCount = countConfigChanges(baseline, config);
+  const changeCount = countConfigChanges(sentConfig, selectConfig(data, serial));
   return changeCount === 0 ? { kind: 'sent', sentAt: status.sentAt } : { ...status, changeCount };
-}
-
-/** The active meter's configuration, if the meter has received its latest version. */
-export function selectSentConfig(data: AccountData): DeviceConfig | undefined {
-  const serial = selectActiveMeter(data)?.serial;
-  if (!serial || selectTransferStatus(data, 'config', serial).kind !== 'sent') return undefined;
-  return selectConfig(data, serial);
 }
 
 /** The courses on the active meter. */

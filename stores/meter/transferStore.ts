@@ -31,7 +31,7 @@ export interface TransferProgress {
 export interface TransferState {
   progress: TransferProgress | null;
   /** The sent configuration that the user last edited. A transfer record holds no values. */
-  baselineConfig: DeviceConfig | null;
+  baselineConfig?: DeviceConfig;
   /** Needs no meter in range. */
   saveConfig: (serial: string, changes: Partial<ConfigValues>) => Promise<void>;
   sendConfig: () => Promise<TransferOutcome>;
@@ -49,7 +49,6 @@ export function createTransferStore(
 ): TransferStore {
   const store = createStore<TransferState>(() => ({
     progress: null,
-    baselineConfig: null,
     saveConfig,
     sendConfig,
     sendProgram,
