@@ -8,7 +8,11 @@ import { MS_PER_SECOND } from '../../domain/units';
 import type { OpenWaterRecording, PoolRecording, Recording } from '../../domain/workouts/recording';
 import { createIntegerSchema, createRangeSchema } from '../../services/meter/numberSchemas';
 
-const startAtSchema = v.pipe(v.string(), v.isoTimestamp());
+const startAtSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check(isValidTimestamp, 'The date must exist, and the offset must be Z or ±hh:mm'),
+);
 const secondsSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 
 const intervalSchema = v.variant('kind', [
@@ -47,6 +51,12 @@ export function parseRecordingFile(text: string): Recording {
   return file.mode === 'pool'
     ? convertPoolFile(file, startTs)
     : convertOpenWaterFile(file, startTs);
+}
+
+/** `isoTimestamp` also accepts 31 February, and offsets that `Date.parse` cannot read. */
+function isValidTimestamp(timestamp: string): boolean {
+  const [date = ''] = timestamp.split(/[T ]/);
+  return !Number.isNaN(Date.parse(timestamp)) && new Date(date).toISOString().startsWith(date);
 }
 
 function convertPoolFile(
