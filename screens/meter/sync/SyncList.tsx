@@ -35,9 +35,9 @@ export function SyncList(): ReactNode {
       ListHeaderComponent={
         <View style={styles.header}>
           {isRunning ? <SyncProgress /> : <SyncResult outcome={outcome} />}
+          {outcome === 'unreachable' && <ConnectionHelp />}
           {!isRunning && <BackupProblemBanner />}
           {outcome === 'nothing_new' && <RecentSwims />}
-          {outcome === 'unreachable' && <ConnectionHelp />}
         </View>
       }
       ListEmptyComponent={isRunning ? <Skeleton heights={SKELETON_HEIGHTS} /> : null}

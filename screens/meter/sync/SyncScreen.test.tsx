@@ -62,6 +62,18 @@ describe('a completed sync', () => {
     expect(firstRow).toHaveTextContent(/Today/);
   });
 
+  it("shows the total of a single workout in that workout's unit", async () => {
+    const { meter } = await renderPairedApp({
+      workouts: EXPECTED_WORKOUTS,
+      settings: { units: 'imperial' },
+    });
+    meter.recordSwim(buildPoolRecording());
+
+    await pressButton('Sync');
+
+    expect(screen.getAllByText(/^500\sm$/)).toHaveLength(2);
+  });
+
   it('is not announced again when the next sync starts', async () => {
     await renderPairedApp();
     await pressButton('Sync');
