@@ -36,7 +36,7 @@ GC_THRESHOLD = 50_000
 def create_app(settings: Settings, mail_sender: MailSender) -> FastAPI:
     app = FastAPI(
         title="Lanecall",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=run_lifespan,
         exception_handlers={
             RequestValidationError: handle_validation_error,
