@@ -5,7 +5,7 @@ import { MS_PER_SECOND } from '../units';
 import { editWorkout } from '../workouts/workoutEdits';
 
 import { sumLaps } from './lapFigures';
-import { findFalseTurnLapIndexes, listAffectedLapIndexes, type TurnError } from './turnErrors';
+import { detectFalseTurns, listAffectedLapIndexes, type TurnError } from './turnErrors';
 
 export const MIN_PART_COUNT = 2;
 const MAX_PART_COUNT = 10;
@@ -60,7 +60,9 @@ export function splitLap(workout: Workout, lapIndex: number, partCount: number):
   // Equal times over unequal lengths are not real paces.
   const isUneven = lap.lengths % partCount !== 0;
   // A false turn that is spread over several parts is no longer detected, and would set a best.
-  const hasFalseTurn = findFalseTurnLapIndexes(workout.segments).has(lapIndex);
+  const hasFalseTurn = detectFalseTurns(workout.segments)
+    .flatMap(listAffectedLapIndexes)
+    .includes(lapIndex);
   const baseLap = isUneven || hasFalseTurn ? { ...lap, isEstimated: true } : lap;
   const parts = range(partCount).map((partIndex) => ({
     ...baseLap,

@@ -1,4 +1,4 @@
-import { range, sort } from 'd3-array';
+import { range, sort, sum } from 'd3-array';
 
 import type { Lap, Segment } from '../entities';
 
@@ -58,9 +58,15 @@ export function listAffectedLapIndexes({ lapIndex, lapCount }: LapRange): number
   return range(lapIndex, lapIndex + lapCount);
 }
 
-export function findFalseTurnLapIndexes(segments: Segment[]): Set<number> {
-  const falseTurns = detectTurnErrors(segments).filter(({ kind }) => kind === 'false_turn');
-  return new Set(falseTurns.flatMap(listAffectedLapIndexes));
+export function detectFalseTurns(segments: Segment[]): TurnError[] {
+  return detectTurnErrors(segments).filter(({ kind }) => kind === 'false_turn');
+}
+
+/** The length count of a workout's `laps` with the suggestions of `turnErrors` applied. */
+export function countCorrectedLengths(laps: Lap[], turnErrors: TurnError[]): number {
+  const affectedLapIndexes = new Set(turnErrors.flatMap(listAffectedLapIndexes));
+  const otherLaps = laps.filter((_, lapIndex) => !affectedLapIndexes.has(lapIndex));
+  return sum(otherLaps, (lap) => lap.lengths) + sum(turnErrors, (error) => error.suggestedLengths);
 }
 
 function checkLap(

@@ -7,6 +7,13 @@ import {
 
 import { findLongestSwims, findPersonalBests, findPersonalBestWorkoutIds } from './personalBests';
 
+/** Eight lengths that the meter counted as nine. */
+const FALSE_TURN_LAPS = [
+  ...buildLaps(3),
+  ...buildLaps(2, { durationS: 15, strokes: 8 }),
+  ...buildLaps(4),
+];
+
 describe('findPersonalBests', () => {
   it('takes each distance from the swim that was fastest over it', () => {
     const shortSwim = buildPoolSummary('2026-09-09', buildLaps(2, { durationS: 20 }));
@@ -51,6 +58,20 @@ describe('findLongestSwims', () => {
     const earlier = buildPoolSummary('2026-09-07');
 
     expect(findLongestSwims([later, earlier])).toEqual([earlier]);
+  });
+
+  it('does not count the length that a false turn added', () => {
+    const flaggedSwim = buildPoolSummary('2026-09-09', FALSE_TURN_LAPS);
+    const equalSwim = buildPoolSummary('2026-09-07', buildLaps(8));
+
+    expect(findLongestSwims([flaggedSwim, equalSwim])).toEqual([equalSwim]);
+  });
+
+  it('keeps a swim that is the longest even without its false turn', () => {
+    const flaggedSwim = buildPoolSummary('2026-09-09', FALSE_TURN_LAPS);
+    const shorterSwim = buildPoolSummary('2026-09-07', buildLaps(7));
+
+    expect(findLongestSwims([flaggedSwim, shorterSwim])).toEqual([flaggedSwim]);
   });
 
   it('ignores a swim without a GPS fix', () => {

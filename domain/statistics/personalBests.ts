@@ -27,10 +27,12 @@ export function findPersonalBests(summaries: WorkoutSummary[], category: Categor
 /** The longest pool swim and the longest open water swim, as far as they exist. */
 export function findLongestSwims(summaries: WorkoutSummary[]): WorkoutSummary[] {
   const longestByMode: Partial<Record<Mode, WorkoutSummary>> = {};
+  const maxDistancesM: Record<Mode, number> = { pool: 0, open_water: 0 };
   for (const summary of summaries) {
-    const { distanceM, mode } = summary;
-    if (distanceM >= (longestByMode[mode]?.distanceM ?? 0) && distanceM > 0) {
-      longestByMode[mode] = summary;
+    const distanceM = summary.correctedDistanceM ?? summary.distanceM;
+    if (distanceM > 0 && distanceM >= maxDistancesM[summary.mode]) {
+      maxDistancesM[summary.mode] = distanceM;
+      longestByMode[summary.mode] = summary;
     }
   }
   return [longestByMode.pool, longestByMode.open_water].filter((summary) => summary !== undefined);

@@ -5,6 +5,7 @@ import {
   buildRest,
   buildSet,
 } from '../../test/builders/recordBuilders';
+import { detectFalseTurns } from '../laps/turnErrors';
 import { THIRD_OF_100 } from '../pool';
 
 import { BEST_EFFORT_DISTANCES, findBestDurationsS } from './bestEfforts';
@@ -14,7 +15,8 @@ function buildSingleSetWorkout(laps, overrides = {}) {
 }
 
 function listEfforts(workout) {
-  return Object.entries(findBestDurationsS(workout)).flatMap(([style, durationsS]) =>
+  const bestDurationsS = findBestDurationsS(workout, detectFalseTurns(workout.segments));
+  return Object.entries(bestDurationsS).flatMap(([style, durationsS]) =>
     BEST_EFFORT_DISTANCES[workout.poolUnit]
       .map((distance, index) => ({ style, distance, durationS: durationsS[index] }))
       .filter(({ durationS }) => durationS !== null),

@@ -2,7 +2,7 @@ import { groups, min } from 'd3-array';
 
 import type { DistanceUnit, Lap, PoolWorkout, Segment, Style } from '../entities';
 import { hasSwolf } from '../laps/lapFigures';
-import { findFalseTurnLapIndexes } from '../laps/turnErrors';
+import { listAffectedLapIndexes, type TurnError } from '../laps/turnErrors';
 import { roundHalfUp } from '../rounding';
 
 /**
@@ -31,11 +31,14 @@ interface LapSequence {
 }
 
 /** An effort starts and ends on a lap boundary, so its time is measured and never interpolated. */
-export function findBestDurationsS(workout: PoolWorkout): BestDurationsS {
+export function findBestDurationsS(workout: PoolWorkout, falseTurns: TurnError[]): BestDurationsS {
   const lengthCounts = BEST_EFFORT_DISTANCES[workout.poolUnit].map((distance) =>
     roundHalfUp(distance / workout.poolLength, FRACTION_DIGITS),
   );
-  const sequencesByStyle = groups(listLapSequences(workout.segments), ({ style }) => style);
+  const sequencesByStyle = groups(
+    listLapSequences(workout.segments, falseTurns),
+    ({ style }) => style,
+  );
 
   return Object.fromEntries(
     sequencesByStyle.map(([style, sequences]) => [
@@ -69,8 +72,8 @@ function findMinDurationS(laps: Lap[], lengthCount: number): number | undefined 
 }
 
 /** Excludes laps without a SWOLF, estimated laps and the laps of false turns. */
-function listLapSequences(segments: Segment[]): LapSequence[] {
-  const falseTurnLapIndexes = findFalseTurnLapIndexes(segments);
+function listLapSequences(segments: Segment[], falseTurns: TurnError[]): LapSequence[] {
+  const falseTurnLapIndexes = new Set(falseTurns.flatMap(listAffectedLapIndexes));
   const sequences: LapSequence[] = [];
   let lapIndex = 0;
 

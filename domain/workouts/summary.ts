@@ -10,6 +10,7 @@ import {
   listLaps,
   sumLaps,
 } from '../laps/lapFigures';
+import { countCorrectedLengths, detectFalseTurns } from '../laps/turnErrors';
 import { createValuesByStyle, type ValuesByStyle } from '../valuesByStyle';
 
 import { type BestDurationsS, findBestDurationsS } from './bestEfforts';
@@ -37,11 +38,16 @@ export interface WorkoutAggregate extends Pick<Workout, AggregateField> {
 type SummaryField =
   'id' | 'serial' | 'startAt' | 'utcOffsetMin' | 'elapsedDurationS' | 'programId' | 'courseId';
 
-/** What lists, Statistics and the CSV export need of a workout, so that they read no laps or tracks. */
-export interface WorkoutSummary extends WorkoutAggregate, Pick<Workout, SummaryField> {
+/** The figures that personal bests compare. */
+interface BestFigures {
   /** Empty for open water. */
   bestDurationsS: BestDurationsS;
+  /** `distanceM` without the lengths that flagged false turns added. Absent without such a flag. */
+  correctedDistanceM?: number;
 }
+
+/** What lists, Statistics and the CSV export need of a workout, so that they read no laps or tracks. */
+export type WorkoutSummary = WorkoutAggregate & BestFigures & Pick<Workout, SummaryField>;
 
 export function summarizeWorkout(workout: Workout): WorkoutSummary {
   const laps = listLaps(workout.segments);
@@ -63,8 +69,19 @@ export function summarizeWorkout(workout: Workout): WorkoutSummary {
     localDay: getLocalDay(getStartTime(workout)),
     styleTotals: calculateStyleTotals(workout, laps),
     fullStrokeTotals: Object.fromEntries(sumLapsByStyle(laps.filter(hasSwolf))),
-    bestDurationsS: isPoolWorkout(workout) ? findBestDurationsS(workout) : {},
+    ...calculateBestFigures(workout, laps),
   };
+}
+
+function calculateBestFigures(workout: Workout, laps: Lap[]): BestFigures {
+  if (!isPoolWorkout(workout)) return { bestDurationsS: {} };
+
+  const falseTurns = detectFalseTurns(workout.segments);
+  const bestDurationsS = findBestDurationsS(workout, falseTurns);
+  if (falseTurns.length === 0) return { bestDurationsS };
+
+  const lengthCount = countCorrectedLengths(laps, falseTurns);
+  return { bestDurationsS, correctedDistanceM: calculatePoolDistanceM(lengthCount, workout) };
 }
 
 /** A pool swim counts by lap, and an open water swim by workout. */
