@@ -37,6 +37,8 @@ function createPhoneProject(platform, testMatch) {
 module.exports = {
   // A cold transform cache makes the first render of a suite slow.
   testTimeout: 180_000,
+  // A worker's heap grows with every suite, so it is restarted above this size.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeConfig,
