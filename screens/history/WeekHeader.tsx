@@ -6,10 +6,11 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatters } from '../../context/FormatterContext';
 import { useToday } from '../../context/TodayContext';
 import { DAYS_PER_WEEK } from '../../domain/calendar';
+import { calculateTotals } from '../../domain/statistics/totals';
 
 import type { HistoryWeek } from './groupByWeek';
 
-export function WeekHeader({ week: { startDay, totals } }: { week: HistoryWeek }): ReactNode {
+export function WeekHeader({ week: { startDay, data } }: { week: HistoryWeek }): ReactNode {
   const { t } = useTranslation();
   const { dates, quantities } = useFormatters();
   const weeksAgo = Math.floor((useToday() - startDay) / DAYS_PER_WEEK);
@@ -20,6 +21,7 @@ export function WeekHeader({ week: { startDay, totals } }: { week: HistoryWeek }
     return dates.formatDayRange(startDay, startDay + DAYS_PER_WEEK - 1);
   }
 
+  const totals = calculateTotals(data);
   const distance = quantities.formatTotalDistance(totals.distanceM);
   const duration = quantities.formatDuration(totals.durationS);
   return (
