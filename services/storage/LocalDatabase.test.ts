@@ -1,3 +1,4 @@
+import { summarizeWorkout } from '../../domain/workouts/summary';
 import {
   buildWorkouts,
   deleteWorkout,
@@ -76,6 +77,37 @@ describe('opening', () => {
     await expect(createTestDependencies(services)).rejects.toThrow(
       'formatVersion must be 1, got 2',
     );
+  });
+});
+
+describe('opening a shard without derived fields', () => {
+  const SHARD_KEY = 'users/user-1/summaries/2026-09';
+
+  async function createOutdatedServices() {
+    const { services } = await createPhoneWithWorkout();
+    const shard = { summaries: [summarizeWorkout(WORKOUT)], deletedIds: ['deleted-id'] };
+    await services.keyValueStore.setItem(SHARD_KEY, JSON.stringify(shard));
+    return services;
+  }
+
+  it('keeps every ID, even while storage is full', async () => {
+    const services = await createOutdatedServices();
+    services.keyValueStore.isFull = true;
+
+    const { database } = await createTestDependencies(services);
+
+    expect(database.getKnownWorkoutIds()).toEqual(new Set([WORKOUT.id, 'deleted-id']));
+  });
+
+  it('stores the derived fields with the next pull', async () => {
+    const phone = await createTestDependencies(await createOutdatedServices());
+
+    await pushAndPull(phone);
+
+    expect(JSON.parse(await phone.services.keyValueStore.getItem(SHARD_KEY))).toMatchObject({
+      bestIndexes: [0],
+      aggregates: [{ swimCount: 1, distanceM: 500 }],
+    });
   });
 });
 

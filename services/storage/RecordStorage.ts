@@ -37,7 +37,16 @@ export class RecordStorage {
     const summaryIndex = await SummaryIndex.load(storage, storedKeys);
     const data = await readAccountData(storage, storedKeys);
     const cache = createStore(() => ({ ...data, ...summaryIndex.getSummaryLists() }));
-    return new RecordStorage(storage, summaryIndex, cache);
+    const records = new RecordStorage(storage, summaryIndex, cache);
+    await records.rebuildOutdatedSummaries();
+    return records;
+  }
+
+  /** It writes nothing, so it succeeds with full storage. The next flush stores the result. */
+  private async rebuildOutdatedSummaries(): Promise<void> {
+    for (const ids of splitIntoBatches(this.summaryIndex.listOutdatedIds(), WORKOUT_BATCH_SIZE)) {
+      this.rebuildSummaries(await this.readRecords('workouts', ids));
+    }
   }
 
   getKnownWorkoutIds(): Set<string> {

@@ -59,6 +59,12 @@ export class SummaryIndex {
     );
   }
 
+  /** The workouts of the shards that were stored without derived fields. */
+  listOutdatedIds(): string[] {
+    const shards = [...this.shardsByKey.values()].filter(({ aggregates }) => !aggregates);
+    return shards.flatMap(({ summaries }) => summaries.map(({ id }) => id));
+  }
+
   indexWorkouts(workouts: Workout[]): void {
     for (const [key, shardWorkouts] of group(workouts, ({ startAt }) => getShardKey(startAt))) {
       const shard = this.shardsByKey.get(key) ?? EMPTY_SHARD;
