@@ -37,6 +37,7 @@ export const test = browserTest.extend<ScreenshotFixtures>({
   captureScreen: async ({ page, fontScale, scansAccessibility }, provideFixture, { project }) => {
     await provideFixture(async (name) => {
       if (fontScale !== 1) await page.evaluate(scaleText, fontScale);
+      await page.evaluate(waitForLayout);
       await page.screenshot({
         path: path.join(PROJECT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
       });
@@ -44,6 +45,12 @@ export const test = browserTest.extend<ScreenshotFixtures>({
     });
   },
 });
+
+/** Runs in the page. A chart is drawn a few frames after it has measured its width. */
+async function waitForLayout() {
+  for (let frameIndex = 0; frameIndex < 4; frameIndex += 1)
+    await new Promise(requestAnimationFrame);
+}
 
 async function findSeriousViolations(page: Page) {
   // The disabled rule is about keyboard scrolling, which only a browser needs.
