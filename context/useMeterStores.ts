@@ -29,3 +29,7 @@ export function useActiveMeter(): Meter | undefined {
 export function useConfig(serial: string): DeviceConfig {
   return useAccountData(useShallow((data) => selectConfig(data, serial)));
 }
+
+export function useBaselineConfig(): DeviceConfig | undefined {
+  return useStore(useAccount().meter.transferStore, (state) => state.baselineConfig);
+}

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import { MODE_ICONS } from '../../components/modeIcons';
 import { useGuardedAction } from '../../components/useGuardedAction';
 import { useAccount, useAccountData } from '../../context/AccountContext';
 import { useFormatters } from '../../context/FormatterContext';
-import { useActiveMeter, useConfig } from '../../context/useMeterStores';
+import { useActiveMeter, useBaselineConfig, useConfig } from '../../context/useMeterStores';
 import type { Mode } from '../../domain/entities';
 import { PLAN_MODES, type PlanKind } from '../../domain/plans';
 import { type ModeWarning, selectModeWarning } from '../../stores/plans';
@@ -24,7 +23,7 @@ interface MeterModeBannerProps {
 /** Sending a plan does not change the meter's mode, so this offers the mode that the plan needs. */
 export function MeterModeBanner({ kind, id, fallback }: MeterModeBannerProps): ReactNode {
   const meter = useActiveMeter();
-  const baseline = useStore(useAccount().meter.transferStore, (state) => state.baselineConfig);
+  const baseline = useBaselineConfig();
   const warning = useAccountData((data) => selectModeWarning(data, kind, id, baseline));
 
   if (!meter || !warning) return fallback;

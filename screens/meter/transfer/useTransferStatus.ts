@@ -1,14 +1,14 @@
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useAccount, useAccountData } from '../../../context/AccountContext';
+import { useAccountData } from '../../../context/AccountContext';
+import { useBaselineConfig } from '../../../context/useMeterStores';
 import type { Transfer } from '../../../domain/entities';
 import type { TransferStatus } from '../../../domain/meter/transfers';
 import { selectConfigStatus, selectTransferStatus } from '../../../stores/meter/selectors';
 
 /** The status on the active meter. A configuration's `recordId` is its serial. */
 export function useTransferStatus(kind: Transfer['kind'], recordId: string): TransferStatus {
-  const baseline = useStore(useAccount().meter.transferStore, (state) => state.baselineConfig);
+  const baseline = useBaselineConfig();
 
   return useAccountData(
     useShallow((data) =>
